@@ -1,0 +1,29 @@
+import { ACCOUNT_PARAM } from '@scuba-social/core/accounts';
+import { connection } from './connection';
+import { authHeaders } from './identity.ts';
+
+export const serverUrl = connection.serverUrl;
+
+export function socketUrl(accountId: string): string {
+  return `${serverUrl.replace(/^http/, 'ws')}/api/socket?${ACCOUNT_PARAM}=${accountId}`;
+}
+
+/** The live channel, signed in as the account. */
+export function openSocket(accountId: string): WebSocket {
+  return connection.openSocket(socketUrl(accountId), authHeaders(accountId));
+}
+
+export function mediaUrl(ownerId: string, photoId: string): string {
+  return `${serverUrl}/media/${ownerId}/${photoId}.jpg`;
+}
+
+export interface MediaSource {
+  uri: string;
+  headers?: Record<string, string>;
+}
+
+/** A photo as the `source` of an image. A browser sends its cookies by itself. */
+export function mediaSource(ownerId: string, photoId: string): MediaSource {
+  const uri = mediaUrl(ownerId, photoId);
+  return connection.transport === 'bearer' ? { uri, headers: authHeaders() } : { uri };
+}

@@ -1,0 +1,4 @@
+export * from './credentials.ts';
+export * from './place.ts';
+export * from './profile.ts';
+export * from './session.ts';
