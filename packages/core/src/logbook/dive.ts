@@ -12,10 +12,12 @@ import {
 export const MAX_TANKS = 20;
 export const MAX_TAGS = 50;
 export const MAX_ROWS = 200;
+export const MAX_MEASURE = 1e12;
+export const MAX_SIGHTING_COUNT = 1_000_000;
 export const MAX_ORIGIN_PROBLEMS = 10;
 
 // These schemas say what can be stored, which includes a draft with impossible values. See rules.ts for what is valid.
-const measure = z.number().min(-1e12).max(1e12).nullable();
+const measure = z.number().min(-MAX_MEASURE).max(MAX_MEASURE).nullable();
 
 export const tankSchema = z.object({
   name: nameSchema.nullable(),
@@ -75,7 +77,7 @@ export const sightingSchema = z.object({
   speciesKey: z.int32().positive().nullable(),
   scientificName: nameSchema.nullable(),
   commonName: nameSchema.nullable(),
-  count: z.int().min(1).max(1_000_000),
+  count: z.int().min(1).max(MAX_SIGHTING_COUNT),
 });
 export type Sighting = z.infer<typeof sightingSchema>;
 
@@ -90,6 +92,7 @@ export const originSchema = z.object({
   /** Identifies the entry in its file, so that reading the file again finds the same dive. */
   entryKey: nameSchema,
   startAt: wallClockSchema,
+  timeKnown: z.boolean(),
   computerSerial: nameSchema.nullable(),
   computerModel: nameSchema.nullable(),
   number: z.int32().nullable(),
