@@ -4,6 +4,14 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 120_000,
-    projects: [{ extends: true, test: { name: 'unit', include: ['{packages/*,apps/app}/src/**/*.test.ts'] } }],
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['{packages/*,apps/app,apps/cli}/src/**/*.test.ts', '{scripts,bench}/**/*.test.ts'],
+        },
+      },
+    ],
   },
 });

@@ -1,0 +1,43 @@
+import { existsSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { build, type Plugin } from 'esbuild';
+import { ROOT } from './support/install.js';
+
+/** The folder from whose node_modules Node would load the package. */
+function findHost(name: string, from: string): string | undefined {
+  if (existsSync(join(from, 'node_modules', name))) return from;
+  return dirname(from) === from ? undefined : findHost(name, dirname(from));
+}
+
+/** Leaves out what dist/ can import at run time. Our workspaces, and packages that npm nested in one, are bundled. */
+const externalPackages: Plugin = {
+  name: 'external-packages',
+  setup(bundler) {
+    bundler.onResolve({ filter: /^[@\w]/ }, ({ path, resolveDir }) => {
+      const name = path.split('/', path.startsWith('@') ? 2 : 1).join('/');
+      const isHoisted = findHost(name, resolveDir) === ROOT;
+      return isHoisted && !name.startsWith('@scuba-social/') ? { external: true } : undefined;
+    });
+  },
+};
+
+/** Bundles the `scuba-social` command and the server into dist/cli, one chunk for each lazily loaded command. */
+export async function buildCli(): Promise<void> {
+  const outdir = join(ROOT, 'dist/cli');
+  await rm(outdir, { recursive: true, force: true });
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: ['./apps/cli/src/main.ts'],
+    outdir,
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    sourcemap: true,
+    sourcesContent: false,
+    plugins: [externalPackages],
+    logLevel: 'warning',
+  });
+}

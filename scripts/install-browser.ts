@@ -1,0 +1,3 @@
+import { installChromiumIfMissing } from './support/chromium.ts';
+
+installChromiumIfMissing();

@@ -1,0 +1,3 @@
+import { installIfStale } from './support/install.js';
+
+await installIfStale();
