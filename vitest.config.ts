@@ -4,12 +4,15 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
     projects: [
+      { extends: true, test: { name: 'unit', include: ['{packages/*/src,apps/app/src,scripts,bench}/**/*.test.ts'] } },
       {
         extends: true,
         test: {
-          name: 'unit',
-          include: ['{packages/*,apps/app,apps/cli}/src/**/*.test.ts', '{scripts,bench}/**/*.test.ts'],
+          name: 'server',
+          include: ['{apps/server/src,apps/cli/src,e2e}/**/*.test.ts'],
+          globalSetup: 'apps/server/src/testing/global-setup.ts',
         },
       },
     ],

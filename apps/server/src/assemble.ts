@@ -1,0 +1,52 @@
+import type { FastifyInstance, FastifyServerFactory } from 'fastify';
+import type { Feature } from './feature.ts';
+import { createAuthenticator } from './features/accounts/index.ts';
+import { buildApp } from './http/app.ts';
+import {
+  type Config,
+  createServices,
+  HOUR_S,
+  type Log,
+  type Migrations,
+  type NoticeChannel,
+  onSchedule,
+  rateLimitMigrations,
+  type ServiceOverrides,
+  type Services,
+} from './infra/index.ts';
+import { features as registered } from './registry.ts';
+
+export interface AssemblyOptions extends ServiceOverrides {
+  /** Added to those of the registry. */
+  features?: Feature[];
+}
+
+export interface Assembly {
+  app: FastifyInstance;
+  services: Services;
+  notices: NoticeChannel;
+  migrations: Migrations;
+}
+
+const housekeeping: Feature = {
+  migrations: rateLimitMigrations,
+  workers: ({ limiter }) => [onSchedule('rate-limits.sweep', HOUR_S, () => limiter.sweep())],
+};
+
+/** Wires the features to the services, and connects to nothing. */
+export async function assemble(
+  config: Config,
+  log: Log,
+  options: AssemblyOptions = {},
+  serverFactory?: FastifyServerFactory,
+): Promise<Assembly> {
+  const { services, notices } = createServices(config, log, options);
+  const features = [housekeeping, ...registered, ...(options.features ?? [])];
+  for (const feature of features) {
+    for (const worker of feature.workers?.(services) ?? []) services.jobs.register(worker);
+    if (feature.listeners) services.events.subscribe(feature.listeners(services));
+  }
+  const app = await buildApp({ services, features, authenticate: createAuthenticator(services), serverFactory });
+  const migrations = Object.assign({}, ...features.map((feature) => feature.migrations));
+  return { app, services, notices, migrations };
+}

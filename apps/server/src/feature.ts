@@ -1,0 +1,15 @@
+import type { Api } from './access/index.ts';
+import type { Listeners, Migrations, Services, Worker } from './infra/index.ts';
+import type { PhotoParent } from './media/photo-parent.ts';
+
+/** All that a feature adds to the server. Its functions run once, before the database is reached, and only declare. */
+export interface Feature {
+  migrations?: Migrations;
+  routes?(api: Api, services: Services): void;
+  /** Made with `onJob` and `onSchedule`. */
+  workers?(services: Services): Worker[];
+  listeners?(services: Services): Listeners;
+  photoParents?: PhotoParent[];
+  /** Names of switches that `FLAGS_OFF` can turn off. */
+  flags?: string[];
+}

@@ -1,0 +1,31 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import { AppError } from '@scuba-social/core/errors';
+import type { FastifyInstance } from 'fastify';
+import { anyone } from '../access/index.ts';
+import { StartupError } from '../infra/index.ts';
+
+/** Metro puts a hash of the content in the name of each bundle and asset. */
+const HASHED = /[.-][0-9a-f]{32}[.@]/;
+/** An unknown API route, or a path that leaves the folder. */
+const NOT_OURS = /^(api|media)(\/|$)|(^|\/)\.\.(\/|$)|^\/|[\0\\]/;
+/** A missing file must not be answered with the app's page. */
+const FILE = /\.\w+$/;
+
+/** Serves the web build, and its page for any path that may be one of the app's screens. */
+export async function serveWebApp(app: FastifyInstance, webDir: string): Promise<void> {
+  if (!existsSync(join(webDir, 'index.html'))) throw new StartupError(`WEB_DIR: ${webDir} holds no index.html`);
+  await app.register(fastifyStatic, { root: webDir, serve: false, preCompressed: true, cacheControl: false });
+
+  app.get<{ Params: { '*': string } }>(
+    '/*',
+    { config: { access: anyone }, schema: { hide: true } },
+    (request, reply) => {
+      const path = request.params['*'];
+      if (NOT_OURS.test(path)) throw new AppError('not_found');
+      reply.header('cache-control', HASHED.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache');
+      return reply.header('vary', 'accept-encoding').sendFile(FILE.test(path) ? path : 'index.html');
+    },
+  );
+}

@@ -1,0 +1,3 @@
+export { type Clock, type Environment, type Providers, type Services, StartupError } from './infra/index.ts';
+export { openApiDocument } from './openapi-document.ts';
+export { type RunningServer, type ServerOverrides, startServer } from './start-server.ts';

@@ -1,0 +1,62 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { type Environment, parseEnvironment } from './environment.ts';
+import { MIN_SECRET_LENGTH } from './secret.ts';
+
+const PORT_MESSAGE = 'must be a whole number from 0 to 65535';
+const path = z.string().transform((value) => resolve(value));
+const list = z.string().transform((value) => value.split(/[\s,]+/).filter(Boolean));
+const origin = z
+  .url({ protocol: /^https?$/, error: 'must be an address such as https://dive.example.org', abort: true })
+  .refine((url) => new URL(url).pathname === '/', 'must have no path')
+  .transform((url) => new URL(url).origin);
+
+const settingsSchema = z
+  .object({
+    PORT: z.coerce.number(PORT_MESSAGE).int(PORT_MESSAGE).min(0, PORT_MESSAGE).max(65_535, PORT_MESSAGE).default(8080),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: path.prefault('data'),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+      .optional(),
+    DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+    PUBLIC_URL: origin.optional(),
+    TRUST_PROXY: list.default([]),
+    SECRET: z.string().min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`).optional(),
+    WEB_DIR: path.optional(),
+    FLAGS_OFF: list.default([]),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  })
+  .transform((env) => ({
+    port: env.PORT,
+    host: env.HOST,
+    dataDir: env.DATA_DIR,
+    databaseUrl: env.DATABASE_URL,
+    databasePoolSize: env.DATABASE_POOL_SIZE,
+    publicUrl: env.PUBLIC_URL,
+    trustedProxies: env.TRUST_PROXY,
+    secret: env.SECRET,
+    webDir: env.WEB_DIR,
+    flagsOff: env.FLAGS_OFF,
+    logLevel: env.LOG_LEVEL,
+    /** Whether people on other machines can use this server. */
+    reachable: env.PUBLIC_URL !== undefined || !/^(localhost|::1|127(\.\d+){3})$/i.test(env.HOST),
+  }));
+
+/** What the environment says, before the server has filled in what it leaves open. */
+export type Settings = z.output<typeof settingsSchema> & {
+  /** For a provider's own variables, read with `parseEnvironment`. */
+  env: Environment;
+};
+
+export interface Config extends Settings {
+  databaseUrl: string;
+  /** The origin that links point to: `PUBLIC_URL`, or else the address that the server listens on. */
+  publicUrl: string;
+  secret: string;
+}
+
+export function readSettings(env: Environment): Settings {
+  return { ...parseEnvironment(settingsSchema, env), env };
+}

@@ -1,0 +1,5 @@
+export * from './database.ts';
+export * from './migrate.ts';
+export * from './page.ts';
+export * from './pool.ts';
+export type { Database } from './tables.ts';

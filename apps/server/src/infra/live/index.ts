@@ -1,0 +1,3 @@
+export * from './live.ts';
+export type { Hint, Notice, Recipients } from './notice.ts';
+export * from './notice-channel.ts';

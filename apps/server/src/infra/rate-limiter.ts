@@ -1,0 +1,66 @@
+import { createHmac } from 'node:crypto';
+import { AppError } from '@scuba-social/core/errors';
+import { sql } from 'kysely';
+import { type Clock, secondsFromNow } from './clock.ts';
+import type { Db, Migrations } from './database/index.ts';
+
+declare module './database/tables.ts' {
+  interface Database {
+    rateLimits: { key: string; uses: number; resetsAt: Date };
+  }
+}
+
+export const rateLimitMigrations: Migrations = {
+  '0001-rate-limits': `
+    create unlogged table rate_limits (
+      key text primary key,
+      uses integer not null,
+      resets_at timestamptz not null
+    )`,
+};
+
+/** At most `max` uses for each key, in a window that opens with the first. */
+export interface RateLimit {
+  name: string;
+  max: number;
+  windowS: number;
+  message?: string;
+}
+
+/** Counts in the database, so all servers share a limit. Call it outside a transaction: a failed attempt counts too. */
+export interface RateLimiter {
+  /** Counts a use by `key` (a user, an address, a phone number), and throws `rate_limited` past the limit. */
+  consume(limit: RateLimit, key: string): Promise<void>;
+  reset(limit: RateLimit, key: string): Promise<void>;
+  sweep(): Promise<void>;
+}
+
+export function createRateLimiter(db: Db, clock: Clock, secret: string): RateLimiter {
+  // Keys are personal data, and of any length.
+  const hash = (limit: RateLimit, key: string): string =>
+    createHmac('sha256', secret).update(`rate-limit:${limit.name}:${key}`).digest('base64url');
+
+  return {
+    async consume(limit, key) {
+      const open = sql`rate_limits.resets_at > ${clock.now()}`;
+      const { uses } = await db
+        .insertInto('rateLimits')
+        .values({ key: hash(limit, key), uses: 1, resetsAt: secondsFromNow(clock, limit.windowS) })
+        .onConflict((conflict) =>
+          conflict.column('key').doUpdateSet({
+            uses: sql`case when ${open} then rate_limits.uses + 1 else 1 end`,
+            resetsAt: sql`case when ${open} then rate_limits.resets_at else excluded.resets_at end`,
+          }),
+        )
+        .returning('uses')
+        .executeTakeFirstOrThrow();
+      if (uses > limit.max) throw new AppError('rate_limited', limit.message);
+    },
+    async reset(limit, key) {
+      await db.deleteFrom('rateLimits').where('key', '=', hash(limit, key)).execute();
+    },
+    async sweep() {
+      await db.deleteFrom('rateLimits').where('resetsAt', '<=', clock.now()).execute();
+    },
+  };
+}

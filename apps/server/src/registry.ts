@@ -1,0 +1,7 @@
+import type { Feature } from './feature.ts';
+import { accounts } from './features/accounts/index.ts';
+
+// biome-ignore format: one line for each, so that additions merge
+export const features: Feature[] = [
+  accounts,
+];
