@@ -22,8 +22,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 function opensElsewhere({ nativeEvent }: GestureResponderEvent): boolean {
-  const click = nativeEvent as Partial<MouseEvent>;
-  return Boolean(click.metaKey || click.ctrlKey || click.shiftKey);
+  const click = nativeEvent as unknown as MouseEvent;
+  return click.metaKey || click.ctrlKey || click.shiftKey;
 }
 
 /** The base of everything that can be pressed. It is a button unless given another role. */
