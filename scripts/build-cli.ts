@@ -22,9 +22,8 @@ const externalPackages: Plugin = {
   },
 };
 
-/** Bundles the `scuba-social` command and the server into dist/cli, one chunk for each lazily loaded command. */
-export async function buildCli(): Promise<void> {
-  const outdir = join(ROOT, 'dist/cli');
+/** Bundles the `scuba-social` command and the server, one chunk for each lazily loaded command. */
+export async function buildCli(outdir: string): Promise<void> {
   await rm(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,

@@ -11,7 +11,7 @@ const TARGETS = {
   cli: {
     title: 'the server and the command',
     inputs: ['apps/cli', 'apps/server', 'scripts/build-cli.ts'],
-    build: async (): Promise<void> => (await import('../build-cli.ts')).buildCli(),
+    build: async (): Promise<void> => (await import('../build-cli.ts')).buildCli(outputFolder('cli')),
   },
   web: {
     title: 'the web app (a few minutes the first time)',

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { lchown, readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { StartupError } from '../startup-error.ts';
 
 /** The system account that PostgreSQL runs as. Absent when it is simply our own. */
 export interface Account {
@@ -14,7 +15,7 @@ export interface Account {
 export async function chooseAccount(cluster: string): Promise<Account | undefined> {
   if (process.getuid?.() !== 0) return undefined;
   if (process.platform !== 'linux') {
-    throw new Error('The built-in database runs under root only on Linux. Start as an ordinary user.');
+    throw new StartupError('The built-in database runs under root only on Linux. Start as an ordinary user.');
   }
   if (existsSync(cluster)) {
     const { uid, gid } = await stat(cluster);

@@ -3,6 +3,7 @@ import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 import { promisify } from 'node:util';
+import { StartupError } from '../startup-error.ts';
 import type { Account } from './account.ts';
 import { copyPackagedBinaries } from './packaged-binaries.ts';
 
@@ -64,7 +65,7 @@ export async function requireBinaries({ major, account, installedFolders }: Bina
   await packaged?.release();
 
   const present = found.size > 0 ? `this machine has version ${[...found].join(' and ')}` : 'none is installed';
-  throw new Error(
+  throw new StartupError(
     major === undefined
       ? `PostgreSQL ${OLDEST_MAJOR} or later is needed, but ${present}. Install it, or set DATABASE_URL.`
       : `The data folder was made by PostgreSQL ${major}, but ${present}. Install PostgreSQL ${major} to open it. Nothing was changed.`,

@@ -4,11 +4,12 @@ import { mkdir, readdir, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
+import { StartupError } from '../startup-error.ts';
 import { isListening } from './unix-socket.ts';
 
 const ATTEMPTS = 5;
 
-export class DataFolderInUseError extends Error {
+export class DataFolderInUseError extends StartupError {
   constructor(dataDir: string) {
     super(`Another server is already using ${dataDir}. Stop it, or set DATA_DIR to another folder.`);
   }

@@ -1,5 +1,6 @@
 import { chmod, mkdir } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
+import { StartupError } from '../startup-error.ts';
 import { chooseAccount, handOver } from './account.ts';
 import { listInstalledFolders, requireBinaries } from './binaries.ts';
 import { type Cluster, createCluster, findClusterMajor, SUPERUSER } from './cluster.ts';
@@ -77,7 +78,7 @@ export async function reachEmbeddedDatabase(options: EmbeddedDatabaseOptions): P
 
 async function openFolder(dataDir: string): Promise<ShortPath> {
   if (process.platform === 'win32') {
-    throw new Error('The built-in database needs Linux, macOS or WSL. On Windows itself, set DATABASE_URL.');
+    throw new StartupError('The built-in database needs Linux, macOS or WSL. On Windows itself, set DATABASE_URL.');
   }
   const folder = resolve(dataDir, 'database');
   await mkdir(folder, { recursive: true, mode: OWNER_ONLY });

@@ -1,8 +1,10 @@
 import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
+import { StartupError } from '../startup-error.ts';
 import { type Cluster, spawnOnCluster } from './cluster.ts';
 import { isListening } from './unix-socket.ts';
 
@@ -60,7 +62,7 @@ export async function startPostmaster(cluster: Cluster, onLine: (line: string) =
     // The workers of a killed postmaster finish their queries first, and PostgreSQL will not start beside them.
     const workersRemain = output.some((line) => line.includes('pre-existing shared memory block'));
     if (!workersRemain || performance.now() > deadline) {
-      throw new Error(`PostgreSQL did not start: ${output.join(' ')}`);
+      throw new StartupError(`PostgreSQL did not start: ${output.join(' ')}`);
     }
     await delay(10 * POLL_MS);
   }
@@ -85,7 +87,11 @@ async function clearPredecessor(clusterPath: string): Promise<void> {
   if (await isListening(socket)) {
     const { pid } = await readPidFile(clusterPath);
     if (pid > 0) process.kill(pid, SHUTDOWN_SIGNAL);
-    await waitFor(async () => !(await isListening(socket)), 'The PostgreSQL left by an earlier server did not stop.');
+    // Removing its pid file is the last thing that it does.
+    await waitFor(
+      async () => !existsSync(join(clusterPath, PID_FILE)),
+      'The PostgreSQL left by an earlier server did not stop.',
+    );
   }
   // Their process id may belong to a stranger by now. PostgreSQL still detects live workers by their shared memory.
   await rm(join(clusterPath, PID_FILE), { force: true });
@@ -109,7 +115,7 @@ async function readPidFile(clusterPath: string): Promise<{ pid: number; status: 
 async function waitFor(condition: () => Promise<boolean>, failure: string): Promise<void> {
   const deadline = performance.now() + PATIENCE_MS;
   while (!(await condition())) {
-    if (performance.now() > deadline) throw new Error(failure);
+    if (performance.now() > deadline) throw new StartupError(failure);
     await delay(POLL_MS);
   }
 }
