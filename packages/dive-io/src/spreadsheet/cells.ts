@@ -1,0 +1,36 @@
+import { foldText } from '@scuba-social/core/common';
+
+const BLANK = /^([-–—?./ ]*|n\/?a|n\.a\.|k\. ?a\.|null|none|nan|unknown|#n\/a)$/i;
+/** No date, number or gas is this long, and the cap keeps every pattern's work small. */
+const MAX_VALUE_LENGTH = 200;
+
+/** A cell as a value to be parsed: folded, with plain digits and spaces. Empty where it says that nothing is known. */
+export function plainCell(cell: string): string {
+  const squeezed = cell.replace(/\s+/g, ' ').trim().slice(0, MAX_VALUE_LENGTH);
+  const plain = /^[ -~]*$/.test(squeezed)
+    ? squeezed.toLowerCase()
+    : foldText(squeezed.replace(/[º˚]/g, '°').normalize('NFKC')).replace(/[−–]/g, '-');
+  return BLANK.test(plain) ? '' : plain;
+}
+
+/** The starts that make a spreadsheet program run a cell, and the apostrophe with which we mark such a cell as text. */
+export const NEEDS_TEXT_MARK = /^(\s*[=+\-@＝＋－＠]|['\t\r\n]|\s+$)/;
+
+/** The exact text of a cell that we exported. */
+export function verbatimCell(cell: string): string {
+  return cell.startsWith("'") && NEEDS_TEXT_MARK.test(cell.slice(1)) ? cell.slice(1) : cell;
+}
+
+/** A cell as text for people to read. */
+export function textCell(cell: string): string {
+  const text = verbatimCell(cell.trim())
+    .normalize('NFC')
+    .replace(/\r\n?/g, '\n')
+    .replace(/\u00a0/g, ' ');
+  return /^([-–— ]*|n\/a|null)$/i.test(text) ? '' : text;
+}
+
+/** The middle value, which one typing error does not move. */
+export function median(values: number[]): number | undefined {
+  return [...values].sort((a, b) => a - b)[values.length >> 1];
+}
