@@ -14,6 +14,7 @@ import {
   type ServiceOverrides,
   type Services,
 } from './infra/index.ts';
+import { createMediaFeature } from './media/index.ts';
 import { features as registered } from './registry.ts';
 
 export interface AssemblyOptions extends ServiceOverrides {
@@ -41,12 +42,20 @@ export async function assemble(
   serverFactory?: FastifyServerFactory,
 ): Promise<Assembly> {
   const { services, notices } = createServices(config, log, options);
-  const features = [housekeeping, ...registered, ...(options.features ?? [])];
+  const declared = [...registered, ...(options.features ?? [])];
+  const media = createMediaFeature(declared.flatMap((feature) => feature.photoParents ?? []));
+  const features = [housekeeping, media, ...declared];
   for (const feature of features) {
     for (const worker of feature.workers?.(services) ?? []) services.jobs.register(worker);
     if (feature.listeners) services.events.subscribe(feature.listeners(services));
   }
-  const app = await buildApp({ services, features, authenticate: createAuthenticator(services), serverFactory });
+  const app = await buildApp({
+    services,
+    notices,
+    features,
+    authenticate: createAuthenticator(services),
+    serverFactory,
+  });
   const migrations = Object.assign({}, ...features.map((feature) => feature.migrations));
   return { app, services, notices, migrations };
 }

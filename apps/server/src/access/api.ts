@@ -31,6 +31,8 @@ export interface RouteSpec<V, Params, Query, Body, Response> {
   status?: number;
   /** In bytes. 1 MB by default. */
   bodyLimit?: number;
+  /** The body's media type where it is not JSON. The feature adds the parser. */
+  consumes?: string;
 }
 
 export interface Call<V, Params, Query, Body> {
@@ -75,7 +77,7 @@ const noContent = z.undefined().describe('Done');
 export function createApi(fastify: FastifyInstance): Api {
   const adder =
     (method: string): AddRoute =>
-    (path, { summary, access, params, query, body, response, status = 200, bodyLimit }, handler) => {
+    (path, { summary, access, params, query, body, response, status = 200, bodyLimit, consumes }, handler) => {
       const successStatus = response ? status : 204;
       fastify.route({
         method,
@@ -87,6 +89,7 @@ export function createApi(fastify: FastifyInstance): Api {
           ...(params && { params }),
           ...(query && { querystring: query }),
           ...(body && { body }),
+          ...(consumes && { consumes: [consumes] }),
           response: { [successStatus]: response ?? noContent, ...errorResponses },
         },
         async handler(request, reply) {

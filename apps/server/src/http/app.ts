@@ -15,25 +15,24 @@ import {
 } from 'fastify-type-provider-zod';
 import { type Authenticator, anyone, createApi, guardRoutes } from '../access/index.ts';
 import type { Feature } from '../feature.ts';
-import type { Services } from '../infra/index.ts';
+import type { NoticeChannel, Services } from '../infra/index.ts';
 import { sendError } from './errors.ts';
 import { addHealthRoute } from './health.ts';
+import { acceptSockets, addLiveRoute } from './live-socket.ts';
+import { addSettingsRoute } from './settings.ts';
 import { serveWebApp } from './web-app.ts';
 
 export interface AppParts {
   services: Services;
+  notices: NoticeChannel;
   features: Feature[];
   authenticate: Authenticator;
   serverFactory?: FastifyServerFactory;
 }
 
 /** Everything that answers HTTP. Building it reaches no database. */
-export async function buildApp({
-  services,
-  features,
-  authenticate,
-  serverFactory,
-}: AppParts): Promise<FastifyInstance> {
+export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
+  const { services, notices, features, authenticate, serverFactory } = parts;
   const { config, log, db } = services;
   const app = Fastify({
     loggerInstance: log as FastifyBaseLogger,
@@ -51,7 +50,7 @@ export async function buildApp({
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new AppError('not_found'), request, reply));
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
+    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
     done();
   });
   if (log.isLevelEnabled('debug')) {
@@ -59,6 +58,7 @@ export async function buildApp({
       req.log.debug({ req, statusCode, ms: Math.round(elapsedTime) }, 'Answered');
     });
   }
+  await acceptSockets(app);
   guardRoutes(app, services, authenticate);
 
   await app.register(swagger, {
@@ -68,8 +68,15 @@ export async function buildApp({
   });
   app.get('/api/openapi.json', { config: { access: anyone }, schema: { hide: true } }, async () => app.swagger());
   addHealthRoute(createApi(app), db);
+  addSettingsRoute(
+    createApi(app),
+    config,
+    features.flatMap((feature) => feature.flags ?? []),
+  );
+  addLiveRoute(app, notices, authenticate);
   for (const feature of features) await app.register(async (scope) => feature.routes?.(createApi(scope), services));
-  if (config.webDir) await serveWebApp(app, config.webDir);
+  const { webDir } = config;
+  if (webDir) await app.register((scope) => serveWebApp(scope, webDir));
   await app.ready();
   return app;
 }

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import { AppError } from '@scuba-social/core/errors';
 import type { FastifyInstance } from 'fastify';
@@ -13,9 +14,22 @@ const NOT_OURS = /^(api|media)(\/|$)|(^|\/)\.\.(\/|$)|^\/|[\0\\]/;
 /** A missing file must not be answered with the app's page. */
 const FILE = /\.\w+$/;
 
+/** No framing, no plug-ins and no rebasing. Where scripts and images may come from is left open. */
+const CONTENT_POLICY = {
+  defaultSrc: helmet.contentSecurityPolicy.dangerouslyDisableDefaultSrc,
+  frameAncestors: ["'none'"],
+  objectSrc: ["'none'"],
+  baseUri: ["'self'"],
+} as const;
+
 /** Serves the web build, and its page for any path that may be one of the app's screens. */
 export async function serveWebApp(app: FastifyInstance, webDir: string): Promise<void> {
   if (!existsSync(join(webDir, 'index.html'))) throw new StartupError(`WEB_DIR: ${webDir} holds no index.html`);
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
+    strictTransportSecurity: { includeSubDomains: false },
+  });
   await app.register(fastifyStatic, { root: webDir, serve: false, preCompressed: true, cacheControl: false });
 
   app.get<{ Params: { '*': string } }>(
@@ -25,7 +39,7 @@ export async function serveWebApp(app: FastifyInstance, webDir: string): Promise
       const path = request.params['*'];
       if (NOT_OURS.test(path)) throw new AppError('not_found');
       reply.header('cache-control', HASHED.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache');
-      return reply.header('vary', 'accept-encoding').sendFile(FILE.test(path) ? path : 'index.html');
+      return reply.sendFile(FILE.test(path) ? path : 'index.html');
     },
   );
 }

@@ -1,1 +1,3 @@
+export { createMediaFeature } from './feature.ts';
 export * from './photo-parent.ts';
+export { requirePhotos } from './queries.ts';

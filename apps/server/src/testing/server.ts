@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { newToken } from '@scuba-social/core/common';
 import { createTestAccount, type TestAccountOptions } from '../features/accounts/testing/index.ts';
 import type { Environment } from '../infra/index.ts';
 import { type ServerOverrides, startServer } from '../start-server.ts';
@@ -8,6 +9,8 @@ import { createClient } from './client.ts';
 import { createTestClock, type TestClock } from './clock.ts';
 import { createTestDatabase } from './database.ts';
 import { runDueJobs, runSchedule } from './jobs.ts';
+import { blankPhoto } from './photo.ts';
+import { openSocket } from './socket.ts';
 
 export interface TestServerOptions extends ServerOverrides {
   /** Give another test server's `env` to run a second server on the same database and files. */
@@ -43,7 +46,17 @@ export async function startTestServer({ env: given, clock = createTestClock(), .
     signedOut: createClient(url),
     async signUp(options: TestAccountOptions = {}) {
       const account = await createTestAccount(services, options);
-      return { ...account, ...createClient(url, { authorization: `Bearer ${account.token}` }) };
+      const client = createClient(url, { authorization: `Bearer ${account.token}` });
+      return {
+        ...account,
+        ...client,
+        openSocket: () => openSocket(url, client.headers),
+        /** Gives the new photo's id. */
+        async uploadPhoto(id = newToken()): Promise<string> {
+          await client.put(`/api/media/${id}`, await blankPhoto().jpeg().toBuffer());
+          return id;
+        },
+      };
     },
     runJobs: () => runDueJobs(services),
     runSchedule: (name: string) => runSchedule(services, name),

@@ -26,6 +26,7 @@ const settingsSchema = z
     SECRET: z.string().min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`).optional(),
     WEB_DIR: path.optional(),
     FLAGS_OFF: list.default([]),
+    DEMO: z.stringbool().default(false),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   })
   .transform((env) => ({
@@ -39,6 +40,7 @@ const settingsSchema = z
     secret: env.SECRET,
     webDir: env.WEB_DIR,
     flagsOff: env.FLAGS_OFF,
+    demo: env.DEMO,
     logLevel: env.LOG_LEVEL,
     /** Whether people on other machines can use this server. */
     reachable: env.PUBLIC_URL !== undefined || !/^(localhost|::1|127(\.\d+){3})$/i.test(env.HOST),
@@ -59,4 +61,9 @@ export interface Config extends Settings {
 
 export function readSettings(env: Environment): Settings {
   return { ...parseEnvironment(settingsSchema, env), env };
+}
+
+/** A flag is declared in its feature's `flags`, and is on unless `FLAGS_OFF` names it. */
+export function isFlagOn(settings: Pick<Settings, 'flagsOff'>, name: string): boolean {
+  return !settings.flagsOff.includes(name);
 }

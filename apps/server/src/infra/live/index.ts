@@ -1,3 +1,4 @@
 export * from './live.ts';
-export type { Hint, Notice, Recipients } from './notice.ts';
+export type { Notice, Recipients } from './notice.ts';
 export * from './notice-channel.ts';
+export { SocketHub } from './socket-hub.ts';

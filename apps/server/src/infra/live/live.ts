@@ -1,5 +1,6 @@
+import type { Hint } from '@scuba-social/core/live';
 import type { Db, Tx } from '../database/index.ts';
-import type { Hint, Notice, Recipients } from './notice.ts';
+import type { Notice, Recipients } from './notice.ts';
 import type { NoticeChannel } from './notice-channel.ts';
 
 /** Reaches the sockets of every server: after the commit when given a transaction, and at once when given the pool. */

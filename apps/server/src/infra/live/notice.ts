@@ -1,8 +1,4 @@
-/** Tells a client that something changed, and never what: the client fetches it, with its own access. */
-export interface Hint {
-  topic: string;
-  id: string;
-}
+import type { Hint } from '@scuba-social/core/live';
 
 /** User ids, or every signed-in socket. */
 export type Recipients = readonly string[] | 'everyone';

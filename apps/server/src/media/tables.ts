@@ -1,0 +1,36 @@
+import type { Generated } from 'kysely';
+import type { Migrations } from '../infra/index.ts';
+
+declare module '../infra/database/tables.ts' {
+  interface Database {
+    media: {
+      ownerId: string;
+      id: string;
+      /** Names the files. Each upload has its own, so that no upload can overwrite or lose another's. */
+      fileId: string;
+      width: number;
+      height: number;
+      uploadedAt: Date;
+      /** When the sweep next asks whether anything holds the photo, and what it last found. */
+      checkAt: Date;
+      wasHeld: Generated<boolean>;
+    };
+  }
+}
+
+// `owner_id` has no foreign key: a row must outlive its account until its files have been deleted.
+export const migrations: Migrations = {
+  '0002-media': `
+    create table media (
+      owner_id uuid not null,
+      id text not null,
+      file_id uuid not null unique,
+      width integer not null,
+      height integer not null,
+      uploaded_at timestamptz not null,
+      check_at timestamptz not null,
+      was_held boolean not null default false,
+      primary key (owner_id, id)
+    );
+    create index on media (check_at)`,
+};
