@@ -1,0 +1,5 @@
+export { useFocusEffect, useIsFocused } from '@react-navigation/native';
+export { defineRoutes } from './define-routes.ts';
+export type { Destination, ScreenName } from './params.ts';
+export { useLeaveGuard } from './use-leave-guard.ts';
+export { type Navigator, useNavigator, useParams, useSetParams } from './use-navigator.ts';

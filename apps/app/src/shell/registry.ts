@@ -1,0 +1,8 @@
+import type { Route } from '../navigation/define-routes.ts';
+import { notFoundRoute } from './not-found.tsx';
+
+/** One line for each feature. Tabs appear in this order. */
+export const routes: Route[] = [
+  // Features
+  notFoundRoute,
+].flat();
