@@ -1,0 +1,2 @@
+export { createExport } from './export';
+export type { CreateExport, ExportedFile } from './types.ts';

@@ -1,0 +1,2 @@
+export { pickFiles } from './picker';
+export type { PickedFile } from './types.ts';
