@@ -7,7 +7,7 @@ const INSIDE_WORDS = 3;
 const NO_MATCH = 4;
 
 /** A name as ` word word `, so that a word's start and end can be found with `includes`. */
-const spaced = (name: string): string => ` ${searchWords(name.replace(/['’]/g, '')).join(' ')} `;
+export const wordKey = (name: string): string => ` ${searchWords(name.replace(/['’]/g, '')).join(' ')} `;
 
 function rankName(name: string, query: string, words: string[]): number {
   if (!words.every((word) => name.includes(word))) return NO_MATCH;
@@ -25,10 +25,10 @@ export type NameSearch<Item> = (list: readonly Item[], text: string, limit?: num
 export function nameSearch<Item>(namesOf: (item: Item) => string[]): NameSearch<Item> {
   const indexes = new WeakMap<readonly Item[], { item: Item; names: string[] }[]>();
   return (list, text, limit = Number.POSITIVE_INFINITY) => {
-    const query = spaced(text);
+    const query = wordKey(text);
     const words = query.split(' ').filter(Boolean);
     if (words.length === 0) return [];
-    const index = indexes.get(list) ?? list.map((item) => ({ item, names: namesOf(item).map(spaced) }));
+    const index = indexes.get(list) ?? list.map((item) => ({ item, names: namesOf(item).map(wordKey) }));
     indexes.set(list, index);
     return index
       .map(({ item, names }) => ({ item, rank: Math.min(...names.map((name) => rankName(name, query, words))) }))
