@@ -2,7 +2,7 @@
 import './src/platform/start-up/start-up';
 import { registerRootComponent } from 'expo';
 import { App } from './src/shell/app.tsx';
-import { reportUncaughtErrors } from './src/telemetry/index.ts';
+import { startTelemetry } from './src/telemetry/index.ts';
 
-reportUncaughtErrors();
+startTelemetry();
 registerRootComponent(App);

@@ -1,60 +1,54 @@
 import { AppError } from '@scuba-social/core/errors';
-import { Platform } from 'react-native';
+import { TELEMETRY_LIMITS, type TelemetryEntry } from '@scuba-social/core/telemetry';
+import Constants from 'expo-constants';
+import { AppState, Platform } from 'react-native';
 import { serverUrl } from '../api/index.ts';
 import { isOnline } from '../platform/network/index.ts';
 
-interface TelemetryEvent {
-  kind: 'crash' | 'event';
-  name: string;
-  detail?: string;
-}
+/** Long enough to stay within the server's hourly limit. */
+const BATCH_DELAY_MS = 60_000;
 
-const BATCH_DELAY_MS = 10_000;
-const MAX_BATCH = 20;
-const MAX_NAME_LENGTH = 200;
-const MAX_DETAIL_LENGTH = 4_000;
-
-let batch: TelemetryEvent[] = [];
+let entries: TelemetryEntry[] = [];
 let timer: ReturnType<typeof setTimeout> | undefined;
-let lastScreen: string | undefined;
+let screen: string | undefined;
 const reportedCrashes = new Set<string>();
 
 /** Best effort by design: what cannot be sent is dropped, and the user never hears of it. */
 function flush(): void {
   clearTimeout(timer);
   timer = undefined;
-  const body = JSON.stringify({ platform: Platform.OS, events: batch });
-  batch = [];
-  if (!isOnline()) return;
+  const batch = { platform: Platform.OS, appVersion: Constants.expoConfig?.version ?? '', entries };
+  entries = [];
+  if (batch.entries.length === 0 || !isOnline()) return;
   const headers = { 'content-type': 'application/json' };
-  fetch(`${serverUrl}/api/telemetry`, { method: 'POST', headers, body }).catch(() => undefined);
+  const request = { method: 'POST', headers, body: JSON.stringify(batch), keepalive: true };
+  fetch(`${serverUrl}/api/telemetry`, request).catch(() => undefined);
 }
 
-function record(event: TelemetryEvent): void {
-  batch.push(event);
-  if (event.kind === 'crash' || batch.length >= MAX_BATCH) flush();
+function record(entry: TelemetryEntry): void {
+  entries.push(entry);
+  if (entry.kind === 'crash' || entries.length >= TELEMETRY_LIMITS.entries) flush();
   else timer ??= setTimeout(flush, BATCH_DELAY_MS);
 }
 
 /** Only the screen's name is sent, since its parameters may hold an id or a token. */
-export function reportScreenView(screen: string): void {
-  if (screen !== lastScreen) record({ kind: 'event', name: 'screen_view', detail: screen });
-  lastScreen = screen;
+export function reportScreenView(name: string): void {
+  if (name !== screen) record({ kind: 'event', name: 'screen_view', properties: { screen: name } });
+  screen = name;
 }
 
 /** Reports each distinct crash once a run. An AppError is an expected failure, not a crash. */
 export function reportCrash(error: unknown): void {
-  const name = String(error).slice(0, MAX_NAME_LENGTH);
-  if (error instanceof AppError || reportedCrashes.has(name)) return;
-  reportedCrashes.add(name);
-  record({
-    kind: 'crash',
-    name,
-    detail: error instanceof Error ? error.stack?.slice(0, MAX_DETAIL_LENGTH) : undefined,
-  });
+  const message = String(error).slice(0, TELEMETRY_LIMITS.messageLength);
+  if (error instanceof AppError || reportedCrashes.has(message)) return;
+  reportedCrashes.add(message);
+  const stack = error instanceof Error ? error.stack?.slice(0, TELEMETRY_LIMITS.stackLength) : undefined;
+  record({ kind: 'crash', message, stack, screen });
 }
 
-export function reportUncaughtErrors(): void {
+/** Reports errors that nothing caught, and sends what waits when the app leaves the screen. */
+export function startTelemetry(): void {
+  AppState.addEventListener('change', flush);
   if (Platform.OS === 'web') {
     window.addEventListener('error', (event) => reportCrash(event.error ?? event.message));
     window.addEventListener('unhandledrejection', (event) => reportCrash(event.reason));

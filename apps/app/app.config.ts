@@ -1,0 +1,40 @@
+import type { ExpoConfig } from 'expo/config';
+
+const DEEP = '#0A2540';
+const APP_ID = process.env.APP_ID ?? 'social.scubadiving.app';
+
+// The server's address is EXPO_PUBLIC_SERVER_URL, which the build writes into the code.
+// A permission added here must also be allowed in scripts/check-native.ts.
+const config: ExpoConfig = {
+  name: 'Scuba Social',
+  slug: 'scuba-diving-social',
+  version: '0.1.0',
+  scheme: 'scubasocial',
+  icon: './assets/icon.png',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: DEEP,
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: DEEP },
+    // A restored copy of the store would sync under another device's identity.
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single' },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 140, backgroundColor: DEEP }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Add photos to your dives and your profile.',
+        cameraPermission: 'Take photos for your dives and your profile.',
+        microphonePermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;
