@@ -1,9 +1,11 @@
 import type { Feature } from './feature.ts';
 import { accounts } from './features/accounts/index.ts';
+import { places } from './features/places/index.ts';
 import { telemetry } from './features/telemetry/index.ts';
 
 // biome-ignore format: one line for each, so that additions merge
 export const features: Feature[] = [
   accounts,
+  places,
   telemetry,
 ];

@@ -1,19 +1,20 @@
-import { createHash } from 'node:crypto';
+import { ACCOUNT_HEADER } from '@scuba-social/core/accounts';
 import type { Authenticator } from '../../access/index.ts';
 import type { Services } from '../../infra/index.ts';
+import { findCookieToken } from './session-cookies.ts';
+import { hashToken } from './sessions.ts';
 
-export const hashToken = (token: string): string => createHash('sha256').update(token).digest('base64url');
-
-export function createAuthenticator({ db }: Services): Authenticator {
-  return async (headers) => {
-    const token = headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+export function createAuthenticator({ db, clock }: Pick<Services, 'db' | 'clock'>): Authenticator {
+  return async ({ authorization, cookie, [ACCOUNT_HEADER]: accountId }) => {
+    const token = authorization === undefined ? findCookieToken(cookie) : authorization.match(/^Bearer (\S+)$/i)?.[1];
     if (!token) return null;
     const viewer = await db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
       .select(['sessions.id as sessionId', 'sessions.userId', 'users.isModerator'])
       .where('sessions.tokenHash', '=', hashToken(token))
+      .where('sessions.expiresAt', '>', clock.now())
       .executeTakeFirst();
-    return viewer ?? null;
+    return viewer && (accountId === undefined || accountId === viewer.userId) ? viewer : null;
   };
 }

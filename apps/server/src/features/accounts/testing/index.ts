@@ -1,22 +1,29 @@
-import { newId, newToken } from '@scuba-social/core/common';
+import type { MePatch } from '@scuba-social/core/accounts';
+import { newId } from '@scuba-social/core/common';
 import type { Services } from '../../../infra/index.ts';
-import { hashToken } from '../authenticator.ts';
+import { startSession } from '../sessions.ts';
 
-export interface TestAccountOptions {
-  displayName?: string;
+export interface TestAccountOptions extends Omit<MePatch, 'onboarded'> {
+  onboarded?: boolean;
   isModerator?: boolean;
+  email?: string;
+  emailConfirmed?: boolean;
 }
 
 /** A signed-in user, written straight to the database, since hashing a password for each would slow every test. */
-export async function createTestAccount(
-  { db }: Services,
-  { displayName = 'Test Diver', isModerator = false }: TestAccountOptions,
-) {
-  const account = { id: newId(), sessionId: newId(), token: newToken() };
-  await db.insertInto('users').values({ id: account.id, displayName, isModerator }).execute();
-  await db
-    .insertInto('sessions')
-    .values({ id: account.sessionId, userId: account.id, tokenHash: hashToken(account.token) })
+export async function createTestAccount(services: Services, options: TestAccountOptions) {
+  const id = newId();
+  const user = {
+    id,
+    displayName: 'Test Diver',
+    email: `${id}@example.com`,
+    emailConfirmed: true,
+    onboarded: true,
+    ...options,
+  };
+  await services.db
+    .insertInto('users')
+    .values({ ...user, createdAt: services.clock.now() })
     .execute();
-  return account;
+  return { id, email: user.email, ...(await startSession(services, id)) };
 }

@@ -1,0 +1,49 @@
+import type { Me, MePatch } from '@scuba-social/core/accounts';
+import { AppError } from '@scuba-social/core/errors';
+import { expressionBuilder, sql } from 'kysely';
+import { type Database, type Db, type Services, transact } from '../../infra/index.ts';
+import { type PhotoParent, type PhotoRef, requirePhotos } from '../../media/index.ts';
+
+export async function requireMe(db: Db, userId: string): Promise<Me> {
+  const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+  if (!user) throw new AppError('unauthenticated');
+  const { isModerator, createdAt, updatedAt: _, ...profile } = user;
+  return { ...profile, role: isModerator ? 'moderator' : 'diver', createdAt: createdAt.toISOString() };
+}
+
+export function updateProfile(
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  userId: string,
+  patch: MePatch,
+): Promise<Me> {
+  return transact(db, async (tx) => {
+    if (patch.avatarPhotoId) await requirePhotos(tx, userId, [patch.avatarPhotoId]);
+    // A home typed without a position must not keep the position of the one before.
+    const position = patch.region === undefined ? {} : { lat: null, lng: null };
+    await tx
+      .updateTable('users')
+      .set({ ...position, ...patch, updatedAt: clock.now() })
+      .where('id', '=', userId)
+      .execute();
+    const me = await requireMe(tx, userId);
+    if (me.onboarded && me.displayName === '') {
+      throw new AppError('invalid_input', undefined, { fields: { displayName: 'Enter your name.' } });
+    }
+    return me;
+  });
+}
+
+function isAvatar(photo: PhotoRef): ReturnType<PhotoParent['holds']> {
+  const { exists, selectFrom } = expressionBuilder<Database>();
+  return exists(
+    selectFrom('users')
+      .select('users.id')
+      .where('users.id', '=', photo.ownerId)
+      .where('users.avatarPhotoId', '=', photo.id),
+  );
+}
+
+export const avatars: PhotoParent = {
+  holds: isAvatar,
+  shows: (photo, viewer) => (viewer ? isAvatar(photo) : sql.lit(false)),
+};
