@@ -12,7 +12,8 @@ const within =
   (found, expected) =>
     Math.abs(Number(found) - Number(expected)) <= tolerance;
 const collapse = (text: unknown): string => String(text).trim().replace(/\s+/g, ' ');
-const covers = (some: number[], others: number[]): boolean => others.every((other) => some.some((one) => within(0.5)(one, other)));
+const covers = (some: number[], others: number[]): boolean =>
+  others.every((other) => some.some((one) => within(0.5)(one, other)));
 
 const MATCHES: Partial<Record<keyof DiveSummary, Match>> = {
   localStart: (found, expected) => within(1)(wallClockSeconds(String(found)), wallClockSeconds(String(expected))),
@@ -22,7 +23,8 @@ const MATCHES: Partial<Record<keyof DiveSummary, Match>> = {
   sampleCount: (found, expected) => within(Math.max(2, Number(expected) * 0.02))(found, expected),
   minTempC: within(0.5),
   siteName: (found, expected) => collapse(found) === collapse(expected),
-  o2Pct: (found, expected) => Array.isArray(found) && Array.isArray(expected) && covers(found, expected) && covers(expected, found),
+  o2Pct: (found, expected) =>
+    Array.isArray(found) && Array.isArray(expected) && covers(found, expected) && covers(expected, found),
   startBar: within(2),
   endBar: within(2),
 };
@@ -34,7 +36,11 @@ export async function findDifferences(dives: ImportedDive[], expectedPath: strin
   return summariseDives(dives).flatMap((dive, index) =>
     (Object.keys(MATCHES) as (keyof DiveSummary)[]).flatMap((key) => {
       const [found, wanted] = [dive[key], expected.dives[index]?.[key]];
-      if (wanted === undefined || (found === null || wanted === null ? found === wanted : MATCHES[key]?.(found, wanted))) return [];
+      if (
+        wanted === undefined ||
+        (found === null || wanted === null ? found === wanted : MATCHES[key]?.(found, wanted))
+      )
+        return [];
       return `dive ${index + 1}: ${key} is ${JSON.stringify(found)}, expected ${JSON.stringify(wanted)}`;
     }),
   );

@@ -1,4 +1,4 @@
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
 
 /** Declares every command. Each loads its code only when run, so that `convert` never pays for the server. */
@@ -9,6 +9,20 @@ export function createProgram(): Command {
     .command('serve')
     .description('run the server and the web app (settings: PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL)')
     .action(async () => (await import('./commands/serve.ts')).serve());
+
+  program
+    .command('convert')
+    .description('read logbook files, or zips of them, and print their dives in another format')
+    .argument('<files...>', 'UDDF, Subsurface, FIT, Suunto JSON, DL7, MacDive, Shearwater or CSV')
+    .addOption(new Option('--to <format>', 'what to print').choices(['json', 'uddf', 'csv']).default('json'))
+    .addOption(new Option('--date-order <order>', 'how to read a date like 03/04/2025').choices(['dmy', 'mdy', 'ymd']))
+    .addOption(new Option('--units <units>', 'for spreadsheet columns that show none').choices(['metric', 'imperial']))
+    .option(
+      '--column <Header=field>',
+      'what a spreadsheet column holds, such as "Tiefe=maxDepth"; repeatable',
+      (choice, earlier: string[] = []) => [...earlier, choice],
+    )
+    .action(async (files, options) => (await import('./commands/convert.ts')).convert(files, options));
 
   return program;
 }

@@ -5,8 +5,23 @@ import { pipeline } from 'node:stream/promises';
 import { LIMITS } from '@scuba-social/core/common';
 import type { ImportedDive } from '@scuba-social/core/logbook';
 import type { Units } from '@scuba-social/core/units';
-import { inStartOrder, type LogbookFile, type LogbookResult, type ReadLogbook, readLogbooks, summariseDives, writeUddf } from '@scuba-social/dive-io/formats';
-import { type DateOrder, FIELD_NAMES, type Field, type SheetChoices, type SheetQuestion, writeCsv } from '@scuba-social/dive-io/spreadsheet';
+import {
+  inStartOrder,
+  type LogbookFile,
+  type LogbookResult,
+  type ReadLogbook,
+  readLogbooks,
+  summariseDives,
+  writeUddf,
+} from '@scuba-social/dive-io/formats';
+import {
+  type DateOrder,
+  FIELD_NAMES,
+  type Field,
+  type SheetChoices,
+  type SheetQuestion,
+  writeCsv,
+} from '@scuba-social/dive-io/spreadsheet';
 
 export interface ConvertOptions {
   to: keyof typeof WRITERS;
@@ -43,14 +58,18 @@ function parseColumn(choice: string): [header: string, field: Field | null] {
   const at = choice.lastIndexOf('=');
   const name = choice.slice(at + 1);
   const field = name === 'ignore' ? null : FIELD_NAMES.find((known) => known === name);
-  if (at < 0 || field === undefined) throw new Error(`--column takes Header=field, where the field is one of: ignore, ${FIELD_NAMES.join(', ')}`);
+  if (at < 0 || field === undefined)
+    throw new Error(`--column takes Header=field, where the field is one of: ignore, ${FIELD_NAMES.join(', ')}`);
   return [choice.slice(0, at), field];
 }
 
 /** Reads one byte past the limit at most, which is enough for the reader to refuse the file. */
 async function load(path: string): Promise<LogbookFile> {
   try {
-    return { name: path, bytes: await buffer(createReadStream(path, { end: LIMITS.importBytes, highWaterMark: 1024 * 1024 })) };
+    return {
+      name: path,
+      bytes: await buffer(createReadStream(path, { end: LIMITS.importBytes, highWaterMark: 1024 * 1024 })),
+    };
   } catch (error) {
     const { code = '', message } = error as NodeJS.ErrnoException;
     throw new Error(`${path}: ${FILE_FAULTS[code] ?? message}`, { cause: error });
