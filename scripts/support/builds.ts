@@ -15,7 +15,7 @@ const TARGETS = {
   },
   web: {
     title: 'the web app (a few minutes the first time)',
-    inputs: ['apps/app', 'scripts/build-web.ts'],
+    inputs: ['apps/app', 'scripts/build-web.ts', 'scripts/support/expo.ts'],
     build: async (): Promise<void> => void (await (await import('../build-web.ts')).buildWeb()),
   },
 };

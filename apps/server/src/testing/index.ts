@@ -1,3 +1,4 @@
+export { createOutbox } from '../features/accounts/testing/outbox.ts';
 export { startEmbeddedDatabase } from '../infra/embedded-database/index.ts';
 export * from './client.ts';
 export * from './clock.ts';

@@ -1,0 +1,7 @@
+import type { SeedStep } from '../world.ts';
+import { seedAccounts } from './accounts.ts';
+
+/** One step for each feature, run in this order. */
+export const SEED_STEPS: Record<string, SeedStep> = {
+  accounts: seedAccounts,
+};
