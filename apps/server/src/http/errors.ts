@@ -7,6 +7,8 @@ const MAX_FIELDS = 50;
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
 /** PostgreSQL's codes for a lost connection, a restart and too many clients, and the system's for no listener. */
 const DATABASE_DOWN = /^(08...|57P0[123]|53300|ECONNREFUSED|ECONNRESET)$/;
+/** pg gives these no code. */
+const POOL_FAILURE = /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying)/;
 /** Text with a NUL, or a number or date out of range, that a schema let through. */
 const UNSTORABLE_VALUE = /^(22021|22P05|22003|22007|22008)$/;
 
@@ -32,7 +34,7 @@ function toAppError(error: unknown, request: FastifyRequest): AppError {
   if (statusCode < 500 && String(code).startsWith('FST_')) return new AppError('invalid_input', message);
   if (request.raw.readableAborted || UNSTORABLE_VALUE.test(code)) return new AppError('invalid_input');
   if (DISK_FULL.test(code)) return new AppError('storage_full');
-  const unreachable = DATABASE_DOWN.test(code) || syscall === 'connect' || /^Connection terminated/.test(message);
+  const unreachable = DATABASE_DOWN.test(code) || syscall === 'connect' || POOL_FAILURE.test(message);
   return new AppError(unreachable ? 'unavailable' : 'internal');
 }
 

@@ -7,11 +7,15 @@ export async function runDueJobs({ db, jobs, clock }: Services): Promise<void> {
     // pg-boss goes by the database's clock. A job that failed in an earlier call is tried again without its delay.
     await sql`
       update pgboss.job set start_after = now() - interval '1 second'
-      where state = 'retry' or (state = 'created' and coalesce((data->>'runAt')::timestamptz <= ${clock.now()}, true))
+      where start_after >= now()
+        and (state = 'retry' or (state = 'created' and (data->>'runAt')::timestamptz <= ${clock.now()}))
     `.execute(db);
-    const results = (await Promise.all(LANES.map((lane) => jobs.runBatch(lane)))).flat();
-    for (const result of results) if (result.status === 'rejected') throw result.reason;
-    ran = results.length > 0;
+    ran = false;
+    for (const lane of LANES) {
+      const outcome = await jobs.runNext(lane);
+      if (outcome?.status === 'failed') throw outcome.error;
+      ran ||= outcome !== undefined;
+    }
   }
 }
 

@@ -6,6 +6,11 @@ import { MIN_SECRET_LENGTH } from './secret.ts';
 const PORT_MESSAGE = 'must be a whole number from 0 to 65535';
 const path = z.string().transform((value) => resolve(value));
 const list = z.string().transform((value) => value.split(/[\s,]+/).filter(Boolean));
+const network = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const proxies = list.refine(
+  (entries) => entries.every((entry) => network.safeParse(entry).success),
+  'must list addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8',
+);
 const origin = z
   .url({ protocol: /^https?$/, error: 'must be an address such as https://dive.example.org', abort: true })
   .refine((url) => new URL(url).pathname === '/', 'must have no path')
@@ -22,7 +27,7 @@ const settingsSchema = z
       .optional(),
     DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
     PUBLIC_URL: origin.optional(),
-    TRUST_PROXY: list.default([]),
+    TRUST_PROXY: proxies.default([]),
     SECRET: z.string().min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`).optional(),
     WEB_DIR: path.optional(),
     FLAGS_OFF: list.default([]),

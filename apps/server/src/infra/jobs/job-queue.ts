@@ -19,12 +19,14 @@ interface Envelope {
   runAt?: Date | undefined;
 }
 
+type Outcome = { status: 'done' } | { status: 'failed'; error: unknown };
+
 export class JobQueue {
   readonly #boss: PgBoss;
   readonly #clock: Clock;
   readonly #log: Log;
   readonly #workers = new Map<string, Worker>();
-  readonly #pollers = new Map<Lane | 'schedules', Poller>();
+  readonly #pollers = new Map<Poller, Lane | 'schedules'>();
 
   constructor(pool: pg.Pool, clock: Clock, log: Log) {
     this.#clock = clock;
@@ -41,13 +43,14 @@ export class JobQueue {
 
   /** The job exists if and only if `tx` commits. */
   async enqueue<Payload>(tx: Tx, job: Job<Payload>, payload: Payload, { runAt }: { runAt?: Date } = {}): Promise<void> {
-    const delayS = runAt ? Math.ceil((runAt.getTime() - this.#clock.now().getTime()) / 1000) : 0;
+    // pg-boss goes by real time, so what it is told is the wait.
+    const waitMs = runAt ? runAt.getTime() - this.#clock.now().getTime() : 0;
     await this.#boss.send(job.lane, { name: job.name, payload, runAt } satisfies Envelope, {
       ...RETRIES,
-      ...(delayS > 0 && { startAfter: delayS }),
+      ...(waitMs > 0 && { startAfter: new Date(Date.now() + waitMs) }),
       db: { executeSql: (text, values) => tx.executeQuery(CompiledQuery.raw(text, values)) },
     });
-    tx.afterCommit(() => this.#pollers.get(job.lane)?.wake());
+    if (waitMs <= 0) tx.afterCommit(() => this.#wake(job.lane));
   }
 
   register(worker: Worker): void {
@@ -68,11 +71,11 @@ export class JobQueue {
   startWorking(): void {
     const onError = (err: unknown): void => this.#log.error({ err }, 'The job queue failed');
     for (const lane of LANES) {
-      const step = async (): Promise<boolean> => (await this.runBatch(lane)).length > 0;
-      this.#pollers.set(lane, startPoller(step, POLL_MS, onError));
+      const step = async (): Promise<boolean> => (await this.runNext(lane)) !== undefined;
+      for (let slot = 0; slot < CONCURRENCY[lane]; slot++) this.#pollers.set(startPoller(step, POLL_MS, onError), lane);
     }
     const step = (): Promise<boolean> => this.enqueueSchedules().then(() => false);
-    this.#pollers.set('schedules', startPoller(step, MINUTE_S * 1000, onError));
+    this.#pollers.set(startPoller(step, MINUTE_S * 1000, onError), 'schedules');
   }
 
   /** Enqueues each schedule that no server has yet enqueued in its current period. */
@@ -83,29 +86,32 @@ export class JobQueue {
     }
   }
 
-  /** Runs a few of the jobs that are due, and tells how each went. */
-  async runBatch(lane: Lane): Promise<PromiseSettledResult<void>[]> {
-    const jobs = await this.#boss.fetch<Envelope>(lane, { batchSize: CONCURRENCY[lane] });
-    return Promise.allSettled(jobs.map((job) => this.#run(lane, job)));
+  /** Runs one job and tells how it went, or gives undefined if none is due. */
+  async runNext(lane: Lane): Promise<Outcome | undefined> {
+    const [job] = await this.#boss.fetch<Envelope>(lane);
+    if (!job) return undefined;
+    const { name, payload } = job.data;
+    try {
+      const worker = this.#workers.get(name);
+      // During an upgrade a newer server may have enqueued it, and can take it on a later try.
+      if (!worker) throw new Error(`No worker is named ${name}.`);
+      await worker.run(payload);
+    } catch (error) {
+      this.#log.error({ err: error, job: name, jobId: job.id }, 'A job failed');
+      await this.#boss.fail(lane, job.id);
+      return { status: 'failed', error };
+    }
+    await this.#boss.complete(lane, job.id);
+    return { status: 'done' };
   }
 
   /** Waits for the jobs that are running. */
   async close(): Promise<void> {
-    await Promise.all([...this.#pollers.values()].map((poller) => poller.stop()));
+    await Promise.all([...this.#pollers.keys()].map((poller) => poller.stop()));
     await this.#boss.stop({ graceful: false });
   }
 
-  async #run(lane: Lane, { id, data }: PgBoss.Job<Envelope>): Promise<void> {
-    try {
-      const worker = this.#workers.get(data.name);
-      // During an upgrade a newer server may have enqueued it, and can take it on a later try.
-      if (!worker) throw new Error(`No worker is named ${data.name}.`);
-      await worker.run(data.payload);
-      await this.#boss.complete(lane, id);
-    } catch (err) {
-      this.#log.error({ err, job: data.name, jobId: id }, 'A job failed');
-      await this.#boss.fail(lane, id);
-      throw err;
-    }
+  #wake(lane: Lane): void {
+    for (const [poller, itsLane] of this.#pollers) if (itsLane === lane) poller.wake();
   }
 }
