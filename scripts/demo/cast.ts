@@ -6,7 +6,7 @@ export const DEMO_PASSWORD = 'blue-water-demo';
 export interface Character {
   profile: Profile;
   avatar: Subject;
-  /** What this account is good for trying. Those that have one are printed at the start. */
+  /** What this account is good for trying. Those that have one are offered for signing in. */
   role?: string;
 }
 
@@ -55,3 +55,11 @@ export const CAST_NAMES = Object.keys(CAST) as CastName[];
 export function emailOf(name: CastName): string {
   return `${name}@demo.example`;
 }
+
+/** The accounts that the terminal and the sign-in screen offer. */
+export const DEMO_ACCOUNTS = CAST_NAMES.flatMap((name) => {
+  const { role, profile } = CAST[name];
+  return role
+    ? [{ email: emailOf(name), password: DEMO_PASSWORD, displayName: profile.displayName, description: role }]
+    : [];
+});

@@ -1,19 +1,18 @@
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
-import { type Environment, StartupError, startServer } from '@scuba-social/server';
+import { StartupError, startServer } from '@scuba-social/server';
 import { runUntilSignalled } from '../../apps/cli/src/signals.ts';
 import { outputFolder } from '../support/builds.ts';
 import { prepare, ROOT } from '../support/install.js';
-import { LOCAL_PROVIDERS } from '../support/local-providers.ts';
-import { CAST, CAST_NAMES, DEMO_PASSWORD, emailOf } from './cast.ts';
+import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './cast.ts';
 import { seedDemo } from './seed.ts';
+import { demoSettings } from './settings.ts';
 
-const { DATA_DIR, HOST, PORT, PUBLIC_URL, TRUST_PROXY, LOG_LEVEL = 'warn' } = process.env;
+const { DATA_DIR } = process.env;
 const demoDir = DATA_DIR ? resolve(DATA_DIR, 'demo') : join(ROOT, 'data-demo');
 const worldDir = join(demoDir, 'world');
-// Only these settings pass, so the demo can never touch a real database, bucket or provider.
-const env: Environment = { ...LOCAL_PROVIDERS, DEMO: '1', HOST, PORT, PUBLIC_URL, TRUST_PROXY, LOG_LEVEL };
+const env = demoSettings(process.env);
 
 /** Made aside and renamed, so that an interrupted run is started afresh. */
 async function createWorld(signal: AbortSignal): Promise<void> {
@@ -29,13 +28,9 @@ async function createWorld(signal: AbortSignal): Promise<void> {
 }
 
 function describeDemo(url: string): string {
-  const accounts = CAST_NAMES.flatMap((name) => {
-    const { role } = CAST[name];
-    return role ? [`  ${role.padEnd(14)} ${emailOf(name)}`] : [];
-  });
   return [
     `\nThe demo is running at ${url}\n`,
-    ...accounts,
+    ...DEMO_ACCOUNTS.map(({ description, email }) => `  ${description.padEnd(14)} ${email}`),
     `  ${'Password'.padEnd(14)} ${DEMO_PASSWORD}\n`,
     `Everyone and everything in it is made up. To start afresh, stop it and delete ${demoDir}`,
   ].join('\n');

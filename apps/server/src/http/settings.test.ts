@@ -9,6 +9,7 @@ test('a flag is on unless it is switched off', async () => {
   expect(await server.signedOut.get('/api/settings')).toMatchObject({
     flags: { kelp: true, coral: false },
     demo: false,
+    demoAccounts: [],
   });
 });
 
