@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const DEEP = '#0A2540';
+const CAMERA_PURPOSE = 'Take photos of your dives and cards, and scan certification codes.';
 const APP_ID = process.env.APP_ID ?? 'social.scubadiving.app';
 
 // The server's address is EXPO_PUBLIC_SERVER_URL, which the build writes into the code.
@@ -14,7 +15,12 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: DEEP,
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: DEEP },
@@ -30,9 +36,24 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: 'Add photos to your dives and your profile.',
-        cameraPermission: 'Take photos for your dives and your profile.',
+        cameraPermission: CAMERA_PURPOSE,
         microphonePermission: false,
       },
+    ],
+    ['expo-camera', { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Find dive sites and reports near you.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-calendar', { calendarPermission: 'Add your bookings to your calendar.', remindersPermission: false }],
+    [
+      'react-native-ble-manager',
+      { bluetoothAlwaysPermission: 'Download dives from your dive computer.', neverForLocation: true },
     ],
   ],
 };
