@@ -9,8 +9,7 @@ import { afterAll, expect, test, vi } from 'vitest';
 import { visibleTo } from '../access/index.ts';
 import { blankPhoto, startTestServer } from '../testing/index.ts';
 import { type PhotoParent, requirePhotos } from './index.ts';
-import { RECHECK_S } from './sweep.ts';
-import { UNATTACHED_UPLOAD_S } from './upload.ts';
+import { RECHECK_S, UNATTACHED_UPLOAD_S } from './retention.ts';
 
 const attached = (photo) => sql`select from albums where albums.owner_id = ${photo.ownerId} and photo_id = ${photo.id}`;
 const album = { ownerId: sql.ref('albums.ownerId'), visibility: sql.ref('albums.visibility') };
@@ -168,13 +167,13 @@ test('sweeps what was never attached, and what has stayed detached, with its fil
     );
   for (const id of [kept, removed]) await attach({ id: ownerId }, id, 'private');
 
-  await sweepAfter(UNATTACHED_UPLOAD_S - 1);
-  expect(await remaining()).toEqual(new Set([loose, kept, removed]));
-  await sweepAfter(1);
+  await sweepAfter(RECHECK_S);
   await detach(removed);
   await sweepAfter(RECHECK_S);
-  expect(await remaining()).toEqual(new Set([kept, removed]));
+  expect(await remaining()).toEqual(new Set([loose, kept, removed]));
   await sweepAfter(RECHECK_S);
+  expect(await remaining()).toEqual(new Set([loose, kept]));
+  await sweepAfter(UNATTACHED_UPLOAD_S - 3 * RECHECK_S);
   expect(await remaining()).toEqual(new Set([kept]));
   expect(await filesOf({ id: ownerId })).toHaveLength(3);
 });

@@ -1,16 +1,13 @@
 import { sql } from 'kysely';
-import { DAY_S, type Services, secondsFromNow, transact } from '../infra/index.ts';
+import { type Services, secondsFromNow, transact } from '../infra/index.ts';
 import { discardFilesJob } from './files.ts';
 import type { PhotoParent } from './photo-parent.ts';
 import { mediaRow } from './queries.ts';
+import { LAST_HELD_S, RECHECK_S } from './retention.ts';
 
-export const RECHECK_S = 30 * DAY_S;
 const BATCH_SIZE = 500;
 
-/**
- * Deletes photos that nothing holds. One that was held must be found loose twice, a month apart, so that another
- * device can still undo its removal.
- */
+/** Deletes the photos that nothing has held for a while. */
 export async function sweepPhotos(
   { db, clock, jobs }: Pick<Services, 'db' | 'clock' | 'jobs'>,
   parents: PhotoParent[],
@@ -29,13 +26,16 @@ export async function sweepPhotos(
       const inBatch = sql<boolean>`media.file_id = any(${due.map((row) => row.fileId)})`;
       const loose = await tx
         .deleteFrom('media')
-        .where((eb) => eb.and([inBatch, eb('wasHeld', '=', false), eb.not(held)]))
+        .where((eb) => eb.and([inBatch, eb('keepUntil', '<=', clock.now()), eb.not(held)]))
         .returning(['ownerId', 'fileId'])
         .execute();
       if (loose.length > 0) await jobs.enqueue(tx, discardFilesJob, loose);
       await tx
         .updateTable('media')
-        .set({ wasHeld: held, checkAt: secondsFromNow(clock, RECHECK_S) })
+        .set({
+          keepUntil: sql`case when ${held} then ${secondsFromNow(clock, LAST_HELD_S)} else keep_until end`,
+          checkAt: secondsFromNow(clock, RECHECK_S),
+        })
         .where(inBatch)
         .execute();
       return due.length === BATCH_SIZE;

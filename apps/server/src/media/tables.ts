@@ -1,4 +1,3 @@
-import type { Generated } from 'kysely';
 import type { Migrations } from '../infra/index.ts';
 
 declare module '../infra/database/tables.ts' {
@@ -11,9 +10,10 @@ declare module '../infra/database/tables.ts' {
       width: number;
       height: number;
       uploadedAt: Date;
-      /** When the sweep next asks whether anything holds the photo, and what it last found. */
+      /** When the sweep next asks whether anything holds the photo. */
       checkAt: Date;
-      wasHeld: Generated<boolean>;
+      /** From when the sweep may delete it, if nothing does. */
+      keepUntil: Date;
     };
   }
 }
@@ -29,7 +29,7 @@ export const migrations: Migrations = {
       height integer not null,
       uploaded_at timestamptz not null,
       check_at timestamptz not null,
-      was_held boolean not null default false,
+      keep_until timestamptz not null,
       primary key (owner_id, id)
     );
     create index on media (check_at)`,

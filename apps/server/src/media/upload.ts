@@ -3,9 +3,7 @@ import { photoSizeSchema } from '@scuba-social/core/media';
 import { DAY_S, type Services, secondsFromNow, transact } from '../infra/index.ts';
 import { encodePhoto } from './encode.ts';
 import { discardFilesJob, fileKey } from './files.ts';
-
-/** A device drops its copy once the upload is acknowledged, and may sync the dive a whole season later. */
-export const UNATTACHED_UPLOAD_S = 180 * DAY_S;
+import { RECHECK_S, UNATTACHED_UPLOAD_S } from './retention.ts';
 
 export interface PhotoKey {
   ownerId: string;
@@ -18,10 +16,10 @@ export async function storePhoto(
   { ownerId, id }: PhotoKey,
   upload: Buffer,
 ): Promise<{ width: number; height: number }> {
-  const checkAt = secondsFromNow(clock, UNATTACHED_UPLOAD_S);
+  const keepUntil = secondsFromNow(clock, UNATTACHED_UPLOAD_S);
   const stored = await db
     .updateTable('media')
-    .set({ checkAt })
+    .set({ keepUntil })
     .where('ownerId', '=', ownerId)
     .where('id', '=', id)
     .returning(['width', 'height'])
@@ -35,8 +33,16 @@ export async function storePhoto(
   await Promise.all(photoSizeSchema.options.map((size) => providers.storage.put(fileKey(photo, size), files[size])));
   return db
     .insertInto('media')
-    .values({ ...photo, id, width, height, uploadedAt: clock.now(), checkAt })
-    .onConflict((conflict) => conflict.columns(['ownerId', 'id']).doUpdateSet({ checkAt }))
+    .values({
+      ...photo,
+      id,
+      width,
+      height,
+      uploadedAt: clock.now(),
+      checkAt: secondsFromNow(clock, RECHECK_S),
+      keepUntil,
+    })
+    .onConflict((conflict) => conflict.columns(['ownerId', 'id']).doUpdateSet({ keepUntil }))
     .returning(['width', 'height'])
     .executeTakeFirstOrThrow();
 }

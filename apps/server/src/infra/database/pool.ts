@@ -30,7 +30,11 @@ export function connectionOptions(url: string): pg.ClientConfig {
 export function createPool(url: string, size: number, log: Log): pg.Pool {
   const pool = new pg.Pool({ ...connectionOptions(url), max: size });
   // An `error` event with no listener would end the process. The pool drops the connection and opens another.
-  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'Lost a database connection')));
+  pool.on('connect', (client) =>
+    client.on('error', (err) => {
+      if (!pool.ending) log.warn({ err }, 'Lost a database connection');
+    }),
+  );
   pool.on('error', () => {});
   return pool;
 }
