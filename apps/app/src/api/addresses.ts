@@ -1,11 +1,12 @@
 import { ACCOUNT_PARAM } from '@scuba-social/core/accounts';
+import { LIVE_PATH } from '@scuba-social/core/live';
 import { connection } from './connection';
 import { authHeaders } from './identity.ts';
 
 export const serverUrl = connection.serverUrl;
 
 export function socketUrl(accountId: string): string {
-  return `${serverUrl.replace(/^http/, 'ws')}/api/socket?${ACCOUNT_PARAM}=${accountId}`;
+  return `${serverUrl.replace(/^http/, 'ws')}${LIVE_PATH}?${ACCOUNT_PARAM}=${accountId}`;
 }
 
 /** The live channel, signed in as the account. */
