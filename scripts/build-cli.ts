@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { build, type Plugin } from 'esbuild';
+import { type BuildOptions, build, type Plugin } from 'esbuild';
+import manifest from '../package.json' with { type: 'json' };
 import { ROOT } from './support/install.js';
 
 /** The folder from whose node_modules Node would load the package. */
@@ -22,8 +23,19 @@ const externalPackages: Plugin = {
   },
 };
 
+const DESTINATIONS = {
+  checkout: { plugins: [externalPackages] },
+  // An installed package gets only the root manifest's dependencies: those with native code or files of their own.
+  package: {
+    external: Object.keys(manifest.dependencies),
+    banner: {
+      js: "import { createRequire as __createRequire } from 'node:module'; const require = __createRequire(import.meta.url);",
+    },
+  },
+} satisfies Record<string, BuildOptions>;
+
 /** Bundles the `scuba-social` command and the server, one chunk for each lazily loaded command. */
-export async function buildCli(outdir: string): Promise<void> {
+export async function buildCli(outdir: string, destination: keyof typeof DESTINATIONS = 'checkout'): Promise<void> {
   await rm(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,
@@ -36,7 +48,7 @@ export async function buildCli(outdir: string): Promise<void> {
     target: 'node20',
     sourcemap: true,
     sourcesContent: false,
-    plugins: [externalPackages],
     logLevel: 'warning',
+    ...DESTINATIONS[destination],
   });
 }

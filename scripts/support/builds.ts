@@ -28,10 +28,15 @@ export function outputFolder(target: BuildTarget): string {
   return join(ROOT, 'dist', target);
 }
 
+/** Holds the hash of the sources from which the output was built. */
+export function stampFile(target: BuildTarget): string {
+  return `${outputFolder(target)}.hash`;
+}
+
 /** Builds the target unless its output was made from exactly today's sources. */
 export async function buildIfStale(target: BuildTarget): Promise<void> {
   const { title, inputs, build } = TARGETS[target];
-  const stamp = `${outputFolder(target)}.hash`;
+  const stamp = stampFile(target);
   const hash = hashSources(ROOT, [...COMMON_INPUTS, ...inputs]);
   if (existsSync(outputFolder(target)) && existsSync(stamp) && (await readFile(stamp, 'utf8')) === hash) return;
 

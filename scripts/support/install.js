@@ -61,5 +61,5 @@ export async function installIfStale() {
   }
   if (isInstalled(ROOT)) return;
   console.error('Installing packages…');
-  await prepare('npm', ['ci', '--include=dev', '--include=optional', '--loglevel=error']);
+  await prepare('npm', ['ci', '--include=dev', '--include=optional', '--no-dry-run', '--loglevel=error']);
 }

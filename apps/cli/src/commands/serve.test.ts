@@ -14,37 +14,40 @@ async function temporaryFolder(prefix) {
   return folder;
 }
 
-test('the bundled command serves, refuses a taken port or folder in one line, and stops its database', async () => {
-  // Inside the checkout, where the bundle finds its packages.
-  await mkdir(join(ROOT, 'dist'), { recursive: true });
-  const bundle = await temporaryFolder(join(ROOT, 'dist/test-'));
-  await buildCli(bundle);
-  const dataDir = await temporaryFolder(join(tmpdir(), 'scuba-serve-'));
-  function serve(PORT) {
-    const child = spawn(process.execPath, [join(bundle, 'main.js'), 'serve'], {
-      env: { PATH: process.env.PATH, PORT, DATA_DIR: dataDir },
-    });
-    const run = { child, stdout: '', stderr: '', closed: once(child, 'close') };
-    for (const stream of ['stdout', 'stderr']) child[stream].on('data', (chunk) => (run[stream] += chunk));
-    onTestFinished(async () => {
-      child.kill();
-      await run.closed;
-    });
-    return run;
-  }
+test.each(['checkout', 'package'])(
+  'the %s bundle serves, refuses a taken port or folder, and stops cleanly',
+  async (destination) => {
+    // Inside the checkout, where the bundle finds its packages.
+    await mkdir(join(ROOT, 'dist'), { recursive: true });
+    const bundle = await temporaryFolder(join(ROOT, 'dist/test-'));
+    await buildCli(bundle, destination);
+    const dataDir = await temporaryFolder(join(tmpdir(), 'scuba-serve-'));
+    function serve(PORT) {
+      const child = spawn(process.execPath, [join(bundle, 'main.js'), 'serve'], {
+        env: { PATH: process.env.PATH, PORT, DATA_DIR: dataDir },
+      });
+      const run = { child, stdout: '', stderr: '', closed: once(child, 'close') };
+      for (const stream of ['stdout', 'stderr']) child[stream].on('data', (chunk) => (run[stream] += chunk));
+      onTestFinished(async () => {
+        child.kill();
+        await run.closed;
+      });
+      return run;
+    }
 
-  const first = serve('0');
-  await expect.poll(() => first.stdout + first.stderr).toContain('is running at');
-  const url = new URL(/running at (\S+)/.exec(first.stdout)[1]);
-  expect((await fetch(new URL('/api/health', url))).status).toBe(200);
+    const first = serve('0');
+    await expect.poll(() => first.stdout + first.stderr).toContain('is running at');
+    const url = new URL(/running at (\S+)/.exec(first.stdout)[1]);
+    expect((await fetch(new URL('/api/health', url))).status).toBe(200);
 
-  const [samePort, sameFolder] = [serve(url.port), serve('0')];
-  expect(await samePort.closed).toEqual([1, null]);
-  expect(samePort.stderr).toMatch(new RegExp(`^error: .*${url.port}.*\n$`));
-  expect(await sameFolder.closed).toEqual([1, null]);
-  expect(sameFolder.stderr).toMatch(/^error: Another server is already using .*\n$/);
+    const [samePort, sameFolder] = [serve(url.port), serve('0')];
+    expect(await samePort.closed).toEqual([1, null]);
+    expect(samePort.stderr).toMatch(new RegExp(`^error: .*${url.port}.*\n$`));
+    expect(await sameFolder.closed).toEqual([1, null]);
+    expect(sameFolder.stderr).toMatch(/^error: Another server is already using .*\n$/);
 
-  first.child.kill('SIGTERM');
-  expect(await first.closed).toEqual([0, null]);
-  expect(existsSync(join(dataDir, 'database/cluster/postmaster.pid'))).toBe(false);
-});
+    first.child.kill('SIGTERM');
+    expect(await first.closed).toEqual([0, null]);
+    expect(existsSync(join(dataDir, 'database/cluster/postmaster.pid'))).toBe(false);
+  },
+);
