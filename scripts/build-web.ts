@@ -14,7 +14,8 @@ type SideFile = { bundle: string } | { copy: string };
  * or copied from a path under the repository's root.
  */
 const SIDE_FILES: Record<string, SideFile> = {
-  // 'NAME': { bundle: PATH } or { copy: PATH }
+  'sql-worker.js': { bundle: 'apps/app/src/platform/sql/sql.worker.ts' },
+  'wa-sqlite-async.wasm': { copy: 'node_modules/@journeyapps/wa-sqlite/dist/wa-sqlite-async.wasm' },
 };
 
 const COMPRESSIBLE = /\.(html|js|mjs|css|json|webmanifest|svg|ttf|wasm)$/;

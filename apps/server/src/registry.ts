@@ -1,5 +1,6 @@
 import type { Feature } from './feature.ts';
 import { accounts } from './features/accounts/index.ts';
+import { logbook } from './features/logbook/index.ts';
 import { places } from './features/places/index.ts';
 import { telemetry } from './features/telemetry/index.ts';
 
@@ -7,5 +8,6 @@ import { telemetry } from './features/telemetry/index.ts';
 export const features: Feature[] = [
   accounts,
   places,
+  logbook,
   telemetry,
 ];

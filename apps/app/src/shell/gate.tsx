@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
+import { createQueryClient } from '../account/index.ts';
 import { type Audience, RouteTable, type Target } from '../navigation/route-table.ts';
 import { RouteTableContext } from '../navigation/use-navigator.ts';
 import { useWantedScreen, wantScreen } from '../navigation/wanted-screen.ts';
@@ -13,7 +14,7 @@ import { routes } from './registry.ts';
 import { SignedIn } from './signed-in.tsx';
 
 function Visitor({ children }: { children: ReactNode }): ReactNode {
-  const [queries] = useState(() => new QueryClient());
+  const [queries] = useState(createQueryClient);
   return <QueryClientProvider client={queries}>{children}</QueryClientProvider>;
 }
 

@@ -1,8 +1,8 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
+import { AccountProvider } from '../account/index.ts';
+import { deviceModules } from './device-modules.ts';
 
 /** Wraps every signed-in screen, and is mounted anew for each account. */
 export function SignedIn({ children }: { children: ReactNode }): ReactNode {
-  const [queries] = useState(() => new QueryClient());
-  return <QueryClientProvider client={queries}>{children}</QueryClientProvider>;
+  return <AccountProvider modules={deviceModules}>{children}</AccountProvider>;
 }

@@ -1,4 +1,5 @@
 export * from './database.ts';
+export * from './lists.ts';
 export * from './migrate.ts';
 export * from './page.ts';
 export * from './pool.ts';

@@ -1,0 +1,108 @@
+import { type Dive, type DiveChange, diffDives, type Mutation, type MutationResult } from '@scuba-social/core/logbook';
+import { dequal } from 'dequal';
+import type { Transaction } from '../../../account/device-store.ts';
+import type { PhotoStore } from '../../../account/photo-store.ts';
+import { dropAttachments, profileIdsOf, resendAttachments } from './attachments.ts';
+import { createMutation, diveOutbox, editMutation, replaceMutations, replay, squash } from './dive-outbox.ts';
+import { readDives, type StoredDive, writeDives, writeRevisions } from './dive-table.ts';
+import { wantProfiles } from './profile-table.ts';
+import { LOGBOOK_TOPIC } from './schema.ts';
+
+type Rejection = Extract<MutationResult, { status: 'rejected' }>;
+
+/** Replaces what is pending on these dives by the dives themselves, whole. */
+export async function offerDives(tx: Transaction, photos: PhotoStore, ids: readonly string[]): Promise<void> {
+  const dives = [...(await readDives(tx, ids)).values()].map(({ dive }) => dive);
+  const pending = [...(await diveOutbox.bySubject(tx, ids)).values()].flat();
+  await replaceMutations(tx, pending, dives.map(createMutation));
+  await resendAttachments(tx, photos, dives);
+}
+
+async function applyRejection(
+  tx: Transaction,
+  photos: PhotoStore,
+  diveId: string,
+  rejection: Rejection,
+): Promise<void> {
+  const pending = (await diveOutbox.bySubject(tx, [diveId])).get(diveId) ?? [];
+  if (pending[0]?.id !== rejection.id) return;
+  // The dive was deleted for good elsewhere while this device was changing it. The change wins.
+  if (rejection.code === 'missing') return offerDives(tx, photos, [diveId]);
+  const squashed = squash(diveId, pending);
+  if (squashed.length < pending.length) return replaceMutations(tx, pending, squashed);
+  await diveOutbox.reject(tx, rejection.id, rejection.reason);
+}
+
+export async function applyResults(
+  tx: Transaction,
+  photos: PhotoStore,
+  sent: readonly Mutation[],
+  results: readonly MutationResult[],
+): Promise<void> {
+  if (results.length === 0) return;
+  await diveOutbox.remove(
+    tx,
+    results.filter((result) => result.status !== 'rejected'),
+  );
+  const diveIds = new Map(sent.map((mutation) => [mutation.id, mutation.diveId]));
+  for (const result of results) {
+    const diveId = diveIds.get(result.id);
+    if (diveId && result.status === 'rejected') await applyRejection(tx, photos, diveId, result);
+  }
+  tx.changed(LOGBOOK_TOPIC);
+}
+
+/**
+ * A restored server can hold an older revision of a dive than this device has seen. What it lacks becomes an edit, in
+ * place of the pending ones, which it includes.
+ */
+async function offerNewerRevision(
+  tx: Transaction,
+  photos: PhotoStore,
+  onServer: Dive,
+  onDevice: Dive,
+  pending: readonly Mutation[],
+): Promise<Mutation[]> {
+  const edit = diffDives(onServer, onDevice);
+  const offered = edit ? [editMutation(onDevice.id, edit)] : [];
+  await replaceMutations(tx, pending, offered);
+  await resendAttachments(tx, photos, [onDevice]);
+  return offered;
+}
+
+export async function applyChanges(
+  tx: Transaction,
+  photos: PhotoStore,
+  changes: readonly DiveChange[],
+  recovering: boolean,
+): Promise<void> {
+  if (changes.length === 0) return;
+  const ids = changes.map((change) => change.id);
+  const stored = await readDives(tx, ids);
+  const pendingById = await diveOutbox.bySubject(tx, ids);
+  const changed: StoredDive[] = [];
+  const confirmed: StoredDive[] = [];
+  const removed: Dive[] = [];
+
+  for (const { id, dive: onServer, revision, binnedAt } of changes) {
+    const onDevice = stored.get(id);
+    let pending = pendingById.get(id) ?? [];
+    if (recovering && onDevice && onDevice.revision > revision) {
+      if (onServer) pending = await offerNewerRevision(tx, photos, onServer, onDevice.dive, pending);
+      else {
+        await offerDives(tx, photos, [id]);
+        continue;
+      }
+    }
+    // A tombstone waits until the server has answered what is pending.
+    if (!onServer && pending.length > 0) continue;
+    const dive = replay(onServer, pending);
+    if (dive) (dequal(dive, onDevice?.dive) ? confirmed : changed).push({ dive, revision, binnedAt });
+    else if (onDevice) removed.push(onDevice.dive);
+  }
+
+  await writeDives(tx, { put: changed, removeIds: removed.map((dive) => dive.id) });
+  await writeRevisions(tx, confirmed);
+  await wantProfiles(tx, profileIdsOf(changed.map(({ dive }) => dive)));
+  await dropAttachments(tx, photos, removed);
+}

@@ -1,0 +1,2 @@
+export { showPhotoBytes } from './photo-uri';
+export type { ShownPhoto } from './types.ts';

@@ -1,0 +1,2 @@
+export { openDriver } from './driver';
+export type { SqlDriver, SqlRow, SqlValue } from './types.ts';

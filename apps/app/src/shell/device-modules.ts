@@ -1,0 +1,7 @@
+import type { DeviceModule } from '../account/index.ts';
+import { logbookModule } from '../features/logbook/store/logbook.ts';
+
+// biome-ignore format: one line for each feature that keeps tables on the device
+export const deviceModules: DeviceModule[] = [
+  logbookModule,
+];

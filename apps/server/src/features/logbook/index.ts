@@ -1,0 +1,20 @@
+import type { Feature } from '../../feature.ts';
+import { DAY_S, HOUR_S, onSchedule } from '../../infra/index.ts';
+import { emptyBins } from './bin.ts';
+import { divePhotos } from './photos.ts';
+import { sweepProfiles } from './profiles.ts';
+import { routes } from './routes.ts';
+import { migrations } from './tables.ts';
+
+export { OpenLog } from './open-log.ts';
+export { type DiveRecord, findDives, isLoggedDive, withDiveRows } from './read-dives.ts';
+
+export const logbook: Feature = {
+  migrations,
+  routes,
+  photoParents: [divePhotos],
+  workers: (services) => [
+    onSchedule('logbook.empty-bins', HOUR_S, () => emptyBins(services)),
+    onSchedule('logbook.sweep-profiles', DAY_S, () => sweepProfiles(services.db, services.clock)),
+  ],
+};
