@@ -1,2 +1,3 @@
+export * from './merge.ts';
 export * from './search.ts';
 export * from './species.ts';
