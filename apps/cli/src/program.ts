@@ -24,5 +24,15 @@ export function createProgram(): Command {
     )
     .action(async (files, options) => (await import('./commands/convert.ts')).convert(files, options));
 
+  program
+    .command('directory')
+    .description('manage the directory of dive sites and species')
+    .command('import')
+    .description('merge sites and species into the directory (settings: DATA_DIR, DATABASE_URL)')
+    .argument('<files...>', "Overpass JSON, GeoJSON, CSV, GBIF's species list, or JSON lists of sites and species")
+    .option('--credit <text>', 'the line to show for these files under Data sources')
+    .option('--credit-url <url>', 'where that line links to')
+    .action(async (files, options) => (await import('./commands/directory-import.ts')).directoryImport(files, options));
+
   return program;
 }

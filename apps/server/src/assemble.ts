@@ -1,4 +1,5 @@
 import type { FastifyInstance, FastifyServerFactory } from 'fastify';
+import { sql } from 'kysely';
 import type { Feature } from './feature.ts';
 import { createAuthenticator } from './features/accounts/index.ts';
 import { buildApp } from './http/app.ts';
@@ -7,12 +8,13 @@ import {
   createServices,
   HOUR_S,
   type Log,
-  type Migrations,
+  migrate,
   type NoticeChannel,
   onSchedule,
   rateLimitMigrations,
   type ServiceOverrides,
   type Services,
+  StartupError,
 } from './infra/index.ts';
 import { createMediaFeature } from './media/index.ts';
 import { features as registered } from './registry.ts';
@@ -26,7 +28,8 @@ export interface Assembly {
   app: FastifyInstance;
   services: Services;
   notices: NoticeChannel;
-  migrations: Migrations;
+  /** Migrates the database and loads what ships with the product. */
+  prepareDatabase(): Promise<void>;
 }
 
 const housekeeping: Feature = {
@@ -57,5 +60,12 @@ export async function assemble(
     serverFactory,
   });
   const migrations = Object.assign({}, ...features.map((feature) => feature.migrations));
-  return { app, services, notices, migrations };
+  async function prepareDatabase(): Promise<void> {
+    await sql`select 1`.execute(services.db).catch((cause: NodeJS.ErrnoException) => {
+      throw new StartupError(`Cannot connect to the database: ${cause.message || cause.code}`, { cause });
+    });
+    await migrate(services.db, migrations);
+    for (const feature of features) await feature.prepare?.(services);
+  }
+  return { app, services, notices, prepareDatabase };
 }

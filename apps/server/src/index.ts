@@ -1,3 +1,5 @@
+export { importDirectory } from './features/sites/index.ts';
 export { type Clock, type Environment, type Providers, type Services, StartupError } from './infra/index.ts';
 export { openApiDocument } from './openapi-document.ts';
 export { type RunningServer, type ServerOverrides, startServer } from './start-server.ts';
+export { withServices } from './with-services.ts';

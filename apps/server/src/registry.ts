@@ -2,6 +2,8 @@ import type { Feature } from './feature.ts';
 import { accounts } from './features/accounts/index.ts';
 import { logbook } from './features/logbook/index.ts';
 import { places } from './features/places/index.ts';
+import { reviewsOf } from './features/reviews/index.ts';
+import { siteReviews, sites } from './features/sites/index.ts';
 import { telemetry } from './features/telemetry/index.ts';
 
 // biome-ignore format: one line for each, so that additions merge
@@ -9,5 +11,7 @@ export const features: Feature[] = [
   accounts,
   places,
   logbook,
+  reviewsOf([siteReviews]),
+  sites,
   telemetry,
 ];

@@ -1,17 +1,7 @@
-import { sql } from 'kysely';
 import { type AssemblyOptions, assemble } from './assemble.ts';
 import { bindPort } from './http/port.ts';
 import { startEmbeddedDatabase } from './infra/embedded-database/index.ts';
-import {
-  createLog,
-  type Environment,
-  type Log,
-  loadSecret,
-  migrate,
-  readSettings,
-  type Services,
-  StartupError,
-} from './infra/index.ts';
+import { createLog, type Environment, type Log, loadSecret, readSettings, type Services } from './infra/index.ts';
 
 export interface ServerOverrides extends AssemblyOptions {
   log?: Log;
@@ -57,14 +47,11 @@ async function start(
 
   const secret = settings.secret ?? (await loadSecret(dataDir));
   const config = { ...settings, databaseUrl, secret, publicUrl: settings.publicUrl ?? port.url };
-  const { app, services, notices, migrations } = await assemble(config, log, overrides, () => port.server);
-  const { db, pool, jobs } = services;
+  const { app, services, notices, prepareDatabase } = await assemble(config, log, overrides, () => port.server);
+  const { pool, jobs } = services;
   stops.push(() => pool.end());
 
-  await sql`select 1`.execute(db).catch((cause: NodeJS.ErrnoException) => {
-    throw new StartupError(`Cannot connect to the database: ${cause.message || cause.code}`, { cause });
-  });
-  await migrate(db, migrations);
+  await prepareDatabase();
   await notices.open();
   stops.push(() => notices.close());
   await jobs.open();

@@ -16,7 +16,10 @@ export async function withServices<Result>(
   try {
     const secret = settings.secret ?? (await loadSecret(dataDir));
     const publicUrl = settings.publicUrl ?? `http://${host}:${port}`;
-    const { services, prepareDatabase } = await assemble({ ...settings, databaseUrl: database.url, secret, publicUrl }, log);
+    const { services, prepareDatabase } = await assemble(
+      { ...settings, databaseUrl: database.url, secret, publicUrl },
+      log,
+    );
     try {
       await prepareDatabase();
       return await work(services);

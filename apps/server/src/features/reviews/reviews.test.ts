@@ -9,7 +9,8 @@ afterAll(server.close);
 const [ana, ben] = [await server.signUp({ displayName: 'Ana' }), await server.signUp()];
 
 const pathOf = (key) => `/api/reviews/site/${starterSiteId(key)}`;
-const review = (diver, key, values) => diver.put(`${pathOf(key)}/mine`, { rating: 5, text: '', photoIds: [], ...values });
+const review = (diver, key, values) =>
+  diver.put(`${pathOf(key)}/mine`, { rating: 5, text: '', photoIds: [], ...values });
 
 test("a diver's second review replaces their first, and the rating follows", async () => {
   await Promise.all([review(ana, 'lundy', { rating: 1 }), review(ana, 'lundy', { rating: 2 })]);
@@ -17,10 +18,17 @@ test("a diver's second review replaces their first, and the rating follows", asy
   await review(ben, 'lundy', { rating: 5 });
 
   expect((await ben.get(pathOf('lundy'))).items).toMatchObject([{ rating: 5 }, { authorName: 'Ana', text: 'Seals!' }]);
-  expect(await ana.get(`${pathOf('lundy')}/summary`)).toMatchObject({ ratingAvg: 4.5, starCounts: [0, 0, 0, 1, 1], mine: { rating: 4 } });
+  expect(await ana.get(`${pathOf('lundy')}/summary`)).toMatchObject({
+    ratingAvg: 4.5,
+    starCounts: [0, 0, 0, 1, 1],
+    mine: { rating: 4 },
+  });
 
   await ana.delete(`${pathOf('lundy')}/mine`);
-  expect(await server.signedOut.get(`/api/sites/${starterSiteId('lundy')}`)).toMatchObject({ ratingAvg: 5, reviewCount: 1 });
+  expect(await server.signedOut.get(`/api/sites/${starterSiteId('lundy')}`)).toMatchObject({
+    ratingAvg: 5,
+    reviewCount: 1,
+  });
   await expect(server.signedOut.get(pathOf('lundy'))).rejects.toMatchObject({ code: 'unauthenticated' });
 });
 
@@ -41,6 +49,8 @@ test('a hidden review and its photo are gone for others, even after an edit', as
 
 test("refuses a rating out of range, another's photo, and an unknown target", async () => {
   await expect(review(ana, 'zenobia', { rating: 6 })).rejects.toMatchObject({ code: 'invalid_input' });
-  await expect(review(ana, 'zenobia', { photoIds: [await ben.uploadPhoto()] })).rejects.toMatchObject({ code: 'invalid_input' });
+  await expect(review(ana, 'zenobia', { photoIds: [await ben.uploadPhoto()] })).rejects.toMatchObject({
+    code: 'invalid_input',
+  });
   await expect(ana.get(`/api/reviews/site/${newId()}`)).rejects.toMatchObject({ code: 'not_found' });
 });

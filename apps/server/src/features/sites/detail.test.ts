@@ -32,7 +32,15 @@ test('only public, logged dives change a site page or a species search, even for
   const before = await look();
   const photos = [{ id: await ana.uploadPhoto(), order: 0 }];
   const log = (day, values) =>
-    logDive(ana, { startAt: `2027-03-0${day}T09:00:00`, siteId, waterTempC: 2, visibilityM: 90, photos, sightings: [sighting('Mola mola')], ...values });
+    logDive(ana, {
+      startAt: `2027-03-0${day}T09:00:00`,
+      siteId,
+      waterTempC: 2,
+      visibilityM: 90,
+      photos,
+      sightings: [sighting('Mola mola')],
+      ...values,
+    });
 
   await log(1, { visibility: 'private' });
   await log(2, { visibility: 'friends' });
@@ -54,7 +62,11 @@ test('public dives give temperature by month, recent conditions, and how often e
   const log = (startAt, values) => logDive(ana, { startAt, siteId, visibility: 'public', ...values });
   const turtle = () => sighting('Chelonia mydas');
   await log('2026-08-01T09:00:00', { waterTempC: 26, visibilityM: 30, sightings: [turtle(), turtle()] });
-  await log('2025-08-31T23:30:00', { waterTempC: 28, utcOffsetMin: -600, sightings: [turtle(), sighting('Free text')] });
+  await log('2025-08-31T23:30:00', {
+    waterTempC: 28,
+    utcOffsetMin: -600,
+    sightings: [turtle(), sighting('Free text')],
+  });
   await log('2027-03-09T10:00:00', { waterTempC: 17, utcOffsetMin: 120 });
   await log('2027-03-09T14:00:00', {});
 
@@ -78,7 +90,14 @@ test('recorded conditions show until they are withdrawn', async () => {
   const readings = { waterTempC: 9, visibilityM: null, current: 'strong' } as const;
 
   await transact(db, (tx) =>
-    recordConditions(tx, live, { id, siteId, authorId: ana.id, source: 'report', observedAt: clock.now(), ...readings }),
+    recordConditions(tx, live, {
+      id,
+      siteId,
+      authorId: ana.id,
+      source: 'report',
+      observedAt: clock.now(),
+      ...readings,
+    }),
   );
   expect(await conditions()).toMatchObject({ ...readings, origins: { current: { source: 'report' } } });
 

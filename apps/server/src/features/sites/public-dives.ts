@@ -32,7 +32,11 @@ export const diveFiguresSchema = z.object({
   monthlyTemperatures: z.array(z.object({ month: z.int(), waterTempC: z.number(), diveCount: z.int() })),
 });
 
-export async function diveFiguresAt(db: Db, viewer: Viewer | null, siteId: string): Promise<z.infer<typeof diveFiguresSchema>> {
+export async function diveFiguresAt(
+  db: Db,
+  viewer: Viewer | null,
+  siteId: string,
+): Promise<z.infer<typeof diveFiguresSchema>> {
   const months = await publicDives(db, viewer)
     .select((eb) => [
       sql<number>`extract(month from dives.start_at)::int`.as('month'),
@@ -80,14 +84,18 @@ export async function newestDivePhotos(
   limit: number,
 ): Promise<{ ownerId: string; id: string }[]> {
   if (!viewer) return [];
-  return publicDives(db, viewer)
-    .innerJoin('divePhotos', 'divePhotos.diveId', 'dives.id')
-    // A dive can arrive before its photos do.
-    .innerJoin('media', (join) => join.onRef('media.ownerId', '=', 'dives.userId').onRef('media.id', '=', 'divePhotos.id'))
-    .select(['media.ownerId', 'media.id'])
-    .where('dives.siteId', '=', siteId)
-    .orderBy('dives.startAt', 'desc')
-    .orderBy('divePhotos.order')
-    .limit(limit)
-    .execute();
+  return (
+    publicDives(db, viewer)
+      .innerJoin('divePhotos', 'divePhotos.diveId', 'dives.id')
+      // A dive can arrive before its photos do.
+      .innerJoin('media', (join) =>
+        join.onRef('media.ownerId', '=', 'dives.userId').onRef('media.id', '=', 'divePhotos.id'),
+      )
+      .select(['media.ownerId', 'media.id'])
+      .where('dives.siteId', '=', siteId)
+      .orderBy('dives.startAt', 'desc')
+      .orderBy('divePhotos.order')
+      .limit(limit)
+      .execute()
+  );
 }

@@ -3,7 +3,7 @@ import { speciesSchema } from '@scuba-social/core/species';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Viewer } from '../../access/index.ts';
-import { anyOf, type Db } from '../../infra/index.ts';
+import type { Db } from '../../infra/index.ts';
 import { publicDives } from './public-dives.ts';
 
 const SPECIES_SHOWN = 30;
@@ -26,7 +26,11 @@ export async function speciesAt(db: Db, viewer: Viewer | null, site: Site): Prom
   const seenSpecies = await publicDives(db, viewer)
     .innerJoin('diveSightings', 'diveSightings.diveId', 'dives.id')
     .innerJoin('species', 'species.canonicalName', 'diveSightings.scientificName')
-    .select((eb) => ['species.canonicalName', 'species.commonName', eb.fn.count<number>('dives.id').distinct().as('seenCount')])
+    .select((eb) => [
+      'species.canonicalName',
+      'species.commonName',
+      eb.fn.count<number>('dives.id').distinct().as('seenCount'),
+    ])
     .where('dives.siteId', '=', site.id)
     .groupBy('species.canonicalName')
     .orderBy('seenCount', 'desc')
@@ -39,7 +43,7 @@ export async function speciesAt(db: Db, viewer: Viewer | null, site: Site): Prom
   const rows = await db
     .selectFrom('species')
     .select(['canonicalName', 'commonName', 'usageKey'])
-    .where('canonicalName', '=', anyOf([...site.species, ...surveyed]))
+    .where('canonicalName', '=', sql<string>`any(${[...site.species, ...surveyed]})`)
     .execute();
   const listed = new Map(rows.map((row) => [row.canonicalName, row]));
   const named = (canonicalName: string): z.infer<typeof namedSchema> => ({
@@ -63,7 +67,7 @@ export async function sitesWithSightings(db: Db, viewer: Viewer | null, canonica
     .innerJoin('sites', 'sites.id', 'dives.siteId')
     .select('sites.id')
     .where('sites.status', '=', 'listed')
-    .where('diveSightings.scientificName', '=', anyOf(canonicalNames))
+    .where('diveSightings.scientificName', '=', sql<string>`any(${canonicalNames})`)
     .union(db.selectFrom('siteSurveys').select('siteId as id').where('species', '&&', sql.val(canonicalNames)))
     .execute();
   return rows.map((row) => row.id);

@@ -6,10 +6,15 @@ import { siteInput } from './testing/index.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
-const [ana, ben, moderator] = [await server.signUp(), await server.signUp(), await server.signUp({ isModerator: true })];
+const [ana, ben, moderator] = [
+  await server.signUp(),
+  await server.signUp(),
+  await server.signUp({ isModerator: true }),
+];
 
 const addSite = (values) => ana.put(`/api/sites/${newId()}`, siteInput(values));
-const suggestionFor = async (id) => (await moderator.get('/api/site-suggestions')).items.find((item) => item.site.id === id);
+const suggestionFor = async (id) =>
+  (await moderator.get('/api/site-suggestions')).items.find((item) => item.site.id === id);
 const search = async (q) => (await ben.get(`/api/sites?q=${q}`)).total;
 
 test("a new site is its diver's alone until a moderator approves it", async () => {
@@ -22,7 +27,9 @@ test("a new site is its diver's alone until a moderator approves it", async () =
   await expect(ben.put(`/api/sites/${id}/favourite`)).rejects.toMatchObject({ code: 'not_found' });
   await expect(ben.put(`/api/sites/${id}`, siteInput())).rejects.toMatchObject({ code: 'not_allowed' });
   const suggestion = await suggestionFor(id);
-  await expect(ana.post(`/api/site-suggestions/${suggestion.id}/approve`)).rejects.toMatchObject({ code: 'not_allowed' });
+  await expect(ana.post(`/api/site-suggestions/${suggestion.id}/approve`)).rejects.toMatchObject({
+    code: 'not_allowed',
+  });
 
   await moderator.post(`/api/site-suggestions/${suggestion.id}/approve`);
 
@@ -54,13 +61,19 @@ test('a rejected site stays with its diver, who sees why', async () => {
   const { id } = await addSite({});
   await moderator.post(`/api/site-suggestions/${(await suggestionFor(id)).id}/reject`, { reason: 'This is a marina.' });
 
-  expect(await ana.get(`/api/sites/${id}`)).toMatchObject({ status: 'rejected', mySuggestion: { reason: 'This is a marina.' } });
+  expect(await ana.get(`/api/sites/${id}`)).toMatchObject({
+    status: 'rejected',
+    mySuggestion: { reason: 'This is a marina.' },
+  });
 });
 
 test('an approved correction changes only what it names, once', async () => {
   const id = starterSiteId('lundy');
   const before = await ben.get(`/api/sites/${id}`);
-  const correction = await ana.post(`/api/sites/${id}/corrections`, { changes: { maxDepthM: 35, lat: 51.2 }, note: '' });
+  const correction = await ana.post(`/api/sites/${id}/corrections`, {
+    changes: { maxDepthM: 35, lat: 51.2 },
+    note: '',
+  });
   expect(await ben.get(`/api/sites/${id}`)).toEqual(before);
 
   const approve = () => moderator.request('POST', `/api/site-suggestions/${correction.id}/approve`);
@@ -73,7 +86,9 @@ test('an approved correction changes only what it names, once', async () => {
 test('depths out of order and an empty correction are refused', async () => {
   const correct = (changes) => ana.post(`/api/sites/${starterSiteId('zenobia')}/corrections`, { changes, note: ' ' });
 
-  await expect(addSite({ minDepthM: 20, maxDepthM: 10 })).rejects.toMatchObject({ fields: { maxDepthM: expect.any(String) } });
+  await expect(addSite({ minDepthM: 20, maxDepthM: 10 })).rejects.toMatchObject({
+    fields: { maxDepthM: expect.any(String) },
+  });
   await expect(correct({ maxDepthM: 5 })).rejects.toMatchObject({ fields: { maxDepthM: expect.any(String) } });
   await expect(correct({})).rejects.toMatchObject({ fields: { note: expect.any(String) } });
 });

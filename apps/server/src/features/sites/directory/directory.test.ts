@@ -12,9 +12,21 @@ function record(key, given) {
   const { id: _, ...values } = makeSite({ id: '', ...given });
   return { source: key.split('-')[0], key, values };
 }
-const load = (...files) => importDirectory(server.db, files.map((file) => ({ sites: [], species: [], surveys: [], credits: [], ...file })));
+const load = (...files) =>
+  importDirectory(
+    server.db,
+    files.map((file) => ({ sites: [], species: [], surveys: [], credits: [], ...file })),
+  );
 const find = async (q) => (await get(`/api/sites?q=${q}`)).items;
-const species = (canonicalName, values) => ({ usageKey: null, scientificName: canonicalName, canonicalName, rank: 'SPECIES', commonName: null, otherNames: [], ...values });
+const species = (canonicalName, values) => ({
+  usageKey: null,
+  scientificName: canonicalName,
+  canonicalName,
+  rank: 'SPECIES',
+  commonName: null,
+  otherNames: [],
+  ...values,
+});
 
 test('a new server lists the starter sites under the ids that devices ship with', async () => {
   const answer = await server.signedOut.request('GET', '/api/directory/sites');
@@ -39,19 +51,30 @@ test('a record of a known site fills its gaps and overwrites nothing', async () 
   await load({ sites: [record('osm-node-1', values)] });
 
   expect(await find('yongala')).toMatchObject([
-    { ...values, id: starterSiteId('yongala'), name: 'SS Yongala', otherNames: [values.name], maxDepthM: 30, approxPosition: false },
+    {
+      ...values,
+      id: starterSiteId('yongala'),
+      name: 'SS Yongala',
+      otherNames: [values.name],
+      maxDepthM: 30,
+      approxPosition: false,
+    },
   ]);
 });
 
 test('namesakes stay apart when they are far off, or when one source lists both', async () => {
   const garden = (key, lat) => record(key, { name: 'Eelgrass Garden', lat, lng: 20 });
-  await load({ sites: [garden('osm-node-2', 10), garden('osm-node-3', 10.01), garden('wd-Q1', 10.011), garden('wd-Q2', 11)] });
+  await load({
+    sites: [garden('osm-node-2', 10), garden('osm-node-3', 10.01), garden('wd-Q1', 10.011), garden('wd-Q2', 11)],
+  });
 
   expect(await find('eelgrass')).toHaveLength(3);
 });
 
 test('importing again changes nothing, follows the source, and keeps a correction', async () => {
-  const file = (values) => ({ sites: [record('osm-node-4', { name: 'Tern Stack', lat: 5, lng: 5, minDepthM: 3, maxDepthM: 20, ...values })] });
+  const file = (values) => ({
+    sites: [record('osm-node-4', { name: 'Tern Stack', lat: 5, lng: 5, minDepthM: 3, maxDepthM: 20, ...values })],
+  });
   await load(file({}));
   const [{ id }] = await find('tern stack');
   const moderator = await server.signUp({ isModerator: true });
@@ -68,7 +91,9 @@ test('importing again changes nothing, follows the source, and keeps a correctio
 
 test('species merge by name or key, and surveys find their site whatever the order of the files', async () => {
   const credit = { text: 'Counts by a dive club.', url: null };
-  const surveys = [{ siteKey: 'osm-node-5', radiusKm: 10, surveyCount: 8, species: [{ name: 'Manta alfredi', seenCount: 3 }] }];
+  const surveys = [
+    { siteKey: 'osm-node-5', radiusKm: 10, surveyCount: 8, species: [{ name: 'Manta alfredi', seenCount: 3 }] },
+  ];
   const summary = await load(
     { surveys: [...surveys, { ...surveys[0], siteKey: 'osm-node-404' }], credits: [credit] },
     { sites: [record('osm-node-5', { name: 'Petrel Bank', lat: -40, lng: 60 })] },
