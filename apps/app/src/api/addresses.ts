@@ -1,5 +1,6 @@
 import { ACCOUNT_PARAM } from '@scuba-social/core/accounts';
 import { LIVE_PATH } from '@scuba-social/core/live';
+import { type PhotoSize, photoPath } from '@scuba-social/core/media';
 import { connection } from './connection';
 import { authHeaders } from './identity.ts';
 
@@ -14,8 +15,8 @@ export function openSocket(accountId: string): WebSocket {
   return connection.openSocket(socketUrl(accountId), authHeaders(accountId));
 }
 
-export function mediaUrl(ownerId: string, photoId: string): string {
-  return `${serverUrl}/media/${ownerId}/${photoId}.jpg`;
+export function mediaUrl(ownerId: string, photoId: string, size?: PhotoSize): string {
+  return serverUrl + photoPath(ownerId, photoId, size);
 }
 
 export interface MediaSource {
@@ -24,7 +25,7 @@ export interface MediaSource {
 }
 
 /** A photo as the `source` of an image. A browser sends its cookies by itself. */
-export function mediaSource(ownerId: string, photoId: string): MediaSource {
-  const uri = mediaUrl(ownerId, photoId);
+export function mediaSource(ownerId: string, photoId: string, size?: PhotoSize): MediaSource {
+  const uri = mediaUrl(ownerId, photoId, size);
   return connection.transport === 'bearer' ? { uri, headers: authHeaders() } : { uri };
 }

@@ -1,3 +1,3 @@
-export { beginSession, endSession, refreshSession, startSession } from './lifecycle.ts';
-export { updateMe } from './profile-changes.ts';
+export { beginSession, endSession, refreshSession, refreshSessionInBackground, startSession } from './lifecycle.ts';
+export { hasUnsentProfileChanges, updateMe } from './profile-changes.ts';
 export { type SessionState, type SessionStatus, useMe, useSession, useUnits } from './store.ts';

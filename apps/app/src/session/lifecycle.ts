@@ -1,7 +1,7 @@
-import NetInfo from '@react-native-community/netinfo';
 import type { NewSession } from '@scuba-social/core/accounts';
 import { AppState } from 'react-native';
 import { api, connection, dataOf } from '../api/index.ts';
+import { onOnlineChange } from '../platform/network/index.ts';
 import { rememberEnded, reportEnded } from './ended-sessions.ts';
 import { inTurn, isTemporary, sendProfileChanges } from './profile-changes.ts';
 import { readSavedSession, watchSavedSession } from './saved-session.ts';
@@ -13,7 +13,7 @@ export async function beginSession(session: NewSession): Promise<void> {
   await saveSession({ ...session, unsent: previous?.me.id === session.me.id ? previous.unsent : {}, expired: false });
   if (!previous) return;
   if (previous.sessionId !== session.sessionId) await rememberEnded(previous.sessionId);
-  refreshInBackground();
+  refreshSessionInBackground();
 }
 
 /** Drops the token from this device at once. The server is told now, or when it can next be reached. */
@@ -22,7 +22,7 @@ export async function endSession(): Promise<void> {
   if (session) await rememberEnded(session.sessionId);
   connection.dropCookie();
   await saveSession(null);
-  refreshInBackground();
+  refreshSessionInBackground();
 }
 
 async function fetchProfile(): Promise<void> {
@@ -39,7 +39,7 @@ export async function refreshSession(): Promise<void> {
   await inTurn(fetchProfile);
 }
 
-function refreshInBackground(): void {
+export function refreshSessionInBackground(): void {
   refreshSession().catch((error: unknown) => {
     if (!isTemporary(error)) throw error;
   });
@@ -56,12 +56,12 @@ async function restoreSession(): Promise<void> {
 /** Opens the cached session without waiting for the network, then keeps it current. Returns the way to stop. */
 export function startSession(): () => void {
   const restored = restoreSession();
-  const refresh = (): void => void restored.then(refreshInBackground);
+  const refresh = (): void => void restored.then(refreshSessionInBackground);
+  refresh();
 
   const stopWatching = watchSavedSession(() => void readSavedSession().then(showSession));
-  // NetInfo also reports the state at the moment of subscribing, which makes the first refresh.
-  const stopListening = NetInfo.addEventListener(({ isConnected }) => {
-    if (isConnected !== false) refresh();
+  const stopListening = onOnlineChange((online) => {
+    if (online) refresh();
   });
   const foreground = AppState.addEventListener('change', (state) => {
     if (state === 'active') refresh();

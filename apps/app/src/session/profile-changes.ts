@@ -12,9 +12,13 @@ function withoutSent(unsent: MePatch, sent: MePatch): MePatch {
   return Object.fromEntries(Object.entries(unsent).filter(([field, value]) => value !== sent[field as keyof MePatch]));
 }
 
+export function hasUnsentProfileChanges(): boolean {
+  return Object.keys(findSession()?.unsent ?? {}).length > 0;
+}
+
 async function sendUnsent(): Promise<void> {
   const session = findSession();
-  if (!session || Object.keys(session.unsent).length === 0) return;
+  if (!session || !hasUnsentProfileChanges()) return;
   const { sessionId, unsent: sent } = session;
   try {
     const me = await dataOf(apiFor(session.me.id).PATCH('/api/me', { body: sent }));

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 import { createQueryClient } from '../account/index.ts';
+import { ExpiredSessionNotice } from '../features/accounts/index.ts';
 import { type Audience, RouteTable, type Target } from '../navigation/route-table.ts';
 import { RouteTableContext } from '../navigation/use-navigator.ts';
 import { useWantedScreen, wantScreen } from '../navigation/wanted-screen.ts';
@@ -48,7 +49,9 @@ function AudienceNavigation({ audience, openingPath }: { audience: Audience; ope
         onStateChange={report}
       >
         <Scope>
-          <StackNavigator />
+          <ExpiredSessionNotice>
+            <StackNavigator />
+          </ExpiredSessionNotice>
         </Scope>
       </NavigationContainer>
     </RouteTableContext>

@@ -1,8 +1,10 @@
+import { accountRoutes } from '../features/accounts/index.ts';
 import type { Route } from '../navigation/define-routes.ts';
 import { notFoundRoute } from './not-found.tsx';
 
 /** One line for each feature. Tabs appear in this order. */
 export const routes: Route[] = [
   // Features
+  accountRoutes,
   notFoundRoute,
 ].flat();

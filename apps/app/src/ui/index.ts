@@ -17,6 +17,7 @@ export { PickerField } from './forms/picker-field.tsx';
 export { Select } from './forms/select.tsx';
 export { NumberField, SearchField, TextField } from './forms/text-field.tsx';
 export { CheckboxRow, CheckMark, SwitchRow } from './forms/toggles.tsx';
+export { useSubmit } from './forms/use-submit.tsx';
 export { Card } from './layout/card.tsx';
 export { ListGroup, ListRow } from './layout/list-row.tsx';
 export { PagedList } from './layout/paged-list.tsx';

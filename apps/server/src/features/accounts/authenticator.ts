@@ -1,11 +1,10 @@
-import { ACCOUNT_HEADER } from '@scuba-social/core/accounts';
 import type { Authenticator } from '../../access/index.ts';
 import type { Services } from '../../infra/index.ts';
 import { findCookieToken } from './session-cookies.ts';
 import { hashToken } from './sessions.ts';
 
 export function createAuthenticator({ db, clock }: Pick<Services, 'db' | 'clock'>): Authenticator {
-  return async ({ authorization, cookie, [ACCOUNT_HEADER]: accountId }) => {
+  return async ({ authorization, cookie }) => {
     const token = authorization === undefined ? findCookieToken(cookie) : authorization.match(/^Bearer (\S+)$/i)?.[1];
     if (!token) return null;
     const viewer = await db
@@ -15,6 +14,6 @@ export function createAuthenticator({ db, clock }: Pick<Services, 'db' | 'clock'
       .where('sessions.tokenHash', '=', hashToken(token))
       .where('sessions.expiresAt', '>', clock.now())
       .executeTakeFirst();
-    return viewer && (accountId === undefined || accountId === viewer.userId) ? viewer : null;
+    return viewer ?? null;
   };
 }

@@ -2,8 +2,7 @@ import { DAY_S, HOUR_S, type Mail } from '../../infra/index.ts';
 
 export const LINK_LIFE_S = { reset: HOUR_S, confirm: 7 * DAY_S };
 
-/** The token follows a `#`, so that it reaches no proxy's log and no `Referer` header. */
-const linkTo = (publicUrl: string, page: string, token: string): string => `${publicUrl}/${page}#token=${token}`;
+const linkTo = (publicUrl: string, page: string, token: string): string => `${publicUrl}/${page}?token=${token}`;
 
 // Neither mail holds anything that a user typed, so neither can carry a stranger's words to an address.
 

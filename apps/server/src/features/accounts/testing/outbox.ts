@@ -11,7 +11,7 @@ export function createOutbox() {
     },
     mailsTo: (address: string) => mails.filter(({ to }) => to === address),
     textsTo: (phone: string) => texts.filter(({ to }) => to === phone),
-    lastToken: (address: string) => mails.findLast(({ to }) => to === address)?.text.match(/#token=(\S+)/)?.[1] ?? '',
+    lastToken: (address: string) => mails.findLast(({ to }) => to === address)?.text.match(/token=(\S+)/)?.[1] ?? '',
     lastCode: (phone: string) => texts.findLast(({ to }) => to === phone)?.text.match(/\d{6}/)?.[0] ?? '',
   };
 }

@@ -1,0 +1,3 @@
+export { ExpiredSessionNotice } from './expired-session-notice.tsx';
+export { accountRoutes } from './routes.ts';
+export { VISIBILITY_OPTIONS } from './visibility-options.ts';

@@ -1,0 +1,50 @@
+import Mail from 'lucide-react-native/icons/mail';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { useMe } from '../../../session/index.ts';
+import { Badge, Card, ListGroup, ListRow, RadioList, Screen, Section, Text } from '../../../ui/index.ts';
+import { VISIBILITY_OPTIONS } from '../visibility-options.ts';
+import { DivesBeforeLogSetting } from './dives-before-log-setting.tsx';
+import { saveSetting } from './save-setting.ts';
+import { SignOutRow } from './sign-out-row.tsx';
+import { UnitsSetting } from './units-setting.tsx';
+
+export function SettingsScreen(): ReactNode {
+  const { defaultVisibility, email, emailConfirmed, phone } = useMe();
+  return (
+    <Screen title="Settings">
+      <Section title="Logbook">
+        <UnitsSetting />
+        <DivesBeforeLogSetting />
+      </Section>
+
+      <Section title="Default visibility">
+        <Card padding="none">
+          <RadioList
+            label="Default visibility"
+            options={VISIBILITY_OPTIONS}
+            value={defaultVisibility}
+            onChange={(chosen) => saveSetting({ defaultVisibility: chosen })}
+          />
+        </Card>
+        <Text variant="caption" color="muted">
+          For dives that you log from now on. Imported dives always start private.
+        </Text>
+      </Section>
+
+      <Section title="Account">
+        <ListGroup>
+          {email && (
+            <ListRow
+              icon={Mail}
+              title={email}
+              trailing={emailConfirmed ? null : <Badge label="Unconfirmed" tone="warning" />}
+            />
+          )}
+          {phone && <ListRow icon={Smartphone} title={phone} />}
+          <SignOutRow />
+        </ListGroup>
+      </Section>
+    </Screen>
+  );
+}
