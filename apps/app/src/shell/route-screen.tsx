@@ -52,7 +52,7 @@ export function RouteScreen({ route, routeKey }: { route: Route; routeKey: strin
   // A tab in the background stays mounted, and a browser's Tab key would otherwise walk through it.
   const hidden = Platform.OS === 'web' && !focused && { visibility: 'hidden' };
   return (
-    <View style={{ flex: 1, ...hidden }}>
+    <View testID={`screen-${route.name}`} style={{ flex: 1, ...hidden }}>
       <ScreenPlaceContext value={place}>
         <CrashBoundary>
           <LazyScreen route={route} />

@@ -4,7 +4,7 @@ const light = {
   sunken: '#ECE6D8',
   line: '#DDD5C3',
   /** The edge of a control, which needs a contrast of 3 where a hairline does not. */
-  outline: '#85909A',
+  outline: '#7E8A95',
   text: '#0B2239',
   muted: '#4F6272',
   deep: '#0A2540',
@@ -55,6 +55,7 @@ const onWater: Colors = {
   surface: '#12365A',
   sunken: '#1A4068',
   line: '#2A4F73',
+  outline: '#7593AD',
   text: '#FFFFFF',
   muted: '#B9CEDB',
   teal: '#5FD6D0',
