@@ -17,7 +17,7 @@
       #root { display: flex; }
       * { scrollbar-width: thin; scrollbar-color: #85909a80 transparent; }
       /* Drawn inside, so that no clipping hides it, and in a teal that stands out on sand and on deep water. */
-      :focus-visible { outline: 3px solid #12909c; outline-offset: -2px; }
+      :where(:focus-visible) { outline: 3px solid #12909c; outline-offset: -2px; }
     </style>
   </head>
   <body>

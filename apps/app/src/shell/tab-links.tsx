@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,12 +25,25 @@ function TabLink(props: { name: string; tab: TabDefinition; active: boolean; Fac
   const table = useRouteTable();
   const count = useBadge();
   if (!useVisible()) return null;
+
+  function open(): void {
+    const showTab = (): void => navigation.dispatch(actionFor(table, { name }));
+    const onTabs = (): boolean => navigation.getState()?.index === 0;
+    if (Platform.OS !== 'web' || onTabs()) {
+      showTab();
+      return;
+    }
+    // Done as one move, the new tab would overwrite the old one in the browser's history, and Back would leave the app.
+    navigation.dispatch(StackActions.popToTop());
+    setTimeout(() => onTabs() && showTab());
+  }
+
   return (
     <Touchable
       href={table.pathOf({ name })}
       aria-label={count ? `${tab.label}, ${count}` : tab.label}
       {...(Platform.OS === 'web' ? { 'aria-current': active && 'page' } : { role: 'tab', 'aria-selected': active })}
-      onPress={() => navigation.dispatch(actionFor(table, { name }))}
+      onPress={open}
       style={[styles.link, grow && styles.grow]}
     >
       <Face tab={tab} active={active} count={count} />
@@ -94,7 +107,7 @@ export function Sidebar({ screen }: { screen: string }): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <WaterBand style={[styles.sidebar, { paddingTop: insets.top }]}>
-      <Row gap="md" style={styles.brand}>
+      <Row role="banner" gap="md" style={styles.brand}>
         <Logo />
         <Text variant="title" style={styles.brandName}>
           Scuba Diving Social

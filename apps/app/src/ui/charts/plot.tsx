@@ -18,7 +18,7 @@ export default function Plot({ kind, data, width, height, formatValue }: PlotPro
   const { step, sections } = roundAxis(data.map((point) => point.value));
   const plotWidth = width - Y_AXIS_WIDTH;
   const slot = plotWidth / data.length;
-  const barWidth = Math.min(MAX_BAR_WIDTH, slot * 0.68);
+  const barWidth = Math.min(MAX_BAR_WIDTH, Math.ceil(slot * 0.66));
   const labelEvery = Math.ceil(X_LABEL_WIDTH / slot);
   const shared = {
     data: data.map(({ value }) => ({ value })),

@@ -86,7 +86,9 @@ export function Screen(props: ScreenProps): ReactNode {
             <View style={[column, styles.fill]}>{children}</View>
           </>
         )}
-        {floating ? <View style={[styles.floating, !footer && bottom]}>{floating}</View> : null}
+        {floating ? (
+          <View style={[styles.floating, !footer && { marginBottom: bottom.paddingBottom }]}>{floating}</View>
+        ) : null}
       </View>
       {footer ? (
         <View style={[styles.footer, bottom]}>
@@ -106,7 +108,13 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
   hero: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
   content: { flexGrow: 1, gap: space.xl, padding: space.lg, paddingBottom: space.xxl },
   clearOfFloating: { paddingBottom: 96 },
-  floating: { position: 'absolute', right: space.lg, bottom: space.lg, borderRadius: radius.control },
+  floating: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.lg,
+    borderRadius: radius.control,
+    boxShadow: '0 4px 14px rgba(6, 20, 31, 0.3)',
+  },
   footer: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },
   footerContent: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 }));
