@@ -22,6 +22,7 @@ export function createProgram(): Command {
       'what a spreadsheet column holds, such as "Tiefe=maxDepth"; repeatable',
       (choice, earlier: string[] = []) => [...earlier, choice],
     )
+    .option('--computer <model>', 'read each file as one raw dive of this computer, such as "Shearwater Teric"')
     .action(async (files, options) => (await import('./commands/convert.ts')).convert(files, options));
 
   program

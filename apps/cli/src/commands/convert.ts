@@ -29,6 +29,8 @@ export interface ConvertOptions {
   units?: Units;
   /** Each as `Header=field`. */
   column?: string[];
+  /** The model whose raw dives the files are. */
+  computer?: string;
 }
 
 function* writeJson(dives: ImportedDive[]): Iterable<string> {
@@ -76,12 +78,36 @@ async function load(path: string): Promise<LogbookFile> {
   }
 }
 
-function refusalOf(result: Exclude<LogbookResult, ReadLogbook>): string {
+/** A raw dive belongs to no logbook format. */
+type ReadFile = Omit<ReadLogbook, 'format' | 'sheet'> & Partial<Pick<ReadLogbook, 'format'>>;
+type Refusal = Exclude<LogbookResult, ReadLogbook>;
+
+async function readRawDives(files: LogbookFile[], computer: string): Promise<(ReadFile | Refusal)[]> {
+  const { ComputerError, parseRawDive, requireModel } = await import('@scuba-social/dive-io/computers');
+  const { model } = requireModel(computer);
+  return files.map(({ name, bytes }) => {
+    try {
+      return {
+        status: 'read',
+        name,
+        dives: [parseRawDive(bytes, { model })],
+        unreadable: [],
+        warnings: [],
+        notKept: [],
+      };
+    } catch (error) {
+      if (!(error instanceof ComputerError)) throw error;
+      return { status: 'failed', name, cause: `This cannot be read as a dive of the ${model}. ${error.message}` };
+    }
+  });
+}
+
+function refusalOf(result: Refusal): string {
   if (result.status === 'failed') return result.cause;
   return result.questions.map(({ message, option }) => `${message} Use ${FLAGS[option]}.`).join(' ');
 }
 
-function warningsOf({ dives, unreadable, warnings, notKept, format }: ReadLogbook): string[] {
+function warningsOf({ dives, unreadable, warnings, notKept, format }: ReadFile): string[] {
   return [
     ...warnings,
     ...(dives.length === 0 && format !== 'zip' ? ['The file holds no dives.'] : []),
@@ -103,9 +129,14 @@ async function print(chunks: Iterable<string>): Promise<void> {
 }
 
 /** Prints the dives of all the files as one log. A file that cannot be read makes the exit code 1 and costs no other. */
-export async function convert(paths: string[], { to, dateOrder, units, column = [] }: ConvertOptions): Promise<void> {
+export async function convert(paths: string[], options: ConvertOptions): Promise<void> {
+  const { to, dateOrder, units, column = [], computer } = options;
   const choices: SheetChoices = { dateOrder, units, columnsByName: Object.fromEntries(column.map(parseColumn)) };
-  const results = await readLogbooks(await Promise.all(paths.map(load)), { choicesFor: () => choices });
+  const files = await Promise.all(paths.map(load));
+  const results: (ReadFile | Refusal)[] =
+    computer === undefined
+      ? await readLogbooks(files, { choicesFor: () => choices })
+      : await readRawDives(files, computer);
   for (const result of results) {
     if (result.status === 'read') {
       for (const warning of warningsOf(result)) console.error(`warning: ${line(result.name, warning)}`);

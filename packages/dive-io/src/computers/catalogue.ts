@@ -1,5 +1,6 @@
 import { AppError } from '@scuba-social/core/errors';
 import type { ImportedDive } from '@scuba-social/core/logbook';
+import { ensure } from './computer-error.ts';
 import { toImportedDive } from './dive/index.ts';
 import { cressi } from './families/cressi/index.ts';
 import { divesoft } from './families/divesoft/index.ts';
@@ -66,8 +67,12 @@ export function requireModel(name: string): KnownModel {
   throw new AppError('invalid_input', `"${name}" is not a supported dive computer. ${advice}`);
 }
 
+/** No computer has more memory for all its dives. */
+const MAX_RAW_DIVE_MB = 16;
+
 /** Reads one raw dive. `serial` is used when the dive does not record its own. */
 export function parseRawDive(raw: Uint8Array, computer: { model: string; serial?: string }): ImportedDive {
   const { family, model } = requireModel(computer.model);
+  ensure(raw.length <= MAX_RAW_DIVE_MB * 2 ** 20, 'damaged', `it is larger than ${MAX_RAW_DIVE_MB} MB`);
   return toImportedDive(family.parse(raw, model), { ...computer, model });
 }

@@ -94,20 +94,19 @@ describe.each(named(FAKE_PROTOCOLS))('%s', (_name, fake) => {
         ? packet.map((byte, place) => (place === at % packet.length ? byte ^ 0x10 : byte))
         : packet;
 
-  if (fake.hasChecksums) test('a wrong checksum in any packet never lets a wrong byte in', () =>
-    atEveryPacket(async (at, rig) => {
-      expect([null, 'protocol', 'timeout']).toContain(await failureOf(rig.download(device, { fault: garble(at) })));
-      await expectCleanRetry(rig);
-    }),
-  );
-
-  else test('a garbled packet crashes nothing, and downloading all again mends it', () =>
-    atEveryPacket(async (at, rig) => {
-      await failureOf(rig.download(device, { fault: garble(at) }));
-      await rig.download(device, { everything: true });
-      expect(rig.contents).toEqual(expect.arrayContaining(contentsOf(raws)));
-    }),
-  );
+  if (fake.hasChecksums)
+    test('a wrong checksum in any packet never lets a wrong byte in', () =>
+      atEveryPacket(async (at, rig) => {
+        expect([null, 'protocol', 'timeout']).toContain(await failureOf(rig.download(device, { fault: garble(at) })));
+        await expectCleanRetry(rig);
+      }));
+  else
+    test('a garbled packet crashes nothing, and downloading all again mends it', () =>
+      atEveryPacket(async (at, rig) => {
+        await failureOf(rig.download(device, { fault: garble(at) }));
+        await rig.download(device, { everything: true });
+        expect(rig.contents).toEqual(expect.arrayContaining(contentsOf(raws)));
+      }));
 
   test('follows a long list over its pages', async () => {
     const long = fake.load(shortDives(120));

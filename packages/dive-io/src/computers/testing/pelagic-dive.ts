@@ -80,7 +80,11 @@ export function encodePelagicDive(
   };
   // The date and the place share bytes.
   const place = block(headerBytes, placeFields(model, start, profileBytes));
-  const header = block(headerBytes, { ...dateFields(plan, model.date), ...settings[kind ?? 'classic'], ...options.header });
+  const header = block(headerBytes, {
+    ...dateFields(plan, model.date),
+    ...settings[kind ?? 'classic'],
+    ...options.header,
+  });
   const footer = block(
     footerBytes,
     kind ? { 10: le(feet(plan.maxDepthM) * 10) } : { 4: le(feet(plan.maxDepthM) * 16) },

@@ -7,7 +7,8 @@ import { MODE } from './layouts.ts';
 
 const NEPTO = { model: 'Cressi Nepto' };
 const word = (kind: number, value: number) => value * 4 + kind;
-const read = (options: Parameters<typeof encodeCressiDive>[1]) => parseRawDive(encodeCressiDive(PLAN, options).raw, NEPTO);
+const read = (options: Parameters<typeof encodeCressiDive>[1]) =>
+  parseRawDive(encodeCressiDive(PLAN, options).raw, NEPTO);
 
 test('a long time at the surface gives two samples, of which the later has the temperature', () => {
   const words = [word(0, 2048 + 15), word(3, 215), word(2, 60), word(2, 3)];

@@ -4,12 +4,17 @@ import { depthsOf, mixesOf, PLAN } from '../../testing/dive-views.ts';
 import { le } from '../../testing/fake-computer.ts';
 import { encodeDivesoftDive, divesoftRecord as record } from '../../testing/fake-divesoft.ts';
 
-const read = (records: Uint8Array[]) => parseRawDive(encodeDivesoftDive(PLAN, 2, records), { model: 'Divesoft Liberty' });
+const read = (records: Uint8Array[]) =>
+  parseRawDive(encodeDivesoftDive(PLAN, 2, records), { model: 'Divesoft Liberty' });
 const depth = (tSec: number, cm: number) => record(0, 1, tSec, le(cm));
-const tank = (o2Pct: number, transmitter: number, gasNumber: number) => record(6, 7, 0, [o2Pct, 0, ...le(30), 0, 0, transmitter, gasNumber]);
+const tank = (o2Pct: number, transmitter: number, gasNumber: number) =>
+  record(6, 7, 0, [o2Pct, 0, ...le(30), 0, 0, transmitter, gasNumber]);
 
 test('the later record of a second stands, and one that is slightly late is left out', () => {
-  expect(depthsOf(read([depth(10, 100), depth(10, 120), depth(5, 900), depth(11, 130)]))).toEqual([[10, 1.2], [11, 1.3]]);
+  expect(depthsOf(read([depth(10, 100), depth(10, 120), depth(5, 900), depth(11, 130)]))).toEqual([
+    [10, 1.2],
+    [11, 1.3],
+  ]);
 });
 
 test('a greater step back is damage', () => {

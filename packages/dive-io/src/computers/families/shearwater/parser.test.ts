@@ -10,7 +10,8 @@ function read(records: Uint8Array[], model = 'Shearwater Perdix 2') {
   const blanks = [0x10, 0x11, 0x12, 0x13, 0x14, 0x20, 0x21, 0x22, 0x23, 0x24].map((type) => makeRecord(type));
   return parseRawDive(join([...blanks, ...records]), { model });
 }
-const settings = (mode: number, version: number, enabled = 0) => makeRecord(0x14, { 1: [mode], 16: [version, ...be(enabled, 2)] });
+const settings = (mode: number, version: number, enabled = 0) =>
+  makeRecord(0x14, { 1: [mode], 16: [version, ...be(enabled, 2)] });
 
 test('feet and Fahrenheit become metric, and only a Teric knows its offset from UTC', () => {
   const records = [
@@ -19,7 +20,10 @@ test('feet and Fahrenheit become metric, and only a Teric knows its offset from 
     makeRecord(0x15, { 23: be(2000, 2), 26: be(-300, 4), 30: [1] }),
     makeRecord(0x01, { 1: be(1000, 2), 12: [0x10], 14: [50] }),
   ];
-  expect(read(records, 'Shearwater Teric')).toMatchObject({ utcOffsetMin: -240, samples: [{ tSec: 2, depthM: 30.48, tempC: 10 }] });
+  expect(read(records, 'Shearwater Teric')).toMatchObject({
+    utcOffsetMin: -240,
+    samples: [{ tSec: 2, depthM: 30.48, tempC: 10 }],
+  });
   expect(read(records).utcOffsetMin).toBeNull();
 });
 
@@ -57,16 +61,34 @@ test('a freedive has its depth from the pressure, and no gas', () => {
     settings(7, 14, 0b1),
     makeRecord(0x02, { 1: be(1981, 2), 9: be(2961, 2) }),
   ]);
-  expect([depthsOf(dive), dive.tanks]).toEqual([[[10, 10.003], [20, 19.997]], []]);
+  expect([depthsOf(dive), dive.tanks]).toEqual([
+    [
+      [10, 10.003],
+      [20, 19.997],
+    ],
+    [],
+  ]);
 });
 
 test('a position counts only with a fix', () => {
-  const at = (fix: number) => read([settings(6, 17), makeRecord(0x19, { 16: [fix], 21: [...be(-827_500, 4), ...be(11_559_300, 4)] })]).position;
+  const at = (fix: number) =>
+    read([settings(6, 17), makeRecord(0x19, { 16: [fix], 21: [...be(-827_500, 4), ...be(11_559_300, 4)] })]).position;
   expect([at(3), at(0)]).toEqual([{ lat: -8.275, lng: 115.593 }, null]);
 });
 
 test('the older layout has whole units and minutes', () => {
-  const raw = join([block(128, { 0: [0xff, 0xff], 20: [21] }), block(32, { 0: be(125, 2), 11: [0x10] }), block(32), block(128, { 4: [0, 13, 0, 40] }), block(128, { 0: [0xff, 0xfd, 0xab] })]);
+  const raw = join([
+    block(128, { 0: [0xff, 0xff], 20: [21] }),
+    block(32, { 0: be(125, 2), 11: [0x10] }),
+    block(32),
+    block(128, { 4: [0, 13, 0, 40] }),
+    block(128, { 0: [0xff, 0xfd, 0xab] }),
+  ]);
   const dive = parseRawDive(raw, { model: 'Shearwater Petrel 2' });
-  expect(dive).toMatchObject({ maxDepthM: 13, durationS: 2400, computerSerial: 'AB000000', samples: [{ tSec: 10, depthM: 12.5 }] });
+  expect(dive).toMatchObject({
+    maxDepthM: 13,
+    durationS: 2400,
+    computerSerial: 'AB000000',
+    samples: [{ tSec: 10, depthM: 12.5 }],
+  });
 });

@@ -7,7 +7,11 @@ import { encodeSuuntoDive, field, item } from '../../testing/fake-suunto.ts';
 const read = (more: Uint8Array[]) => parseRawDive(encodeSuuntoDive(PLAN, more), { model: 'Suunto D5' });
 
 test('a time without a depth moves the clock and makes no sample', () => {
-  const dive = read([item(2, le(1500)), item(1, [...le(1000), ...le(0xffff), 0, 0]), item(1, [...le(250), ...le(80), ...le(-3000)])]);
+  const dive = read([
+    item(2, le(1500)),
+    item(1, [...le(1000), ...le(0xffff), 0, 0]),
+    item(1, [...le(250), ...le(80), ...le(-3000)]),
+  ]);
   expect([dive.durationS, dive.samples.slice(6)]).toEqual([62, [{ tSec: 62.75, depthM: 0.8, tempC: null }]]);
 });
 
