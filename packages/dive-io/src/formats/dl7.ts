@@ -3,7 +3,7 @@ import type { ImportedDive, Tank } from '@scuba-social/core/logbook';
 import { psiToBar, roundTo, tankLitres } from '@scuba-social/core/units';
 import { completeDive, type StatedDive } from './reading/complete.ts';
 import type { Entry } from './reading/entry.ts';
-import { type Log, type Steps, unreadable } from './reading/log.ts';
+import { CUT_SHORT, type Log, type Steps, unreadable } from './reading/log.ts';
 import { type FileUnit, findMeasure } from './reading/measures.ts';
 import { NOT_KEPT } from './reading/not-kept.ts';
 import { Profile } from './reading/profile.ts';
@@ -126,8 +126,8 @@ function readDive(
   const end = findStart(trailer?.[ZDT.end] ?? '');
   const durationS = end ? wallClockSeconds(end.startAt) - wallClockSeconds(start.startAt) : 0;
   if (!end) {
-    entry.flag('The entry is cut short, so some of it may be missing.');
-    log.warnings.add('The file is cut short or damaged. What could be read was kept.');
+    entry.flag(CUT_SHORT.entry);
+    log.warnings.add(CUT_SHORT.file);
   }
   if (Number(header[ZDH.airTemperature])) log.notKept.add(NOT_KEPT.airTemperature);
   const { profile, gasesBreathed } = readRows(rows, units, entry, log);
@@ -181,4 +181,5 @@ export function* readDl7(text: string, log: Log): Steps {
     if (++lineCount % LINES_PER_STEP === 0) yield match.index / text.length;
   }
   add(dive);
+  if (log.dives.length === 0) log.warnings.add(CUT_SHORT.file);
 }

@@ -4,11 +4,11 @@ import { roundTo } from '@scuba-social/core/units';
 import FitParser, { FitEncoder, getFitGarminProductDisplayName, type ParsedFit } from 'fit-file-parser';
 import { completeDive } from './reading/complete.ts';
 import type { Entry } from './reading/entry.ts';
-import { type Log, unreadable } from './reading/log.ts';
+import { CUT_SHORT, type Log, unreadable } from './reading/log.ts';
 import { NOT_KEPT } from './reading/not-kept.ts';
 import { Profile } from './reading/profile.ts';
 import { isUtcOffset } from './reading/start.ts';
-import { type Gas, makeTank } from './reading/tanks.ts';
+import { FIRST_GAS_WITHIN_S, type Gas, makeTank } from './reading/tanks.ts';
 
 type Messages = NonNullable<ParsedFit['messages']>;
 type Message<Name extends keyof Messages> = NonNullable<Messages[Name]>[number];
@@ -20,8 +20,6 @@ const SIGNATURE = '.FIT';
 const CRC_LENGTH = 2;
 /** The most that a record can hold: 255 fields of its own and 255 of a developer's, of 255 bytes each. */
 const MAX_RECORD_LENGTH = 2 * 255 * 255;
-/** A gas switch this early names the gas that the dive began on. */
-const FIRST_GAS_WITHIN_S = 60;
 
 export function isFit(bytes: Uint8Array): boolean {
   return [...SIGNATURE].every((letter, index) => bytes[SIGNATURE_AT + index] === letter.charCodeAt(0));
@@ -166,7 +164,7 @@ function reportNotKept({ record = [], event = [] }: Messages, log: Log): void {
 /** A Garmin or Suunto activity. Each diving session is one dive, a series of breath-hold descents too. */
 export function readFit(bytes: Uint8Array, log: Log): void {
   const { messages, isWhole, isIntact } = parse(bytes);
-  if (!isWhole) log.warnings.add('The file is cut short or damaged. What could be read was kept.');
+  if (!isWhole) log.warnings.add(CUT_SHORT.file);
   else if (!isIntact) log.warnings.add("The file's checksum is wrong, so some values may be too.");
   // Some models write the session last, so a file that is cut short has none.
   const hasDepths = messages.record?.some(({ depth }) => depth);
@@ -174,7 +172,7 @@ export function readFit(bytes: Uint8Array, log: Log): void {
   sessions.forEach((session, index) => {
     if (session.sport !== 'diving') return;
     log.add((entry) => {
-      if (!isWhole) entry.flag('The entry is cut short, so some of it may be missing.');
+      if (!isWhole) entry.flag(CUT_SHORT.entry);
       return readSession(messages, session, sessions[index + 1], entry, log);
     });
   });

@@ -89,8 +89,8 @@ class Import {
   private *readZip({ name, bytes }: LogbookFile, zipDepth: number, log: Log): Steps {
     if (zipDepth > MAX_ZIP_DEPTH) throw new AppError('too_large', `Zips can be nested at most ${MAX_ZIP_DEPTH} deep.`);
     const resultsBefore = this.results.length;
-    // A zip counts for what it unpacks to.
-    this.bytesLeft += bytes.length;
+    // The outermost zip counts only for what it unpacks to.
+    if (zipDepth === 1) this.bytesLeft += bytes.length;
     for (const { done, files } of unzipFiles(bytes, (count) => this.claimBytes(count), log)) {
       for (const file of files) {
         for (const _ of this.read({ name: `${name}/${file.name}`, bytes: file.bytes }, zipDepth)) yield done;

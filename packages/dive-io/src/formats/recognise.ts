@@ -4,7 +4,7 @@ import { macDiveFormat } from './macdive.ts';
 import { quote } from './reading/entry.ts';
 import { type Log, type Steps, unreadable } from './reading/log.ts';
 import { type DateHints, shearwaterFormat } from './shearwater.ts';
-import { subsurfaceFormat } from './subsurface.ts';
+import { subsurfaceFormat } from './subsurface/format.ts';
 import { isOtherSport, isSuuntoLog, readSuuntoLog } from './suunto.ts';
 import { uddfFormat } from './uddf/format.ts';
 import { findRootName, readXml } from './xml/read-xml.ts';
@@ -23,6 +23,11 @@ export const FORMAT_NAMES = {
   zip: 'Zip',
 } as const;
 export type LogbookFormat = keyof typeof FORMAT_NAMES;
+
+const JSON_START = /^\s*(\{|\[\s*([{\]]|$))/;
+/** Marks JSON with something before it, which deserves a better error than a spreadsheet's. */
+const JSON_KEY = /[{,]\s*"(DeviceLog|startAt)"\s*:/;
+const HEAD_LENGTH = 500;
 
 interface Recognised {
   format: LogbookFormat;
@@ -58,8 +63,8 @@ function* readEach(items: unknown[], read: typeof readComputerRecord, log: Log):
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
-  } catch {
-    throw unreadable('The JSON is cut short or damaged.');
+  } catch (error) {
+    throw unreadable(`The JSON is cut short or damaged (${(error as SyntaxError).message}).`);
   }
 }
 
@@ -77,6 +82,6 @@ function recogniseJson(text: string, log: Log): Recognised {
 /** Tells a text's format from its content. Null if it can only be a spreadsheet. */
 export function recogniseText(text: string, hints: DateHints, log: Log): Recognised | null {
   if (/^\s*</.test(text)) return recogniseXml(text, hints, log);
-  if (/^\s*(\{|\[\s*([{\]]|$))/.test(text)) return recogniseJson(text, log);
+  if (JSON_START.test(text) || JSON_KEY.test(text.slice(0, HEAD_LENGTH))) return recogniseJson(text, log);
   return isDl7(text) ? { format: 'dl7', steps: readDl7(text, log) } : null;
 }

@@ -130,7 +130,7 @@ export function readSuuntoLog(value: unknown, entry: Entry, log: Log): ImportedD
 
   // Some models swap the two.
   const temperatures = [header.Temperature?.Min, header.Temperature?.Max].filter((tempC) => tempC != null);
-  const model = header.Device?.Name?.replace(/^Suunto /, '');
+  const model = header.Device?.Name?.trim().replace(/^Suunto /, '');
   return completeDive(
     {
       ...requireStart(header.DateTime),

@@ -18,7 +18,7 @@ function tidyList(names: string[]): string[] {
 }
 
 function inTimeOrder(samples: Sample[]): Sample[] {
-  const isOrdered = samples.every((sample, index) => sample.tSec >= (samples[index - 1]?.tSec ?? 0));
+  const isOrdered = samples.every((sample, index) => index === 0 || sample.tSec >= (samples[index - 1]?.tSec ?? 0));
   return isOrdered ? samples : samples.sort((a, b) => a.tSec - b.tSec);
 }
 

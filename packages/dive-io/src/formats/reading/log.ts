@@ -12,6 +12,11 @@ export interface UnreadableEntry {
   cause: string;
 }
 
+export const CUT_SHORT = {
+  file: 'The file is cut short or damaged. What could be read was kept.',
+  entry: 'The entry is cut short or damaged, so some of it may be missing.',
+};
+
 /** Thrown for an entry, it costs that entry; thrown outside one, the file. */
 export function unreadable(cause: string): AppError {
   return new AppError('invalid_input', cause);

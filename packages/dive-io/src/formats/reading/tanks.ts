@@ -2,6 +2,8 @@ import type { Sample, Tank } from '@scuba-social/core/logbook';
 import type { Profile } from './profile.ts';
 
 export const AIR_O2_PCT = 21;
+/** A gas switch this early names the gas that the dive began on. */
+export const FIRST_GAS_WITHIN_S = 60;
 
 export interface Gas {
   o2Pct: number;
@@ -12,7 +14,7 @@ export function makeTank(values: Partial<Tank> = {}): Tank {
   return { name: null, volumeL: null, startBar: null, endBar: null, o2Pct: null, hePct: null, ...values };
 }
 
-export const holdsGas = (tank: Tank, gas: Gas): boolean => tank.o2Pct === gas.o2Pct && tank.hePct === gas.hePct;
+const holdsGas = (tank: Tank, gas: Gas): boolean => tank.o2Pct === gas.o2Pct && tank.hePct === gas.hePct;
 
 const isBlank = (tank: Tank): boolean => Object.values(tank).every((value) => value === null);
 
@@ -27,14 +29,12 @@ function withPressures(stated: (Tank | null)[], profile: Profile): (Tank | null)
 }
 
 /**
- * Computers list gases and transmitters apart. A lone gas was in every tank and the first gas in the first tank; which
+ * Computers list gases and transmitters apart. The first gas is taken to be in the first tank. Which
  * tank held a later one is not known, so it gets its own.
  */
 function withGases(tanks: Tank[], breathed: Gas[]): Tank[] {
   const gases = [...new Map(breathed.map((gas) => [`${gas.o2Pct}/${gas.hePct}`, gas])).values()];
-  const filled = tanks.map((tank, index) =>
-    tank.o2Pct === null && (index === 0 || gases.length === 1) ? { ...tank, ...gases[0] } : tank,
-  );
+  const filled = tanks.map((tank, index) => (tank.o2Pct === null && index === 0 ? { ...tank, ...gases[0] } : tank));
   return [...filled, ...gases.filter((gas) => !filled.some((tank) => holdsGas(tank, gas))).map(makeTank)];
 }
 

@@ -48,7 +48,7 @@ function diveXml(index: number, samplesPerDive: number): string {
 }
 
 /** A made-up Subsurface log, the same every time. Up to 20,000 dives it is all in the past and breaks no rule. */
-export function generateSubsurfaceLog({ diveCount, samplesPerDive = 200 }: GeneratedLogOptions): string {
+export function generateSubsurfaceLog({ diveCount, samplesPerDive = 213 }: GeneratedLogOptions): string {
   const lines = [
     "<divelog program='subsurface' version='3'>",
     "<settings>\n<divecomputerid model='Generated' deviceid='1' serial='GEN0001'/>\n</settings>",

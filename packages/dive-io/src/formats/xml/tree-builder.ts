@@ -8,9 +8,16 @@ import { XmlElement } from './element.ts';
 const MAX_ELEMENTS_HELD = 3_000_000;
 const SAYS_NOTHING = /^[\s0.]*$/;
 
+export const RUN = '#run';
+
 export interface XmlFormat {
   /** Labels by the name of an element or attribute. */
   notKept: Map<string, string>;
+  /**
+   * A global pattern for runs of empty elements that the format reads faster from their source. Of each run the first
+   * becomes an element as usual, and the rest the text of one named `RUN`.
+   */
+  run?: RegExp;
   /** Takes a `dive` as it closes. It is not added to its parent, so that a long log is never in memory as a tree. */
   readDive(dive: XmlElement, entry: Entry): void;
   /** For a format whose dives refer to what may follow them. */
@@ -69,6 +76,12 @@ export class TreeBuilder {
     if (this.current) this.current.text += text;
   }
 
+  addRun(source: string): void {
+    const run = new XmlElement(RUN, {}, this.current);
+    run.text = source;
+    this.current?.append(run);
+  }
+
   close(): void {
     const element = this.current;
     if (!element) return;
@@ -93,9 +106,11 @@ export class TreeBuilder {
     return this.openDives.length > 0;
   }
 
-  /** Closes the dives that a fault left open, so that what was read of them is kept. */
-  abandonDives(problem: string): void {
+  /** Closes the dives that a fault left open, so that what was read of them is kept. False if there is none. */
+  abandonDives(problem: string): boolean {
+    const wasInDive = this.openDives.length > 0;
     while (this.flag(problem)) this.close();
+    return wasInDive;
   }
 
   closeDownTo(depth: number): void {
