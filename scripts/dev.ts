@@ -28,7 +28,13 @@ await runUntilSignalled(async () => {
     }),
     spawn(bin('expo'), ['start', '--port', String(metroPort)], {
       cwd: join(ROOT, 'apps/app'),
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env },
+      // With no terminal there is no debugger to open, and headless Expo does not download one.
+      env: {
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_UNSTABLE_HEADLESS: process.stdin.isTTY ? '0' : '1',
+        ...process.env,
+      },
       stdio: 'inherit',
     }),
   ];
