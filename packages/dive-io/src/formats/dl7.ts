@@ -160,7 +160,9 @@ export function* readDl7(text: string, log: Log): Steps {
     if (segments) log.add((entry) => readDive(segments, entry, log));
   };
   for (const match of text.matchAll(/[^\r\n]+/g)) {
-    const line = match[0].trim();
+    // Where the file stops in mid-line, the last field may be half a value.
+    const isUnended = match.index + match[0].length === text.length;
+    const line = (isUnended ? match[0].slice(0, match[0].lastIndexOf('|') + 1) : match[0]).trim();
     if (line.startsWith('|') || line.startsWith('ZDP{|')) {
       dive?.rows.push(line);
     } else if (line.startsWith('ZRH|')) {
