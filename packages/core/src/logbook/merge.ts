@@ -1,5 +1,5 @@
 import { foldText, LIMITS, narrowerVisibility, toStorableText } from '../common/index.ts';
-import { type Dive, MAX_TAGS, type Tank } from './dive.ts';
+import { type Dive, MAX_TAGS, type Origin, type Tank } from './dive.ts';
 import { withOrderedRows } from './edits.ts';
 import { speciesIdentity } from './sightings.ts';
 
@@ -25,6 +25,16 @@ function mergeTank(kept: Tank, other: Tank | undefined): Tank {
 function mergeNotes(kept: string, other: string): string {
   if (kept.includes(other)) return kept;
   return other.includes(kept) ? other : toStorableText(`${kept}\n\n${other}`, LIMITS.textLength);
+}
+
+/**
+ * Undoing an import takes back the dives that came from it alone. A dive logged by hand has no origin to show that it
+ * did not, so what is merged with one leaves its import and takes the dive's own id in its place.
+ */
+function mergeOrigins(kept: Dive, other: Dive): Origin[] {
+  const origins = union(kept.origins, other.origins, (origin) => origin.id);
+  const isHandLogged = kept.origins.length === 0 || other.origins.length === 0;
+  return isHandLogged ? origins.map((origin) => ({ ...origin, importId: kept.id })) : origins;
 }
 
 /**
@@ -67,6 +77,6 @@ export function mergeDives(kept: Dive, other: Dive): Dive {
     photos: union(kept.photos, other.photos, (photo) => photo.id).map((photo, order) => ({ ...photo, order })),
     sightings: union(kept.sightings, other.sightings, speciesIdentity),
     buddies: union(kept.buddies, other.buddies, (buddy) => buddy.userId ?? foldText(buddy.name)),
-    origins: union(kept.origins, other.origins, (origin) => origin.id),
+    origins: mergeOrigins(kept, other),
   });
 }

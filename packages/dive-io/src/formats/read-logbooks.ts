@@ -1,17 +1,19 @@
 import { LIMITS } from '@scuba-social/core/common';
 import { AppError } from '@scuba-social/core/errors';
 import type { ImportedDive } from '@scuba-social/core/logbook';
-import { readSpreadsheet, type SheetChoices, type SheetMapping, type SheetQuestion } from '../spreadsheet/index.ts';
+import { makePace, type Watch } from '../pacing/index.ts';
+import { type SheetChoices, type SheetMapping, type SheetQuestion, spreadsheetSteps } from '../spreadsheet/index.ts';
 import { isFit, readFit } from './fit.ts';
 import { Log, type Steps, type UnreadableEntry, unreadable } from './reading/log.ts';
 import { type LogbookFormat, recogniseText } from './recognise.ts';
 import { decodeText } from './text.ts';
 import { isZip, unzipFiles } from './zip.ts';
 
-/** How long reading may hold the thread before a screen gets its turn. */
-const SLICE_MS = 25;
 /** Garmin's account export has zips within its zip. */
 const MAX_ZIP_DEPTH = 3;
+/** A fixed-width export can leave a NUL after a text. Binary files have many from the start. */
+const MAX_STRAY_NULS = 4;
+const BINARY_PROBE = 1024;
 const MB = 1024 * 1024;
 
 export interface LogbookFile {
@@ -43,13 +45,9 @@ export type LogbookResult =
   | { status: 'question'; name: string; questions: SheetQuestion[]; sheet: Sheet }
   | { status: 'failed'; name: string; cause: string };
 
-export interface ReadOptions {
+export interface ReadOptions extends Watch {
   /** What the diver has settled about a file, by its name in the results. */
   choicesFor?: (name: string) => SheetChoices | undefined;
-  /** Aborting rejects with an error named `AbortError`. */
-  signal?: AbortSignal;
-  /** The share of all the bytes that has been read, from 0 to 1. */
-  onProgress?: (done: number) => void;
 }
 
 /** The files of one import, which share its limits. */
@@ -120,14 +118,15 @@ class Import {
       yield* recognised.steps;
       this.keep(name, recognised.format, log);
     } else {
-      this.readSheet(name, text, choices, log);
+      yield* this.readSheet(name, text, choices, log);
     }
     yield 1;
   }
 
-  private readSheet(name: string, text: string, choices: SheetChoices | undefined, log: Log): void {
-    if (text.includes('\0')) throw unreadable('This is not a logbook format that can be read. Try exporting as UDDF.');
-    const { dives, warnings, notKept, questions, mapping } = readSpreadsheet(text, choices);
+  private *readSheet(name: string, text: string, choices: SheetChoices | undefined, log: Log): Steps {
+    if (text.slice(0, BINARY_PROBE).split('\0').length > MAX_STRAY_NULS)
+      throw unreadable('This is not a logbook format that can be read. Try exporting as UDDF.');
+    const { dives, warnings, notKept, questions, mapping } = yield* spreadsheetSteps(text, choices);
     const sheet = { text, mapping };
     log.requireRoomFor(dives.length);
     this.divesLeft -= dives.length;
@@ -159,11 +158,6 @@ class Import {
   }
 }
 
-function requireNotAborted(signal: AbortSignal | undefined): void {
-  // React Native's signals have no `throwIfAborted`.
-  if (signal?.aborted) throw Object.assign(new Error('Reading was cancelled.'), { name: 'AbortError' });
-}
-
 /** Reads files of any supported format, recognised by content, and leaves the thread free between slices of the work. */
 export async function readLogbooks(
   files: readonly LogbookFile[],
@@ -172,16 +166,10 @@ export async function readLogbooks(
   const reading = new Import(choicesFor);
   const totalBytes = files.reduce((sum, file) => sum + file.bytes.length, 0);
   let bytesDone = 0;
-  let sliceEnd = Date.now() + SLICE_MS;
+  const pace = makePace({ signal, onProgress });
   for (const file of files) {
-    requireNotAborted(signal);
-    for (const done of reading.read(file)) {
-      if (Date.now() < sliceEnd) continue;
-      onProgress?.((bytesDone + done * file.bytes.length) / totalBytes);
-      await new Promise<void>((resolve) => setTimeout(resolve, 0));
-      requireNotAborted(signal);
-      sliceEnd = Date.now() + SLICE_MS;
-    }
+    await pace(bytesDone / totalBytes);
+    for (const done of reading.read(file)) await pace((bytesDone + done * file.bytes.length) / totalBytes);
     bytesDone += file.bytes.length;
   }
   onProgress?.(1);

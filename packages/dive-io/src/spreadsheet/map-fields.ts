@@ -35,7 +35,8 @@ function fieldOf(column: Column, { meaning }: HeaderReading): Field | null {
     return /^(start|beginn|d.but|ini[cz]io)/i.test(header) ? null : 'duration';
   }
   // Subsurface and others rate visibility with stars.
-  if (meaning === 'visibility' && unitWords.length === 0 && values.every((value) => /^[0-5]$/.test(value))) return null;
+  if (meaning === 'visibility' && unitWords.length === 0 && values.every((value) => /^[0-5]([.,]0+)?$/.test(value)))
+    return null;
   if (meaning === 'profile' && !most(values, (value) => value.startsWith('['))) return null;
   // "Water" can be its temperature or "Salt", and "Day" a date or "Monday".
   if (

@@ -155,6 +155,8 @@ describe('cells', () => {
     ['Time', '2:05 PM', { durationS: null, startAt: '2024-03-15T14:05:00' }],
     ['Time in;Time out', '23:40;00:25', { durationS: 2700 }],
     ['Water temp', '0 ℃', { waterTempC: 0 }],
+    ['Water temp', '(1,5)', { waterTempC: -1.5 }],
+    ['Site', 'Reef\0', { siteName: 'Reef' }],
     ['Water temp', '24-26', { waterTempC: 24 }],
     ['Gas', 'Nitrox (32)', { tanks: [{ o2Pct: 32 }] }],
     ['Gas', 'Trimix 18/45', { tanks: [{ o2Pct: 18, hePct: 45 }] }],

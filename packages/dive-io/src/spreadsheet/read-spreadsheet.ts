@@ -58,7 +58,7 @@ function sheetOf(table: Table, mapping: SheetMapping): Sheet {
   return { byField, verbatim: isOwnExport(table.headers) };
 }
 
-function readDives(table: Table, mapping: SheetMapping): Pick<SheetReading, 'dives' | 'warnings'> {
+function* readDives(table: Table, mapping: SheetMapping): Generator<number, Pick<SheetReading, 'dives' | 'warnings'>> {
   const sheet = sheetOf(table, mapping);
   const tankCount = Math.max(
     0,
@@ -70,7 +70,8 @@ function readDives(table: Table, mapping: SheetMapping): Pick<SheetReading, 'div
   let otherActivities = 0;
   let dateAbove: SheetDate | undefined;
 
-  for (const row of table.rows) {
+  for (const [index, row] of table.rows.entries()) {
+    yield index / table.rows.length;
     const cells = new RowReader(sheet, row);
     const hasDepth = cells.value('maxDepth', (plain) => /[1-9]/.test(plain));
     if (!hasDepth && cells.value('activity', (plain) => !DIVING.test(plain))) {
@@ -100,15 +101,17 @@ function readDives(table: Table, mapping: SheetMapping): Pick<SheetReading, 'div
   const warnings = leftOut.slice(0, MAX_LISTED_ROWS);
   if (leftOut.length > MAX_LISTED_ROWS)
     warnings.push(`${leftOut.length - MAX_LISTED_ROWS} more rows without a date were left out.`);
+  if (table.rows.length === 0) warnings.push('The sheet has a header and no dives.');
   if (otherActivities > 0) warnings.push(`Activities other than dives were left out: ${otherActivities}.`);
   for (const header of inNotes)
     warnings.push(`Some values in "${header}" are not figures. They were kept in the notes.`);
   return { dives, warnings };
 }
 
-/** Reads a table of dives, one to a row. What it cannot settle it asks, and `choices` holds the answers. */
-export function readSpreadsheet(text: string, choices: SheetChoices = {}): SheetReading {
+/** `readSpreadsheet` in steps. It pauses by yielding the share of the rows that it has read. */
+export function* spreadsheetSteps(text: string, choices: SheetChoices = {}): Generator<number, SheetReading> {
   const table = readTable(text);
+  yield 0;
   if (table.headers.some((header) => /^sample (time|depth)/i.test(header))) {
     throw new AppError(
       'invalid_input',
@@ -116,11 +119,21 @@ export function readSpreadsheet(text: string, choices: SheetChoices = {}): Sheet
     );
   }
   const columns = mapFields(table, choices);
+  yield 0;
   const units = mapUnits(columns, choices);
   const { dateOrder, questions: aboutDates } = settleDateOrder(columns, choices);
   const questions = [...askAboutColumns(columns), ...aboutDates, ...units.questions];
   const mapping = { dateOrder, columns: columns.map(({ values, unitWords, ...column }) => column) };
   const notKept = columns.filter(({ field, values }) => !field && values.length > 0).map(({ header }) => header);
-  const { dives, warnings } = questions.length > 0 ? { dives: [], warnings: [] } : readDives(table, mapping);
+  const { dives, warnings } = questions.length > 0 ? { dives: [], warnings: [] } : yield* readDives(table, mapping);
   return { dives, warnings: [...units.warnings, ...warnings], notKept, questions, mapping };
+}
+
+/** Reads a table of dives, one to a row. What it cannot settle it asks, and `choices` holds the answers. */
+export function readSpreadsheet(text: string, choices?: SheetChoices): SheetReading {
+  const steps = spreadsheetSteps(text, choices);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
 }

@@ -52,23 +52,36 @@ export function isOwnExport(headers: string[]): boolean {
 
 const upTo = (count: number): number[] => Array.from({ length: count }, (_, index) => index);
 
+const line = (cells: Cell[]): string => `${Papa.unparse([cells], { escapeFormulae: NEEDS_TEXT_MARK })}\r\n`;
+
 /**
  * One row for each dive, in metric units. Text that a spreadsheet program would run as a formula starts with an
  * apostrophe, which our import takes off again. The byte-order mark tells Excel that the file is UTF-8.
+ *
+ * The header depends on the longest profile, so an empty chunk for each dive comes first, as a place to pause.
  */
-export function writeCsv(dives: ImportedDive[]): string {
-  const profiles = dives.map((dive) => writeProfile(dive.samples));
+export function* csvChunks(dives: readonly ImportedDive[]): Generator<string, void, void> {
+  const profiles: string[][] = [];
+  for (const dive of dives) {
+    profiles.push(writeProfile(dive.samples));
+    yield '';
+  }
   const tanks = upTo(dives.reduce((most, dive) => Math.max(most, dive.tanks.length), 1));
   const profileCells = upTo(profiles.reduce((most, cells) => Math.max(most, cells.length), 0));
-  const header = [
+  yield `\ufeff${line([
     ...Object.keys(DIVE_COLUMNS),
     ...tanks.flatMap((tank) => Object.keys(TANK_COLUMNS).map((name) => `Tank ${tank + 1} ${name}`)),
     ...profileCells.map((cell) => `Profile ${cell + 1}`),
-  ];
-  const rows = dives.map((dive, index) => [
-    ...Object.values(DIVE_COLUMNS).map((cellOf) => cellOf(dive)),
-    ...tanks.flatMap((tank) => Object.values(TANK_COLUMNS).map((key) => dive.tanks[tank]?.[key])),
-    ...profileCells.map((cell) => profiles[index]?.[cell]),
-  ]);
-  return `\ufeff${Papa.unparse([header, ...rows], { escapeFormulae: NEEDS_TEXT_MARK })}\r\n`;
+  ])}`;
+  for (const [index, dive] of dives.entries()) {
+    yield line([
+      ...Object.values(DIVE_COLUMNS).map((cellOf) => cellOf(dive)),
+      ...tanks.flatMap((tank) => Object.values(TANK_COLUMNS).map((key) => dive.tanks[tank]?.[key])),
+      ...profileCells.map((cell) => profiles[index]?.[cell]),
+    ]);
+  }
+}
+
+export function writeCsv(dives: readonly ImportedDive[]): string {
+  return [...csvChunks(dives)].join('');
 }
