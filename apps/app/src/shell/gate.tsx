@@ -5,7 +5,7 @@ import { createQueryClient } from '../account/index.ts';
 import { ExpiredSessionNotice } from '../features/accounts/index.ts';
 import { type Audience, RouteTable, type Target } from '../navigation/route-table.ts';
 import { RouteTableContext } from '../navigation/use-navigator.ts';
-import { useWantedScreen, wantScreen } from '../navigation/wanted-screen.ts';
+import { findWantedScreen, wantScreen } from '../navigation/wanted-screen.ts';
 import { useSession } from '../session/index.ts';
 import { reportScreenView } from '../telemetry/index.ts';
 import { useTheme } from '../ui/index.ts';
@@ -23,7 +23,7 @@ function AudienceNavigation({ audience, openingPath }: { audience: Audience; ope
   const { dark, colors } = useTheme();
   const [{ table, linking, first, initialState }] = useState(() => {
     const table = new RouteTable(routes, audience);
-    const wanted = audience === 'signedIn' ? useWantedScreen.getState().target : null;
+    const wanted = audience === 'signedIn' ? findWantedScreen() : null;
     const first: Target = wanted ?? table.targetOf(openingPath ?? '/');
     return { table, linking: linkingFor(table), first, initialState: { routes: table.stackFor(first) } };
   });

@@ -54,7 +54,7 @@ export function Touchable({ feedback = 'wash', style, href, onPress, ...rest }: 
       onPress={press}
       style={({ hovered, pressed }) => [
         style,
-        (hovered || pressed) && styles[feedback],
+        (hovered || (pressed && feedback === 'wash')) && styles[feedback],
         pressed && styles.pressed,
         rest.disabled && styles.disabled,
       ]}
@@ -64,7 +64,8 @@ export function Touchable({ feedback = 'wash', style, href, onPress, ...rest }: 
 
 const useStyles = makeStyles(({ colors }) => ({
   wash: { backgroundColor: colors.hover },
-  fade: { opacity: 0.94 },
+  // Unlike opacity, this keeps the text's contrast.
+  fade: { filter: 'brightness(0.95)' },
   pressed: { opacity: 0.75 },
   disabled: { opacity: 0.5 },
 }));
