@@ -67,7 +67,7 @@ export function Screen(props: ScreenProps): ReactNode {
       <View style={[hero ? styles.deep : null, { paddingTop: insets.top + (wide && header ? 12 : 0) }]}>
         {hero ? <OnWater>{bar}</OnWater> : bar}
       </View>
-      {!place.inPane && <OfflineNotice />}
+      {ownsPage && <OfflineNotice />}
       <View style={[styles.fill, !footer && !scroll && bottom]}>
         {scroll ? (
           <ScrollView
