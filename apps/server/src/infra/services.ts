@@ -49,7 +49,7 @@ export function createServices(
     jobs: new JobQueue(pool, clock, log),
     live: createLive(notices),
     limiter: createRateLimiter(db, clock, config.secret),
-    providers: { ...createProviders(config), ...overrides.providers },
+    providers: { ...createProviders(config, clock), ...overrides.providers },
   };
   return { services, notices };
 }

@@ -31,6 +31,7 @@ const settingsSchema = z
     SECRET: z.string().min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`).optional(),
     WEB_DIR: path.optional(),
     FLAGS_OFF: list.default([]),
+    PLATFORM_FEE_PCT: z.coerce.number().min(0).max(100).multipleOf(0.01).default(0),
     DEMO: z.stringbool().default(false),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   })
@@ -45,6 +46,7 @@ const settingsSchema = z
     secret: env.SECRET,
     webDir: env.WEB_DIR,
     flagsOff: env.FLAGS_OFF,
+    platformFeePct: env.PLATFORM_FEE_PCT,
     demo: env.DEMO,
     logLevel: env.LOG_LEVEL,
     /** Whether people on other machines can use this server. */
