@@ -10,7 +10,8 @@ interface VfsFactory {
 }
 
 // Each page is one IndexedDB request, so large pages make few; the cache must hold a whole import batch.
-const PRAGMAS = 'pragma page_size = 16384; pragma cache_size = -65536; pragma temp_store = memory';
+const PAGE_SIZE = 'pragma page_size = 16384';
+const PRAGMAS = 'pragma cache_size = -65536; pragma temp_store = memory';
 
 async function open(name: string): Promise<WasmConnection> {
   const module: unknown = await loadSqlite();
@@ -20,6 +21,8 @@ async function open(name: string): Promise<WasmConnection> {
     true,
   );
   const connection = wasmConnection(sqlite, await sqlite.open_v2(name));
+  // Refused once the database has content. Asking first would race with another tab that is creating it.
+  await connection.exec(PAGE_SIZE).catch(() => undefined);
   await connection.exec(PRAGMAS);
   return proxy(connection);
 }
