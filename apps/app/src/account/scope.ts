@@ -1,10 +1,11 @@
+import { PROFILE_TOPIC } from '@scuba-social/core/accounts';
 import { type Hint, SIGNED_OUT_CLOSE_CODE } from '@scuba-social/core/live';
 import { focusManager, type QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { apiFor, openSocket, uploadPhoto } from '../api/index.ts';
 import { isOnline, onOnlineChange } from '../platform/network/index.ts';
 import { openDriver } from '../platform/sql/index.ts';
-import { useSession } from '../session/index.ts';
+import { refreshSessionInBackground, useSession } from '../session/index.ts';
 import { Account, type DeviceModule } from './account.ts';
 import { keepSocketOpen } from './live-channel.ts';
 import { createQueryClient, invalidateTopics, keepQueriesOffline, savedQueriesModule } from './query-cache.ts';
@@ -22,11 +23,13 @@ type Parts = Omit<AccountScope, 'close'>;
 function listenForHints({ account, queries, hintListeners }: Parts): () => void {
   return keepSocketOpen(() => openSocket(account.id), {
     onHint(hint) {
+      if (hint.topic === PROFILE_TOPIC) refreshSessionInBackground();
       void account.sync([`live:${hint.topic}`]);
       invalidateTopics(queries, 'live', [hint.topic]);
       for (const listener of hintListeners) listener(hint);
     },
     onOpen() {
+      refreshSessionInBackground();
       void account.sync();
       const topics = queries
         .getQueryCache()

@@ -1,13 +1,15 @@
 import { AppError, errorBodySchema } from '@scuba-social/core/errors';
 import { authHeaders, findIdentity } from './identity.ts';
 
-/** How long the server may take to start answering. A request with a body may be a photo on a boat's connection. */
-const TIMEOUT_MS = { read: 20_000, write: 120_000 };
+/** How long the server may take to start answering. Most writes may be large: a photo on a boat's connection. */
+const TIMEOUT_MS = { small: 20_000, large: 120_000 };
+const SMALL_WRITE = /\/api\/(auth\/|me$)/;
 
 async function fetchInTime(request: Request): Promise<Response> {
   const controller = new AbortController();
   const abort = (): void => controller.abort();
-  const timer = setTimeout(abort, request.method === 'GET' ? TIMEOUT_MS.read : TIMEOUT_MS.write);
+  const small = request.method === 'GET' || SMALL_WRITE.test(request.url);
+  const timer = setTimeout(abort, small ? TIMEOUT_MS.small : TIMEOUT_MS.large);
   if (request.signal.aborted) abort();
   request.signal.addEventListener('abort', abort);
   try {
@@ -33,7 +35,8 @@ export async function send(request: Request, accountId?: string): Promise<Respon
   for (const [name, value] of Object.entries(authHeaders(accountId))) request.headers.set(name, value);
 
   const response = await fetchInTime(request);
-  if (response.ok) return response;
+  const isPage = response.headers.get('content-type')?.startsWith('text/html');
+  if (response.ok && !isPage) return response;
 
   const failure = await failureOf(response);
   const sentAsSignedIn = accountId === undefined || accountId === sender?.accountId;

@@ -3,7 +3,7 @@ import type { Units } from '@scuba-social/core/units';
 import { useRef } from 'react';
 import { create } from 'zustand';
 import { setIdentity } from '../api/index.ts';
-import { type SavedSession, writeSavedSession } from './saved-session.ts';
+import { readSavedSession, type SavedSession, writeSavedSession } from './saved-session.ts';
 
 export type SessionStatus = 'loading' | 'signedOut' | 'onboarding' | 'signedIn';
 
@@ -52,7 +52,11 @@ export async function changeSession(
   sessionId: string,
   change: (session: SavedSession) => Partial<SavedSession>,
 ): Promise<void> {
-  if (current?.sessionId === sessionId) await saveSession({ ...current, ...change(current) });
+  if (current?.sessionId !== sessionId) return;
+  showSession({ ...current, ...change(current) });
+  // Another tab may have signed out without this one having heard yet, and writing would undo that.
+  const saved = await readSavedSession();
+  if (saved?.sessionId === sessionId && current?.sessionId === sessionId) await writeSavedSession(current);
 }
 
 /** For screens behind the sign-in. One that is closing after a sign-out keeps the profile that it last showed. */

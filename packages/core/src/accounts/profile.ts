@@ -105,6 +105,9 @@ export const meSchema = z.object({
 });
 export type Me = z.infer<typeof meSchema>;
 
+/** The live hint that tells a user's other devices of a change. */
+export const PROFILE_TOPIC = 'profile';
+
 export const mePatchSchema = z
   .strictObject({
     ...profileSchema.shape,

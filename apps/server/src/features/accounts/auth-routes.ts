@@ -14,6 +14,7 @@ import {
 } from '@scuba-social/core/accounts';
 import { idSchema } from '@scuba-social/core/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { formatIncompletePhoneNumber } from 'libphonenumber-js/mobile';
 import { z } from 'zod';
 import { type Api, anyone, anyoneOrSignedIn, signedIn } from '../../access/index.ts';
 import type { RateLimit, Services } from '../../infra/index.ts';
@@ -79,7 +80,7 @@ export function addAuthRoutes(api: Api, services: Services): void {
       const phone = requireMobileNumber(body.phone);
       await countPeer(SIGN_IN_LIMITS.textsByPeer, request);
       await sendPhoneCode(services, phone);
-      return { phone };
+      return { phone: formatIncompletePhoneNumber(phone) };
     },
   );
 

@@ -1,4 +1,4 @@
-import type { Me, MePatch } from '@scuba-social/core/accounts';
+import { type Me, type MePatch, PROFILE_TOPIC } from '@scuba-social/core/accounts';
 import { AppError } from '@scuba-social/core/errors';
 import { expressionBuilder, sql } from 'kysely';
 import { type Database, type Db, type Services, transact } from '../../infra/index.ts';
@@ -12,7 +12,7 @@ export async function requireMe(db: Db, userId: string): Promise<Me> {
 }
 
 export function updateProfile(
-  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  { db, clock, live }: Pick<Services, 'db' | 'clock' | 'live'>,
   userId: string,
   patch: MePatch,
 ): Promise<Me> {
@@ -29,6 +29,7 @@ export function updateProfile(
     if (me.onboarded && me.displayName === '') {
       throw new AppError('invalid_input', undefined, { fields: { displayName: 'Enter your name.' } });
     }
+    live.hint(tx, [userId], { topic: PROFILE_TOPIC, id: userId });
     return me;
   });
 }

@@ -10,7 +10,7 @@ export function OnboardingScreen(): ReactNode {
   return (
     <Screen
       title="Welcome aboard"
-      subtitle="Tell us how you dive. You can change all of it later."
+      subtitle="Tell us how you dive."
       width="narrow"
       actions={<Button label="Sign out" variant="ghost" compact onPress={endSession} />}
       footer={

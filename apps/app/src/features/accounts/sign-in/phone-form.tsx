@@ -17,6 +17,7 @@ function NumberStep({ phone, fixed, onSent }: NumberStepProps): ReactNode {
   const { submit, busy, failure } = useSubmit(form, async (values) => onSent(await sendPhoneCode(values.phone)));
   return (
     <Column gap="lg">
+      {!fixed && <Text color="muted">No password needed. A new number gets a new account.</Text>}
       <FormTextField
         control={form.control}
         name="phone"

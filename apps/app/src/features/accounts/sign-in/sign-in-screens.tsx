@@ -25,7 +25,7 @@ export function SignInScreen(): ReactNode {
 
 export function PhoneSignInScreen(): ReactNode {
   return (
-    <WelcomeFrame title="Continue with phone" intro="No password needed. A new number gets a new account.">
+    <WelcomeFrame title="Continue with phone">
       <PhoneForm />
     </WelcomeFrame>
   );

@@ -2,7 +2,7 @@ import { type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useSession } from '../../../session/index.ts';
-import { Column, Logo, Row, Screen, space, Text, useIsWide, WaterBand, water } from '../../../ui/index.ts';
+import { Column, Logo, Row, Screen, space, Text, useIsWide, useTheme, WaterBand, water } from '../../../ui/index.ts';
 
 /** A reef dive as its profile: a quick descent, a slow way up, and a safety stop. */
 const DIVE =
@@ -36,9 +36,9 @@ function Greeting({ large }: { large: boolean }): ReactNode {
       </Row>
       <Column gap="sm">
         <Text variant={large ? 'readout' : 'display'}>Keep every dive.</Text>
-        <Text color="muted">Log it on the boat with no signal, and relive it at home.</Text>
+        <Text color="muted">Log it with no signal. Relive it at home.</Text>
       </Column>
-      <DiveCurve height={large ? 220 : 64} />
+      <DiveCurve height={large ? 220 : 88} />
     </Column>
   );
 }
@@ -55,24 +55,28 @@ interface WelcomeFrameProps {
 export function WelcomeFrame({ title, intro, first = false, children }: WelcomeFrameProps): ReactNode {
   const wide = useIsWide();
   const hasSidebar = useSession((session) => session.status === 'signedIn');
+  const beside = wide && !hasSidebar;
+  const { colors } = useTheme();
   return (
-    <Row grow align="stretch">
-      {wide && !hasSidebar && (
+    <Row grow style={{ backgroundColor: colors.background }} align="stretch">
+      {beside && (
         <WaterBand style={styles.side}>
           <Greeting large />
         </WaterBand>
       )}
-      <Screen title={title} width="narrow" header={!first} hero={first && !wide && <Greeting large={false} />}>
-        <Column gap="lg" style={first && wide && styles.centred}>
-          {first && (
-            <Text variant={wide ? 'display' : 'title'} heading={1}>
-              {title}
-            </Text>
-          )}
-          {intro ? <Text color="muted">{intro}</Text> : null}
-          {children}
-        </Column>
-      </Screen>
+      <Column grow style={beside && !first && styles.lowered}>
+        <Screen title={title} width="narrow" header={!first} hero={first && !wide && <Greeting large={false} />}>
+          <Column gap="lg" style={first && wide && styles.centred}>
+            {first && (
+              <Text variant={wide ? 'display' : 'title'} heading={1}>
+                {title}
+              </Text>
+            )}
+            {intro ? <Text color="muted">{intro}</Text> : null}
+            {children}
+          </Column>
+        </Screen>
+      </Column>
     </Row>
   );
 }
@@ -80,5 +84,6 @@ export function WelcomeFrame({ title, intro, first = false, children }: WelcomeF
 const styles = StyleSheet.create({
   side: { width: '50%', alignItems: 'center', justifyContent: 'center', padding: space.xxl * 2 },
   greeting: { width: '100%', maxWidth: 520, paddingTop: space.lg },
+  lowered: { paddingTop: '10%' },
   centred: { marginVertical: 'auto' },
 });
