@@ -3,7 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type ReactNode, useEffect, useState } from 'react';
 import { useMe } from '../session/index.ts';
 import { reportCrash } from '../telemetry/index.ts';
-import { ErrorState } from '../ui/index.ts';
+import { ErrorState, Screen } from '../ui/index.ts';
 import type { DeviceModule } from './account.ts';
 import { type AccountScope, openScope } from './scope.ts';
 
@@ -33,7 +33,11 @@ export function AccountProvider({ modules, children }: AccountProviderProps): Re
 
   if (failure) {
     const error = new AppError('internal', failure.message);
-    return <ErrorState title="Your logbook didn't open" error={error} onRetry={() => setFailure(undefined)} />;
+    return (
+      <Screen title="Logbook" header={false}>
+        <ErrorState title="Your logbook didn't open" error={error} onRetry={() => setFailure(undefined)} />
+      </Screen>
+    );
   }
   if (!scope) return null;
   return (

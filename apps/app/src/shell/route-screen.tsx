@@ -32,7 +32,7 @@ function LazyScreen({ route }: { route: Route }): ReactNode {
 
   if (state.Loaded) return <state.Loaded />;
   return (
-    <Screen title="Loading" header={false}>
+    <Screen title={state.failed ? 'Sorry' : 'Loading'} header={state.failed}>
       {state.failed ? <ErrorState onRetry={load} /> : <SkeletonRows />}
     </Screen>
   );
