@@ -1,4 +1,4 @@
-import type { Tank } from '@scuba-social/core/logbook';
+import { MAX_TANKS, type Tank } from '@scuba-social/core/logbook';
 import type { Entry } from '../reading/entry.ts';
 import type { Log } from '../reading/log.ts';
 import { NOT_KEPT } from '../reading/not-kept.ts';
@@ -25,9 +25,9 @@ function packedGas(change: XmlElement): Gas {
 }
 
 function indexOfGas(tanks: Tank[], gas: Gas): number {
-  return tanks.findIndex(
-    (tank) => Math.abs((tank.o2Pct ?? 0) - gas.o2Pct) <= 1 && Math.abs((tank.hePct ?? 0) - gas.hePct) <= 1,
-  );
+  return tanks
+    .slice(0, MAX_TANKS)
+    .findIndex((tank) => Math.abs((tank.o2Pct ?? 0) - gas.o2Pct) <= 1 && Math.abs((tank.hePct ?? 0) - gas.hePct) <= 1);
 }
 
 /** Computers list every gas they have been set up with. Those that the dive shows were not used come back as null. */
