@@ -4,7 +4,7 @@ import { useContext, useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import type { Account } from './account.ts';
 import { ScopeContext } from './provider.tsx';
-import type { SyncLoop, SyncStatus } from './sync-loop.ts';
+import type { SyncLoop } from './sync-loop.ts';
 
 /** For screens that visitors can open too. */
 export function useAccountIfSignedIn(): Account | undefined {
@@ -49,6 +49,7 @@ export function useLiveHint(topic: string, listener: (hint: Hint) => void): void
   }, [listeners, topic]);
 }
 
-export function useSyncStatus(loop: SyncLoop): SyncStatus {
-  return useStore(loop.status);
+/** Why the loop's last run failed, or null. */
+export function useSyncFailure(loop: SyncLoop): Error | null {
+  return useStore(loop.status, (status) => status.failure);
 }

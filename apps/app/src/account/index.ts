@@ -6,7 +6,7 @@ export {
   useAccountIfSignedIn,
   useDeviceQuery,
   useLiveHint,
-  useSyncStatus,
+  useSyncFailure,
 } from './hooks.ts';
 export { Outbox } from './outbox.ts';
 export { Photo } from './photo.tsx';

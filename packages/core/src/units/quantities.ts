@@ -7,7 +7,9 @@ import {
   LITRES_PER_CUBIC_FOOT,
   METRES_PER_FOOT,
   PSI_PER_BAR,
+  psiToBar,
   roundTo,
+  tankLitres,
 } from './conversion.ts';
 
 export const unitsSchema = z.enum(['metric', 'imperial']);
@@ -24,6 +26,9 @@ function scaled(symbol: string, decimals: number, metricPerUnit = 1): Unit {
   return { symbol, decimals, fromMetric: (value) => value / metricPerUnit, toMetric: (value) => value * metricPerUnit };
 }
 
+/** The working pressure at which a tank's size is given in cubic feet. */
+export const TANK_WORKING_PSI = 3000;
+
 const QUANTITIES = {
   depth: { metric: scaled('m', 1), imperial: scaled('ft', 0, METRES_PER_FOOT) },
   distance: { metric: scaled('km', 0), imperial: scaled('mi', 0, KM_PER_MILE) },
@@ -33,6 +38,7 @@ const QUANTITIES = {
   },
   pressure: { metric: scaled('bar', 0), imperial: scaled('psi', 0, 1 / PSI_PER_BAR) },
   weight: { metric: scaled('kg', 1), imperial: scaled('lb', 1, KG_PER_POUND) },
+  tankSize: { metric: scaled('L', 1), imperial: scaled('cu ft', 0, tankLitres(1, psiToBar(TANK_WORKING_PSI))) },
   sac: { metric: scaled('L/min', 1), imperial: scaled('cu ft/min', 2, LITRES_PER_CUBIC_FOOT) },
 } satisfies Record<string, Record<Units, Unit>>;
 
@@ -53,9 +59,13 @@ export function formatQuantity(quantity: Quantity, metricValue: number, units: U
   return `${displayValue(quantity, metricValue, units).toLocaleString()} ${unitOf(quantity, units).symbol}`;
 }
 
-/** Reads a typed number, with a point or a comma for decimals. A blank is unknown (`null`); anything else unreadable is NaN. */
-export function parseTypedNumber(text: string): number | null {
+/**
+ * Reads a typed number, with a point or a comma for decimals. A blank is unknown (`null`); anything else unreadable is NaN.
+ * `thousands` is for a figure that never has three decimals, so that "3,000" psi is three thousand.
+ */
+export function parseTypedNumber(text: string, { thousands = false }: { thousands?: boolean } = {}): number | null {
   const plain = text.trim().replace(',', '.').replace('−', '-');
   if (plain === '') return null;
+  if (thousands && /^[1-9]\d{0,2}[. ]\d{3}$/.test(plain)) return Number(plain.replace(/\D/, ''));
   return /^-?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : Number.NaN;
 }

@@ -24,6 +24,7 @@ import { PROFILES_TOPIC } from './store/profile-table.ts';
 import { LOGBOOK_TOPIC } from './store/schema.ts';
 
 const PAGE_SIZE = 40;
+const RECENT_DIVES = 200;
 /** An entry's sync state also depends on its photos. */
 const ENTRY_TOPICS = [LOGBOOK_TOPIC, PHOTOS_TOPIC];
 
@@ -79,4 +80,11 @@ export function useTags(): UseQueryResult<Tag[]> {
 export function useDiveNumber(entry: Pick<LogEntry, 'rank'>): number | null {
   const { divesBeforeLog } = useMe();
   return entry.rank === null ? null : entry.rank + divesBeforeLog;
+}
+
+/** The latest dives, from which the editor suggests sites, buddies, trips and tags. */
+export function useRecentDives(): UseQueryResult<Dive[]> {
+  const logbook = useLogbook();
+  const read = async (): Promise<Dive[]> => (await logbook.list({}, { limit: RECENT_DIVES })).map(({ dive }) => dive);
+  return useDeviceQuery([LOGBOOK_TOPIC], ['recent-dives'], read);
 }

@@ -1,0 +1,91 @@
+import { speciesNameOf } from '@scuba-social/core/logbook';
+import Fish from 'lucide-react-native/icons/fish';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Star from 'lucide-react-native/icons/star';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { useNavigator } from '../../../navigation/index.ts';
+import { useMe } from '../../../session/index.ts';
+import { IconButton, ListGroup, ListRow, Menu, QueryView, Screen, Section, Text } from '../../../ui/index.ts';
+import { PhotoGallery } from '../../photos/index.ts';
+import { MissingDive } from '../missing-dive.tsx';
+import { useDiveNumber, useLogEntry } from '../queries.ts';
+import type { LogEntry } from '../store/dive-queries.ts';
+import { useLogActions } from '../use-log-actions.ts';
+import { siteLabel, startLabel } from '../wording.ts';
+import { DiveFacts, DiveLabels, DiveTanks } from './dive-facts.tsx';
+import { DiveHero } from './dive-hero.tsx';
+import { DiveNotices } from './dive-notices.tsx';
+
+interface DiveViewProps {
+  id: string;
+  /** Called once the diver has deleted it. */
+  onGone: () => void;
+}
+
+function DivePage({ entry, onGone }: { entry: LogEntry } & Pick<DiveViewProps, 'onGone'>): ReactNode {
+  const { dive } = entry;
+  const navigator = useNavigator();
+  const actions = useLogActions();
+  const me = useMe();
+  const number = useDiveNumber(entry);
+
+  const toggleFavourite = (): void => void actions.change(dive.id, (current) => ({ ...current, favourite: !current.favourite }));
+  const bin = async (): Promise<void> => {
+    if (await actions.bin(dive.id)) onGone();
+  };
+
+  return (
+    <Screen
+      title={siteLabel(dive)}
+      subtitle={number === null ? startLabel(dive) : `#${number} · ${startLabel(dive)}`}
+      hero={<DiveHero dive={dive} />}
+      actions={
+        !dive.binned && (
+          <>
+            <IconButton icon={Star} label="Favourite" color={dive.favourite ? 'warning' : 'text'} selected={dive.favourite} onPress={toggleFavourite} />
+            <IconButton icon={Pencil} label="Edit dive" {...navigator.link('EditDive', { id: dive.id })} />
+            <Menu label="Dive actions" items={[{ label: 'Delete dive', icon: Trash, destructive: true, onPress: () => void bin() }]} />
+          </>
+        )
+      }
+    >
+      <DiveNotices entry={entry} />
+      <DiveLabels entry={entry} />
+      <DiveFacts dive={dive} />
+      <PhotoGallery ownerId={me.id} ids={dive.photos.map((photo) => photo.id)} />
+      {dive.notes !== '' && (
+        <Section title="Notes">
+          <Text selectable>{dive.notes}</Text>
+        </Section>
+      )}
+      {dive.sightings.length > 0 && (
+        <Section title="Sightings">
+          <ListGroup>
+            {dive.sightings.map((sighting) => (
+              <ListRow
+                key={sighting.id}
+                icon={Fish}
+                title={speciesNameOf(sighting)}
+                subtitle={(sighting.commonName && sighting.scientificName) || undefined}
+                value={`× ${sighting.count.toLocaleString()}`}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+      <DiveTanks dive={dive} />
+    </Screen>
+  );
+}
+
+/** One of the diver's own dives, as a screen or as the pane beside the log. */
+export function DiveView({ id, onGone }: DiveViewProps): ReactNode {
+  const query = useLogEntry(id);
+  if (query.data) return <DivePage entry={query.data} onGone={onGone} />;
+  return (
+    <Screen title="Dive">
+      <QueryView query={query}>{() => <MissingDive />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { PhotoGallery } from './photo-gallery.tsx';
+export { PhotosField } from './photos-field.tsx';

@@ -1,0 +1,67 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useRef } from 'react';
+import { Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Photo } from '../../account/index.ts';
+import { IconButton, makeStyles, OnWater, Row, Text } from '../../ui/index.ts';
+
+const SWIPE_PX = 48;
+
+interface PhotoViewerProps {
+  ownerId: string;
+  ids: readonly string[];
+  index: number;
+  onShow: (index: number | null) => void;
+}
+
+/** One photo at a time over the whole screen. */
+export function PhotoViewer({ ownerId, ids, index, onShow }: PhotoViewerProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const swipeStartX = useRef(0);
+  const id = ids[index];
+  const place = `Photo ${index + 1} of ${ids.length}`;
+  const step = (by: number): void => onShow((index + by + ids.length) % ids.length);
+  if (!id) return null;
+
+  return (
+    <Modal visible aria-label="Photos" statusBarTranslucent onRequestClose={() => onShow(null)}>
+      <OnWater>
+        <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+          <Row padding="sm" justify="flex-end">
+            <IconButton icon={X} label="Close" onPress={() => onShow(null)} />
+          </Row>
+          <View
+            style={styles.fill}
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={({ nativeEvent }) => {
+              swipeStartX.current = nativeEvent.pageX;
+            }}
+            onResponderRelease={({ nativeEvent }) => {
+              const swipedPx = nativeEvent.pageX - swipeStartX.current;
+              if (Math.abs(swipedPx) > SWIPE_PX) step(-Math.sign(swipedPx));
+            }}
+          >
+            <Photo ownerId={ownerId} id={id} label={place} size="full" fit="contain" style={styles.fill} />
+          </View>
+          {ids.length > 1 && (
+            <Row padding="sm" gap="lg" justify="center">
+              <IconButton icon={ChevronLeft} label="Previous photo" onPress={() => step(-1)} />
+              <Text variant="label" tabular>
+                {place}
+              </Text>
+              <IconButton icon={ChevronRight} label="Next photo" onPress={() => step(1)} />
+            </Row>
+          )}
+        </View>
+      </OnWater>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  viewer: { flex: 1, backgroundColor: colors.deep },
+  fill: { flex: 1 },
+}));
