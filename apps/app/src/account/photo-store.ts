@@ -85,7 +85,7 @@ export class PhotoStore {
     tx.changed(PHOTO_QUEUE_TOPIC);
   }
 
-  /** For a form that is sent at once, such as a post. Throws if the photo has not arrived after the retries. */
+  /** Throws if the photo has not arrived after the retries. */
   async uploadNow(id: string, bytes: Uint8Array): Promise<void> {
     for (let retries = 0; ; retries++) {
       try {
@@ -96,17 +96,23 @@ export class PhotoStore {
     }
   }
 
+  /** For a form that is sent at once, such as a post: uploads those of its photos that the server does not have yet. */
+  async uploadHeld(ids: readonly string[]): Promise<void> {
+    const held = await this.#store.all<{ id: string }>(
+      "select id from photo where state = 'held' and id in (select value from json_each(?))",
+      JSON.stringify(ids),
+    );
+    for (const { id } of held) await this.#uploadStored(id);
+  }
+
   /** A photo that fails stays queued. Unless the server is out of reach, the others still get their turn. */
   async uploadQueued(): Promise<void> {
     let failure: unknown;
     for (const { id } of await this.#store.all<{ id: string }>(
       "select id from photo where state = 'queued' order by seq",
     )) {
-      const bytes = await this.findBytes(id);
-      if (!bytes) continue;
       try {
-        await this.uploadNow(id, bytes);
-        await this.#settle(id, null);
+        await this.#uploadStored(id);
       } catch (error) {
         if (hasCode(error, 'invalid_input', 'too_large')) await this.#settle(id, error.message);
         else if (hasCode(error, 'internal')) failure = error;
@@ -114,6 +120,13 @@ export class PhotoStore {
       }
     }
     if (failure) throw failure;
+  }
+
+  async #uploadStored(id: string): Promise<void> {
+    const bytes = await this.findBytes(id);
+    if (!bytes) return;
+    await this.uploadNow(id, bytes);
+    await this.#settle(id, null);
   }
 
   #settle(id: string, refusal: string | null): Promise<void> {

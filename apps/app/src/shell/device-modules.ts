@@ -1,5 +1,5 @@
 import type { DeviceModule } from '../account/index.ts';
-import { logbookModule } from '../features/logbook/store/logbook.ts';
+import { logbookModule } from '../features/logbook/index.ts';
 
 // biome-ignore format: one line for each feature that keeps tables on the device
 export const deviceModules: DeviceModule[] = [

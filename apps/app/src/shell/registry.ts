@@ -1,10 +1,12 @@
 import { accountRoutes } from '../features/accounts/index.ts';
+import { logbookRoutes } from '../features/logbook/index.ts';
 import type { Route } from '../navigation/define-routes.ts';
 import { notFoundRoute } from './not-found.tsx';
 
 /** One line for each feature. Tabs appear in this order. */
 export const routes: Route[] = [
   // Features
+  logbookRoutes,
   accountRoutes,
   notFoundRoute,
 ].flat();

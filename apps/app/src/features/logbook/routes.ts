@@ -4,7 +4,15 @@ import { defineRoutes } from '../../navigation/index.ts';
 declare module '../../navigation/params.ts' {
   interface ScreenParams {
     /** `selected` is the dive shown beside the list on a desk. */
-    Log: { selected?: string; q?: string; from?: string; to?: string; favourites?: string; trip?: string; tag?: string };
+    Log: {
+      selected?: string;
+      q?: string;
+      from?: string;
+      to?: string;
+      favourites?: string;
+      trip?: string;
+      tag?: string;
+    };
     Dive: { id: string };
     NewDive: undefined;
     EditDive: { id: string };

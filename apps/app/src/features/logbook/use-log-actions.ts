@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
 import type { Dive } from '@scuba-social/core/logbook';
+import { useMemo } from 'react';
 import { errorMessage, toast } from '../../ui/index.ts';
 import { useLogbook } from './queries.ts';
 

@@ -8,7 +8,17 @@ import { Platform } from 'react-native';
 import { Photo, useAccount } from '../../account/index.ts';
 import { downloadPhoto } from '../../api/index.ts';
 import { cropPhoto, pickPhotos } from '../../platform/photo-picker/index.ts';
-import { Button, Column, errorMessage, FieldNote, Menu, type MenuItem, makeStyles, Row, Touchable } from '../../ui/index.ts';
+import {
+  Button,
+  Column,
+  errorMessage,
+  FieldNote,
+  Menu,
+  type MenuItem,
+  makeStyles,
+  Row,
+  Touchable,
+} from '../../ui/index.ts';
 
 interface PhotosFieldProps {
   /** Photo ids. New ones are held in `account.photos` until the form queues or uploads them. */
@@ -55,13 +65,21 @@ export function PhotosField({ value, onChange, limit, error }: PhotosFieldProps)
   }
 
   async function crop(id: string): Promise<void> {
-    const cropped = await cropPhoto({ bytes: (await photos.findBytes(id)) ?? (await downloadPhoto(ownerId, id)) }, 'free');
+    const cropped = await cropPhoto(
+      { bytes: (await photos.findBytes(id)) ?? (await downloadPhoto(ownerId, id)) },
+      'free',
+    );
     if (cropped) await replace(id, [await photos.hold(cropped.bytes)]);
   }
 
   const actionsOn = (id: string): MenuItem[] => [
     { label: 'Crop', icon: Crop, onPress: () => attempt(() => crop(id)) },
-    { label: 'Show first', icon: Star, disabled: value[0] === id, onPress: () => change([id, ...value.filter((other) => other !== id)]) },
+    {
+      label: 'Show first',
+      icon: Star,
+      disabled: value[0] === id,
+      onPress: () => change([id, ...value.filter((other) => other !== id)]),
+    },
     { label: 'Remove', icon: Trash, destructive: true, onPress: () => attempt(() => replace(id, [])) },
   ];
 
@@ -85,11 +103,22 @@ export function PhotosField({ value, onChange, limit, error }: PhotosFieldProps)
       )}
       {value.length < limit && (
         <Row gap="sm" wrap>
-          <Button compact label="Add photos" icon={ImagePlus} loading={busy} onPress={() => attempt(() => add(false))} />
-          {Platform.OS !== 'web' && <Button compact label="Take a photo" icon={Camera} onPress={() => attempt(() => add(true))} />}
+          <Button
+            compact
+            label="Add photos"
+            icon={ImagePlus}
+            loading={busy}
+            onPress={() => attempt(() => add(false))}
+          />
+          {Platform.OS !== 'web' && (
+            <Button compact label="Take a photo" icon={Camera} onPress={() => attempt(() => add(true))} />
+          )}
         </Row>
       )}
-      <FieldNote hint={value.length > 0 ? `${value.length} of ${limit} photos` : undefined} error={error ?? (refusals.join(' ') || undefined)} />
+      <FieldNote
+        hint={value.length > 0 ? `${value.length} of ${limit} photos` : undefined}
+        error={error ?? (refusals.join(' ') || undefined)}
+      />
     </Column>
   );
 }

@@ -5,9 +5,14 @@ import { durationReading, readingLabel, readingOf, siteLabel, startLabel } from 
 type Measure = (quantity: Quantity, value: number | null) => string;
 
 /** A flag cannot lose a conflict, and a visibility is not offered back, so those groups need no words. */
-const WORDING: Partial<Record<FieldGroup, [subject: string, describe: (dive: Dive, measure: Measure) => string | null]>> = {
+const WORDING: Partial<
+  Record<FieldGroup, [subject: string, describe: (dive: Dive, measure: Measure) => string | null]>
+> = {
   timing: ['time', (dive) => `${startLabel(dive)}, ${readingLabel(durationReading(dive.durationS))}`],
-  depths: ['depths', (dive, measure) => `Max ${measure('depth', dive.maxDepthM)}, average ${measure('depth', dive.avgDepthM)}`],
+  depths: [
+    'depths',
+    (dive, measure) => `Max ${measure('depth', dive.maxDepthM)}, average ${measure('depth', dive.avgDepthM)}`,
+  ],
   site: ['site', siteLabel],
   waterTemp: ['water temperature', (dive, measure) => measure('temperature', dive.waterTempC)],
   waterVisibility: ['visibility', (dive, measure) => measure('depth', dive.visibilityM)],
@@ -20,7 +25,10 @@ const WORDING: Partial<Record<FieldGroup, [subject: string, describe: (dive: Div
     'tanks',
     (dive, measure) =>
       dive.tanks
-        .map((tank) => `${measure('tankSize', tank.volumeL)} ${gasName(tank) ?? ''}, ${measure('pressure', tank.startBar)} to ${measure('pressure', tank.endBar)}`)
+        .map(
+          (tank) =>
+            `${measure('tankSize', tank.volumeL)} ${gasName(tank) ?? ''}, ${measure('pressure', tank.startBar)} to ${measure('pressure', tank.endBar)}`,
+        )
         .join('\n'),
   ],
 };
@@ -28,6 +36,8 @@ const WORDING: Partial<Record<FieldGroup, [subject: string, describe: (dive: Div
 export function describeDisplaced(dive: Dive, { values }: Displaced, units: Units): { subject: string; value: string } {
   const [group] = groupsIn(values);
   const [subject = 'dive', describe] = (group && WORDING[group]) ?? [];
-  const value = describe?.({ ...dive, ...values }, (quantity, metric) => readingLabel(readingOf(quantity, metric, units)));
+  const value = describe?.({ ...dive, ...values }, (quantity, metric) =>
+    readingLabel(readingOf(quantity, metric, units)),
+  );
   return { subject, value: value || 'Nothing' };
 }

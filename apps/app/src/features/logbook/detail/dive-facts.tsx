@@ -24,7 +24,9 @@ export function DiveFacts({ dive }: { dive: Dive }): ReactNode {
     ['SAC', 'sac', sacLitresPerMin(dive)],
     ['Weights', 'weight', dive.weightsKg],
   ];
-  const facts = measures.flatMap(([label, quantity, value]) => (value === null ? [] : { label, ...readingOf(quantity, value, units) }));
+  const facts = measures.flatMap(([label, quantity, value]) =>
+    value === null ? [] : { label, ...readingOf(quantity, value, units) },
+  );
   const gas = diveGas(dive);
   if (gas) facts.push({ label: 'Gas', value: gas });
   if (facts.length === 0) return null;
@@ -83,13 +85,21 @@ export function DiveTanks({ dive }: { dive: Dive }): ReactNode {
   const rows = dive.tanks.map((tank, index) => ({
     key: `Tank ${index + 1}`,
     tank,
-    details: [tank.volumeL !== null && formatQuantity('tankSize', tank.volumeL, units), gasName(tank)].filter(Boolean).join(' · '),
+    details: [tank.volumeL !== null && formatQuantity('tankSize', tank.volumeL, units), gasName(tank)]
+      .filter(Boolean)
+      .join(' · '),
   }));
   return (
     <Section title="Tanks">
       <ListGroup>
         {rows.map(({ key, tank, details }) => (
-          <ListRow key={key} icon={Cylinder} title={tank.name ?? key} subtitle={details} value={pressuresLabel(tank, units)} />
+          <ListRow
+            key={key}
+            icon={Cylinder}
+            title={tank.name ?? key}
+            subtitle={details}
+            value={pressuresLabel(tank, units)}
+          />
         ))}
       </ListGroup>
     </Section>

@@ -11,7 +11,8 @@ import { describeDisplaced } from './displaced-wording.ts';
 function DisplacedNotice({ dive, displaced }: { dive: Dive; displaced: Displaced }): ReactNode {
   const actions = useLogActions();
   const { subject, value } = describeDisplaced(dive, displaced, useUnits());
-  const settle = (choice: 'restore' | 'dismiss'): void => void actions.change(dive.id, (current) => settleDisplaced(current, displaced, choice));
+  const settle = (choice: 'restore' | 'dismiss'): void =>
+    void actions.change(dive.id, (current) => settleDisplaced(current, displaced, choice));
   return (
     <Card gap="sm">
       <Text variant="strong" color="warning">
@@ -47,7 +48,13 @@ export function DiveNotices({ entry }: { entry: LogEntry }): ReactNode {
   const { dive } = entry;
   const actions = useLogActions();
   if (dive.binned) {
-    return <Banner tone="warning" message="This dive is in the bin." action={{ label: 'Restore', onPress: () => void actions.restore(dive.id) }} />;
+    return (
+      <Banner
+        tone="warning"
+        message="This dive is in the bin."
+        action={{ label: 'Restore', onPress: () => void actions.restore(dive.id) }}
+      />
+    );
   }
   return (
     <>

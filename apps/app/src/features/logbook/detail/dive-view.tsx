@@ -30,7 +30,8 @@ function DivePage({ entry, onGone }: { entry: LogEntry } & Pick<DiveViewProps, '
   const me = useMe();
   const number = useDiveNumber(entry);
 
-  const toggleFavourite = (): void => void actions.change(dive.id, (current) => ({ ...current, favourite: !current.favourite }));
+  const toggleFavourite = (): void =>
+    void actions.change(dive.id, (current) => ({ ...current, favourite: !current.favourite }));
   const bin = async (): Promise<void> => {
     if (await actions.bin(dive.id)) onGone();
   };
@@ -43,9 +44,18 @@ function DivePage({ entry, onGone }: { entry: LogEntry } & Pick<DiveViewProps, '
       actions={
         !dive.binned && (
           <>
-            <IconButton icon={Star} label="Favourite" color={dive.favourite ? 'warning' : 'text'} selected={dive.favourite} onPress={toggleFavourite} />
+            <IconButton
+              icon={Star}
+              label="Favourite"
+              color={dive.favourite ? 'warning' : 'text'}
+              selected={dive.favourite}
+              onPress={toggleFavourite}
+            />
             <IconButton icon={Pencil} label="Edit dive" {...navigator.link('EditDive', { id: dive.id })} />
-            <Menu label="Dive actions" items={[{ label: 'Delete dive', icon: Trash, destructive: true, onPress: () => void bin() }]} />
+            <Menu
+              label="Dive actions"
+              items={[{ label: 'Delete dive', icon: Trash, destructive: true, onPress: () => void bin() }]}
+            />
           </>
         )
       }

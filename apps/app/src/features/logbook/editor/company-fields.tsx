@@ -64,7 +64,13 @@ function TagsField({ form: { control } }: { form: DiveFormApi }): ReactNode {
       onAdd={add}
       onRemove={(name) => tags.onChange(tags.value.filter((tag) => tag !== name))}
     >
-      <Suggestions itemsOf={(dive) => dive.tags} nameOf={String} typed={text.value} taken={tags.value} onPick={(tag) => add([tag])} />
+      <Suggestions
+        itemsOf={(dive) => dive.tags}
+        nameOf={String}
+        typed={text.value}
+        taken={tags.value}
+        onPick={(tag) => add([tag])}
+      />
     </NamesField>
   );
 }

@@ -3,8 +3,8 @@ import { type Quantity, unitOf } from '@scuba-social/core/units';
 import Cylinder from 'lucide-react-native/icons/cylinder';
 import Eye from 'lucide-react-native/icons/eye';
 import Fish from 'lucide-react-native/icons/fish';
-import Weight from 'lucide-react-native/icons/weight';
 import Users from 'lucide-react-native/icons/users';
+import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import {
@@ -23,8 +23,8 @@ import {
 } from '../../../ui/index.ts';
 import { VISIBILITY_OPTIONS } from '../../accounts/index.ts';
 import { PhotosField } from '../../photos/index.ts';
-import type { DiveForm } from './dive-form.ts';
 import { CompanyFields } from './company-fields.tsx';
+import type { DiveForm } from './dive-form.ts';
 import { SightingsField } from './sightings-field.tsx';
 import { SiteField } from './site-field.tsx';
 import { TankFields } from './tank-fields.tsx';
@@ -44,8 +44,15 @@ export function DiveEditor({ title, start }: { title: string; start: EditorStart
       title={title}
       footer={
         <>
-          {formState.isSubmitted && Object.keys(formState.errors).length > 0 && <FieldNote error="Check the marked fields." />}
-          <Button label={base.draft ? 'Confirm dive' : 'Save dive'} variant="primary" loading={formState.isSubmitting} onPress={save} />
+          {formState.isSubmitted && Object.keys(formState.errors).length > 0 && (
+            <FieldNote error="Check the marked fields." />
+          )}
+          <Button
+            label={base.draft ? 'Confirm dive' : 'Save dive'}
+            variant="primary"
+            loading={formState.isSubmitting}
+            onPress={save}
+          />
         </>
       }
     >
@@ -61,18 +68,43 @@ export function DiveEditor({ title, start }: { title: string; start: EditorStart
         </Row>
         <Row gap="md" align="flex-start">
           <FormNumberField grow control={control} name="avgDepthM" label="Average depth" unit={symbol('depth')} />
-          <FormNumberField grow signed control={control} name="waterTempC" label="Water temperature" unit={symbol('temperature')} />
+          <FormNumberField
+            grow
+            signed
+            control={control}
+            name="waterTempC"
+            label="Water temperature"
+            unit={symbol('temperature')}
+          />
         </Row>
-        <FormTextField multiline control={control} name="notes" label="Notes" placeholder="What will you want to remember?" />
+        <FormTextField
+          multiline
+          control={control}
+          name="notes"
+          label="Notes"
+          placeholder="What will you want to remember?"
+        />
         <Controller
           control={control}
           name="photos"
-          render={({ field, fieldState }) => <PhotosField value={field.value} onChange={field.onChange} limit={MAX_PHOTOS} error={fieldState.error?.message} />}
+          render={({ field, fieldState }) => (
+            <PhotosField
+              value={field.value}
+              onChange={field.onChange}
+              limit={MAX_PHOTOS}
+              error={fieldState.error?.message}
+            />
+          )}
         />
       </Column>
 
       <Column gap="sm">
-        <Disclosure title="Sightings" icon={Fish} summary={sightings.length > 0 ? `${sightings.length} species` : undefined} forceOpen={hasError('sightingText')}>
+        <Disclosure
+          title="Sightings"
+          icon={Fish}
+          summary={sightings.length > 0 ? `${sightings.length} species` : undefined}
+          forceOpen={hasError('sightingText')}
+        >
           <SightingsField form={form} />
         </Disclosure>
         <Disclosure title="Gas and tanks" icon={Cylinder} summary={tankSummary} forceOpen={hasError('tanks')}>
@@ -87,7 +119,11 @@ export function DiveEditor({ title, start }: { title: string; start: EditorStart
         <Disclosure title="Buddies, trip and tags" icon={Users} forceOpen={hasError('buddyText', 'trip', 'tagText')}>
           <CompanyFields form={form} />
         </Disclosure>
-        <Disclosure title="Sharing" icon={Eye} summary={VISIBILITY_OPTIONS.find(({ value }) => value === visibility)?.label}>
+        <Disclosure
+          title="Sharing"
+          icon={Eye}
+          summary={VISIBILITY_OPTIONS.find(({ value }) => value === visibility)?.label}
+        >
           <FormSelect control={control} name="visibility" label="Who can see this dive" options={VISIBILITY_OPTIONS} />
         </Disclosure>
         <FormSwitchRow control={control} name="favourite" label="Favourite" />

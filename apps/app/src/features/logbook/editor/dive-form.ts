@@ -12,8 +12,20 @@ import {
 } from '@scuba-social/core/logbook';
 import { parseTypedNumber, type Quantity, roundTo, type Units, unitOf } from '@scuba-social/core/units';
 
-const MEASURES = { maxDepthM: 'depth', avgDepthM: 'depth', waterTempC: 'temperature', visibilityM: 'depth', weightsKg: 'weight' } as const;
-const TANK_MEASURES = { volumeL: 'tankSize', startBar: 'pressure', endBar: 'pressure', o2Pct: null, hePct: null } as const;
+const MEASURES = {
+  maxDepthM: 'depth',
+  avgDepthM: 'depth',
+  waterTempC: 'temperature',
+  visibilityM: 'depth',
+  weightsKg: 'weight',
+} as const;
+const TANK_MEASURES = {
+  volumeL: 'tankSize',
+  startBar: 'pressure',
+  endBar: 'pressure',
+  o2Pct: null,
+  hePct: null,
+} as const;
 
 type Typed<Measures> = Record<keyof Measures, string>;
 
@@ -57,7 +69,10 @@ function fromText(quantity: Quantity | null, text: string, stored: number | null
   return typed === null || !quantity ? typed : roundTo(unitOf(quantity, units).toMetric(typed), 6);
 }
 
-function mapMeasures<Field extends string, Value>(measures: Record<Field, Quantity | null>, convert: (field: Field, quantity: Quantity | null) => Value): Record<Field, Value> {
+function mapMeasures<Field extends string, Value>(
+  measures: Record<Field, Quantity | null>,
+  convert: (field: Field, quantity: Quantity | null) => Value,
+): Record<Field, Value> {
   const fields = Object.keys(measures) as Field[];
   return Object.fromEntries(fields.map((field) => [field, convert(field, measures[field])])) as Record<Field, Value>;
 }
@@ -67,7 +82,9 @@ export function toTankForm(tank: Tank, units: Units): TankForm {
 }
 
 function fromTankForm(form: TankForm, units: Units): Tank {
-  const tank = mapMeasures(TANK_MEASURES, (field, quantity) => fromText(quantity, form[field], form.stored[field], units));
+  const tank = mapMeasures(TANK_MEASURES, (field, quantity) =>
+    fromText(quantity, form[field], form.stored[field], units),
+  );
   return { name: tank.volumeL === form.stored.volumeL ? form.stored.name : null, ...tank };
 }
 
@@ -108,7 +125,11 @@ function timingOf(form: DiveForm, opened: DiveForm, base: Dive): Pick<Dive, 'sta
   const minutes = parseTypedNumber(form.durationS, { thousands: true });
   const time = form.time === opened.time ? base.startAt.slice(11) : `${form.time || '00:00'}:00`;
   const typedS = minutes === null ? null : Math.round(minutes * 60);
-  return { startAt: `${form.date}T${time}`, timeKnown: form.time !== '', durationS: form.durationS === opened.durationS ? base.durationS : typedS };
+  return {
+    startAt: `${form.date}T${time}`,
+    timeKnown: form.time !== '',
+    durationS: form.durationS === opened.durationS ? base.durationS : typedS,
+  };
 }
 
 /** An unreadable number comes out as NaN, which `findFormProblems` names. Saving also confirms a draft. */
@@ -126,7 +147,13 @@ export function fromDiveForm(form: DiveForm, base: Dive, units: Units): Dive {
     notes: form.notes,
     trip: form.trip.trim() || null,
     tags: [...form.tags, ...newNames(form.tagText, form.tags)],
-    buddies: [...form.buddies, ...newNames(form.buddyText, form.buddies.map(({ name }) => name)).map(buddyNamed)],
+    buddies: [
+      ...form.buddies,
+      ...newNames(
+        form.buddyText,
+        form.buddies.map(({ name }) => name),
+      ).map(buddyNamed),
+    ],
     sightings: seenText ? [...form.sightings, freeTextSighting(seenText)] : form.sightings,
     photos: samePhotos ? base.photos : form.photos.map((id, order) => ({ id, order })),
     visibility: form.visibility,
@@ -136,7 +163,13 @@ export function fromDiveForm(form: DiveForm, base: Dive, units: Units): Dive {
 }
 
 /** Where a problem is shown, for those of a dive's fields that the form holds under another name. */
-const FORM_FIELDS: Record<string, string> = { startAt: 'date', siteName: 'site', tags: 'tagText', buddies: 'buddyText', sightings: 'sightingText' };
+const FORM_FIELDS: Record<string, string> = {
+  startAt: 'date',
+  siteName: 'site',
+  tags: 'tagText',
+  buddies: 'buddyText',
+  sightings: 'sightingText',
+};
 
 /** The first problem with each field, by its path in the form. */
 export function findFormProblems(dive: Dive, context: RuleContext): DiveProblem[] {
@@ -145,7 +178,11 @@ export function findFormProblems(dive: Dive, context: RuleContext): DiveProblem[
     message: issue.code === 'invalid_type' ? 'Enter a number.' : issue.message,
     unreadable: issue.code === 'invalid_type' || issue.code === 'invalid_format',
   }));
-  const problems = [...unstorable.filter(({ unreadable }) => unreadable), ...findDiveProblems(dive, context), ...unstorable];
+  const problems = [
+    ...unstorable.filter(({ unreadable }) => unreadable),
+    ...findDiveProblems(dive, context),
+    ...unstorable,
+  ];
   const byField = new Map<string, string>();
   for (const { field, message } of problems) {
     const path = FORM_FIELDS[field.split('.')[0] ?? ''] ?? field;

@@ -18,7 +18,17 @@ interface NamesFieldProps {
 }
 
 /** A list of short names as chips, with a box for the next. */
-export function NamesField({ label, addLabel, names, text, error, onText, onAdd, onRemove, children }: NamesFieldProps): ReactNode {
+export function NamesField({
+  label,
+  addLabel,
+  names,
+  text,
+  error,
+  onText,
+  onAdd,
+  onRemove,
+  children,
+}: NamesFieldProps): ReactNode {
   function add(): void {
     onAdd(newNames(text, names));
     onText('');

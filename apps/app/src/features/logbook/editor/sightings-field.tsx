@@ -15,7 +15,8 @@ import type { DiveFormApi } from './use-dive-editor.ts';
 const MATCHES_SHOWN = 5;
 
 function useSpeciesList(): readonly Species[] {
-  const load = async (): Promise<readonly Species[]> => (await import('@scuba-social/core/starter-species')).STARTER_SPECIES;
+  const load = async (): Promise<readonly Species[]> =>
+    (await import('@scuba-social/core/starter-species')).STARTER_SPECIES;
   return useQuery({ ...deviceQueryOptions([]), queryKey: ['species'], queryFn: load }).data ?? [];
 }
 
@@ -29,11 +30,20 @@ function SightingCounter({ sighting, onCount }: { sighting: Sighting; onCount: (
   return (
     <Row gap="xs">
       <Text style={{ flex: 1 }}>{name}</Text>
-      <IconButton icon={Minus} label={count === 1 ? `Remove ${name}` : `Fewer ${name}`} onPress={() => onCount(count - 1)} />
+      <IconButton
+        icon={Minus}
+        label={count === 1 ? `Remove ${name}` : `Fewer ${name}`}
+        onPress={() => onCount(count - 1)}
+      />
       <Text variant="strong" tabular align="center" style={{ minWidth: 24 }}>
         {count}
       </Text>
-      <IconButton icon={Plus} label={`More ${name}`} disabled={count >= MAX_SIGHTING_COUNT} onPress={() => onCount(count + 1)} />
+      <IconButton
+        icon={Plus}
+        label={`More ${name}`}
+        disabled={count >= MAX_SIGHTING_COUNT}
+        onPress={() => onCount(count + 1)}
+      />
     </Row>
   );
 }
@@ -76,9 +86,20 @@ export function SightingsField({ form: { control } }: { form: DiveFormApi }): Re
       {typed !== '' && (
         <ListGroup>
           {matches.map((match) => (
-            <ListRow key={match.canonicalName} title={speciesLabel(match)} subtitle={match.canonicalName} trailing={plus} onPress={() => add(sightingOf(match))} />
+            <ListRow
+              key={match.canonicalName}
+              title={speciesLabel(match)}
+              subtitle={match.canonicalName}
+              trailing={plus}
+              onPress={() => add(sightingOf(match))}
+            />
           ))}
-          <ListRow title={`Add “${typed}”`} subtitle="In your own words" trailing={plus} onPress={() => add(freeTextSighting(typed))} />
+          <ListRow
+            title={`Add “${typed}”`}
+            subtitle="In your own words"
+            trailing={plus}
+            onPress={() => add(freeTextSighting(typed))}
+          />
         </ListGroup>
       )}
     </Column>

@@ -9,10 +9,19 @@ export function SiteField({ form }: { form: DiveFormApi }): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'site' });
   const site = field.value;
   // Renaming keeps a position that a computer recorded, but not a link to another site.
-  const rename = (siteName: string): void => field.onChange({ siteName, siteId: null, position: site.siteId ? null : site.position });
+  const rename = (siteName: string): void =>
+    field.onChange({ siteName, siteId: null, position: site.siteId ? null : site.position });
   return (
     <Column gap="xs">
-      <TextField label="Site" icon={MapPin} placeholder="Where did you dive?" autoCapitalize="words" value={site.siteName} onChange={rename} error={fieldState.error?.message} />
+      <TextField
+        label="Site"
+        icon={MapPin}
+        placeholder="Where did you dive?"
+        autoCapitalize="words"
+        value={site.siteName}
+        onChange={rename}
+        error={fieldState.error?.message}
+      />
       {site.siteId === null && (
         <Suggestions
           itemsOf={({ siteId, siteName, position }) => [{ siteId, siteName, position }]}

@@ -16,7 +16,12 @@ interface TankFieldsProps {
   units: Units;
 }
 
-function OneTank({ form, units, index, onRemove }: TankFieldsProps & { index: number; onRemove: () => void }): ReactNode {
+function OneTank({
+  form,
+  units,
+  index,
+  onRemove,
+}: TankFieldsProps & { index: number; onRemove: () => void }): ReactNode {
   const { control } = form;
   const path = `tanks.${index}` as const;
   const size = useWatch({ control, name: `${path}.volumeL` });
@@ -74,7 +79,12 @@ export function TankFields({ form, units }: TankFieldsProps): ReactNode {
         <OneTank key={id} form={form} units={units} index={index} onRemove={() => tanks.remove(index)} />
       ))}
       {tanks.fields.length < MAX_TANKS && (
-        <Button compact label="Add a tank" icon={Plus} onPress={() => tanks.append(toTankForm(TANK_OF_AIR, units), { shouldFocus: false })} />
+        <Button
+          compact
+          label="Add a tank"
+          icon={Plus}
+          onPress={() => tanks.append(toTankForm(TANK_OF_AIR, units), { shouldFocus: false })}
+        />
       )}
     </>
   );

@@ -17,7 +17,10 @@ export interface EditorStart extends EditorState {
 
 export type DiveFormApi = UseFormReturn<DiveForm, unknown, Dive>;
 
-export function useDiveEditor({ base, form: typed, units, isNew, unsaved }: EditorStart): { form: DiveFormApi; save: () => void } {
+export function useDiveEditor({ base, form: typed, units, isNew, unsaved }: EditorStart): {
+  form: DiveFormApi;
+  save: () => void;
+} {
   const account = useAccount();
   const logbook = useLogbook();
   const navigator = useNavigator();
@@ -61,7 +64,9 @@ export function useDiveEditor({ base, form: typed, units, isNew, unsaved }: Edit
 
   const submit = form.handleSubmit(async (dive) => {
     try {
-      await logbook.write(isNew ? { add: [dive] } : { edit: [{ before: base, after: dive }] }, (tx) => unsaved.forget(tx));
+      await logbook.write(isNew ? { add: [dive] } : { edit: [{ before: base, after: dive }] }, (tx) =>
+        unsaved.forget(tx),
+      );
     } catch (error) {
       return toast(errorMessage(error), { tone: 'danger' });
     }

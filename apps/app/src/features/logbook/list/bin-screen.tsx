@@ -1,5 +1,4 @@
 import { BIN_DAYS } from '@scuba-social/core/logbook';
-import { differenceInDays } from 'date-fns/differenceInDays';
 import Trash from 'lucide-react-native/icons/trash-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -9,6 +8,8 @@ import type { LogEntry } from '../store/dive-queries.ts';
 import { type LogActions, useLogActions } from '../use-log-actions.ts';
 import { diveCountLabel, siteLabel } from '../wording.ts';
 import { DiveRow } from './dive-row.tsx';
+
+const DAY_MS = 86_400_000;
 
 const entriesOf = (page: LogEntry[]): LogEntry[] => page;
 
@@ -20,7 +21,7 @@ async function confirmPurge(actions: LogActions, ids: readonly string[]): Promis
 
 function BinnedDive({ entry: { dive, binnedAt } }: { entry: LogEntry }): ReactNode {
   const actions = useLogActions();
-  const daysLeft = Math.max(1, BIN_DAYS - (binnedAt ? differenceInDays(new Date(), binnedAt) : 0));
+  const daysLeft = Math.max(1, BIN_DAYS - (binnedAt ? Math.floor((Date.now() - Date.parse(binnedAt)) / DAY_MS) : 0));
   const site = siteLabel(dive);
   return (
     <Column>
@@ -29,8 +30,21 @@ function BinnedDive({ entry: { dive, binnedAt } }: { entry: LogEntry }): ReactNo
         <Text variant="small" color="muted" style={{ flex: 1 }}>
           {daysLeft === 1 ? '1 day left' : `${daysLeft} days left`}
         </Text>
-        <Button compact variant="ghost" icon={Undo} label="Restore" accessibilityLabel={`Restore ${site}`} onPress={() => void actions.restore(dive.id)} />
-        <Button compact variant="dangerGhost" label="Delete" accessibilityLabel={`Delete ${site}`} onPress={() => void confirmPurge(actions, [dive.id])} />
+        <Button
+          compact
+          variant="ghost"
+          icon={Undo}
+          label="Restore"
+          accessibilityLabel={`Restore ${site}`}
+          onPress={() => void actions.restore(dive.id)}
+        />
+        <Button
+          compact
+          variant="dangerGhost"
+          label="Delete"
+          accessibilityLabel={`Delete ${site}`}
+          onPress={() => void confirmPurge(actions, [dive.id])}
+        />
       </Row>
     </Column>
   );
@@ -43,17 +57,32 @@ export function BinScreen(): ReactNode {
 
   async function emptyBin(): Promise<void> {
     const entries = await logbook.list({ shelf: 'bin' }, { limit: binCount });
-    await confirmPurge(actions, entries.map(({ dive }) => dive.id));
+    await confirmPurge(
+      actions,
+      entries.map(({ dive }) => dive.id),
+    );
   }
 
   return (
-    <Screen title="Bin" scroll={false} actions={binCount > 0 && <Button compact variant="dangerGhost" label="Empty bin" onPress={() => void emptyBin()} />}>
+    <Screen
+      title="Bin"
+      scroll={false}
+      actions={
+        binCount > 0 && <Button compact variant="dangerGhost" label="Empty bin" onPress={() => void emptyBin()} />
+      }
+    >
       <PagedList
         query={useLogPages({ shelf: 'bin' })}
         itemsOf={entriesOf}
         keyOf={({ dive }) => dive.id}
         renderItem={(entry) => <BinnedDive entry={entry} />}
-        empty={<EmptyState icon={Trash} title="The bin is empty" message={`A deleted dive waits here for ${BIN_DAYS} days.`} />}
+        empty={
+          <EmptyState
+            icon={Trash}
+            title="The bin is empty"
+            message={`A deleted dive waits here for ${BIN_DAYS} days.`}
+          />
+        }
       />
     </Screen>
   );

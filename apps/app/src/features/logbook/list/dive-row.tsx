@@ -64,7 +64,13 @@ export function DiveRow({ dive, number, marks, leading, selected, ...press }: Di
 }
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
   selected: { backgroundColor: colors.tealTint },
   picture: { width: 68, height: 52, overflow: 'hidden', borderRadius: radius.control },
   water: { paddingHorizontal: 6, paddingVertical: space.sm, backgroundColor: colors.deep },

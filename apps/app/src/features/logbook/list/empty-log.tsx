@@ -16,7 +16,10 @@ export function EmptyLog({ hasSynced }: { hasSynced: boolean }): ReactNode {
   // On a new device the diver's dives may be on their way.
   if (!hasSynced && online && !expired && !failure) return <SkeletonRows />;
   return (
-    <EmptyState title="Your logbook starts here" message="Every dive is saved on this device first, so you can log with no signal.">
+    <EmptyState
+      title="Your logbook starts here"
+      message="Every dive is saved on this device first, so you can log with no signal."
+    >
       <Button label="Log your first dive" variant="primary" icon={Plus} {...link('NewDive')} />
     </EmptyState>
   );

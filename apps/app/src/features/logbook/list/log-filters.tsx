@@ -21,27 +21,55 @@ export function LogFilters({ filter, set, setText }: LogFilterState): ReactNode 
   const { from, to, trip, tag } = filter;
   return (
     <Column gap="xs">
-      <SearchField label="Search dives" placeholder="Site, buddy, species or notes" value={filter.text ?? ''} onChange={setText} />
+      <SearchField
+        label="Search dives"
+        placeholder="Site, buddy, species or notes"
+        value={filter.text ?? ''}
+        onChange={setText}
+      />
       <Row wrap style={{ columnGap: 8 }}>
-        <Chip label="Favourites" icon={Star} selected={filter.favourites} onPress={() => set({ favourites: !filter.favourites })} />
-        <Chip label={datesLabel(filter)} icon={CalendarDays} selected={Boolean(from || to)} onPress={() => setChoosingDates(true)} />
+        <Chip
+          label="Favourites"
+          icon={Star}
+          selected={filter.favourites}
+          onPress={() => set({ favourites: !filter.favourites })}
+        />
+        <Chip
+          label={datesLabel(filter)}
+          icon={CalendarDays}
+          selected={Boolean(from || to)}
+          onPress={() => setChoosingDates(true)}
+        />
         {trip && <Chip label={trip} icon={Plane} onRemove={() => set({ trip: undefined })} />}
         {tag && <Chip label={tag} icon={Tag} onRemove={() => set({ tag: undefined })} />}
         {!trip && !tag && <Chip label="Trips & tags" icon={Plane} onPress={() => navigator.navigate('Trips')} />}
       </Row>
       <Sheet
         title="Dates"
-        open={choosingDates}
+        visible={choosingDates}
         onClose={close}
         footer={
           <>
             <Button label="Show dives" variant="primary" onPress={close} />
-            <Button label="Any date" variant="ghost" onPress={() => { set({ from: undefined, to: undefined }); close(); }} />
+            <Button
+              label="Any date"
+              variant="ghost"
+              onPress={() => {
+                set({ from: undefined, to: undefined });
+                close();
+              }}
+            />
           </>
         }
       >
         <Row gap="md" align="flex-start">
-          <DateField grow label="From" value={from ?? ''} max={to} onChange={(date) => set({ from: date || undefined })} />
+          <DateField
+            grow
+            label="From"
+            value={from ?? ''}
+            max={to}
+            onChange={(date) => set({ from: date || undefined })}
+          />
           <DateField grow label="To" value={to ?? ''} min={from} onChange={(date) => set({ to: date || undefined })} />
         </Row>
       </Sheet>

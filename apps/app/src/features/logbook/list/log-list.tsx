@@ -36,7 +36,14 @@ const LogLine = memo(function LogLine({ entry, startsMonth, selected, href, onOp
           {formatWallClock(entry.dive.startAt, 'monthYear')}
         </Text>
       )}
-      <DiveRow dive={entry.dive} number={number} marks={marks} selected={selected} href={href} onPress={() => onOpen(entry.dive.id)} />
+      <DiveRow
+        dive={entry.dive}
+        number={number}
+        marks={marks}
+        selected={selected}
+        href={href}
+        onPress={() => onOpen(entry.dive.id)}
+      />
     </>
   );
 });
@@ -61,7 +68,12 @@ export function LogList({ filter, selectedId, hrefOf, onOpen, header, empty }: L
       itemsOf={linesOfPage}
       keyOf={({ entry }) => entry.dive.id}
       renderItem={(line) => (
-        <LogLine {...line} selected={line.entry.dive.id === selectedId} href={hrefOf(line.entry.dive.id)} onOpen={onOpen} />
+        <LogLine
+          {...line}
+          selected={line.entry.dive.id === selectedId}
+          href={hrefOf(line.entry.dive.id)}
+          onOpen={onOpen}
+        />
       )}
       ListHeaderComponent={header}
       empty={empty}

@@ -5,8 +5,6 @@ import { Menu, type MenuItem } from '../../../ui/index.ts';
 
 export function LogMenu(): ReactNode {
   const { navigate } = useNavigator();
-  const items: MenuItem[] = [
-    { label: 'Bin', icon: Trash, onPress: () => navigate('Bin') },
-  ];
+  const items: MenuItem[] = [{ label: 'Bin', icon: Trash, onPress: () => navigate('Bin') }];
   return <Menu label="More" items={items} />;
 }

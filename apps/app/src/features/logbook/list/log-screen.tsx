@@ -28,7 +28,12 @@ export function LogScreen(): ReactNode {
     (id: string) => (wide ? setParams({ selected: id }) : navigator.navigate('Dive', { id })),
     [wide, setParams, navigator],
   );
-  const whenEmpty = hasDives && filters.isFiltered ? <NoMatches onClear={filters.clear} /> : <EmptyLog hasSynced={summary?.hasSynced ?? false} />;
+  const whenEmpty =
+    hasDives && filters.isFiltered ? (
+      <NoMatches onClear={filters.clear} />
+    ) : (
+      <EmptyLog hasSynced={summary?.hasSynced ?? false} />
+    );
 
   const list = (
     <Screen

@@ -4,7 +4,20 @@ import TagIcon from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useNavigator } from '../../../navigation/index.ts';
 import { useUnits } from '../../../session/index.ts';
-import { Card, Chip, Column, EmptyState, formatWallClock, QueryView, Row, Screen, Seascape, Section, space, Text } from '../../../ui/index.ts';
+import {
+  Card,
+  Chip,
+  Column,
+  EmptyState,
+  formatWallClock,
+  QueryView,
+  Row,
+  Screen,
+  Seascape,
+  Section,
+  space,
+  Text,
+} from '../../../ui/index.ts';
 import { useTags, useTrips } from '../queries.ts';
 import type { Trip } from '../store/dive-queries.ts';
 import { diveCountLabel, readingLabel, totalTimeReading } from '../wording.ts';
@@ -13,7 +26,11 @@ function TripCard({ trip }: { trip: Trip }): ReactNode {
   const navigator = useNavigator();
   const units = useUnits();
   const dates = new Set([trip.firstStartAt, trip.lastStartAt].map((startAt) => formatWallClock(startAt)));
-  const figures = [diveCountLabel(trip.diveCount), readingLabel(totalTimeReading(trip.bottomTimeMin)), `to ${formatQuantity('depth', trip.deepestM, units)}`];
+  const figures = [
+    diveCountLabel(trip.diveCount),
+    readingLabel(totalTimeReading(trip.bottomTimeMin)),
+    `to ${formatQuantity('depth', trip.deepestM, units)}`,
+  ];
   return (
     <Card padding="none" {...navigator.link('Log', { trip: trip.name })}>
       <Row align="stretch">
@@ -41,7 +58,12 @@ export function TripsScreen(): ReactNode {
         <Section title="Tags">
           <Row wrap style={{ columnGap: space.sm }}>
             {tags.map(({ name, diveCount }) => (
-              <Chip key={name} icon={TagIcon} label={`${name} · ${diveCount}`} onPress={() => navigator.navigate('Log', { tag: name })} />
+              <Chip
+                key={name}
+                icon={TagIcon}
+                label={`${name} · ${diveCount}`}
+                onPress={() => navigator.navigate('Log', { tag: name })}
+              />
             ))}
           </Row>
         </Section>
@@ -49,7 +71,11 @@ export function TripsScreen(): ReactNode {
       <QueryView query={useTrips()}>
         {(trips) =>
           trips.length === 0 ? (
-            <EmptyState icon={Plane} title="No trips yet" message="Edit a dive and name its trip. Dives with the same trip are gathered here." />
+            <EmptyState
+              icon={Plane}
+              title="No trips yet"
+              message="Edit a dive and name its trip. Dives with the same trip are gathered here."
+            />
           ) : (
             <Section title="Trips">
               {trips.map((trip) => (

@@ -33,7 +33,14 @@ function Curve({ plot, width }: { plot: Plot; width: number }): ReactNode {
       ))}
       <WaterFill line={plot.line} strokeWidth={1.5} />
       {plot.fastAscentLines.map((line) => (
-        <Path key={line} d={line} fill="none" stroke={colors.coral} strokeWidth={FAST_ASCENT_WIDTH} strokeLinecap="round" />
+        <Path
+          key={line}
+          d={line}
+          fill="none"
+          stroke={colors.coral}
+          strokeWidth={FAST_ASCENT_WIDTH}
+          strokeLinecap="round"
+        />
       ))}
     </Svg>
   );

@@ -36,7 +36,9 @@ function thin(samples: readonly Sample[], columnOf: (sample: Sample) => number):
     if (sample.depthM > column.deepest.depthM) column.deepest = sample;
     columns.set(columnOf(sample), column);
   }
-  return [...columns.values()].flatMap(({ shallowest, deepest }) => [...new Set([shallowest, deepest])].sort((a, b) => a.tSec - b.tSec));
+  return [...columns.values()].flatMap(({ shallowest, deepest }) =>
+    [...new Set([shallowest, deepest])].sort((a, b) => a.tSec - b.tSec),
+  );
 }
 
 export function plotProfile(samples: readonly Sample[], size: { width: number; height: number }, units: Units): Plot {
@@ -57,8 +59,15 @@ export function plotProfile(samples: readonly Sample[], size: { width: number; h
     y,
     timeAt: (px) => ((px - left) / width) * endS,
     line: `M${x(samples[0]?.tSec ?? 0)} ${top}L${pointsOf(samples)}L${x(endS)} ${top}`,
-    fastAscentLines: findFastAscents(samples).map(({ firstIndex, lastIndex }) => `M${pointsOf(samples.slice(firstIndex, lastIndex + 1))}`),
-    depthTicks: ticksUpTo(depth.fromMetric(floorM), MAX_DEPTH_TICKS).map((value) => ({ at: y(depth.toMetric(value)), label: String(value) })),
-    timeTicks: ticksUpTo(endS / 60, width / TIME_TICK_PX).slice(1).map((minutes) => ({ at: x(minutes * 60), label: `${minutes}′` })),
+    fastAscentLines: findFastAscents(samples).map(
+      ({ firstIndex, lastIndex }) => `M${pointsOf(samples.slice(firstIndex, lastIndex + 1))}`,
+    ),
+    depthTicks: ticksUpTo(depth.fromMetric(floorM), MAX_DEPTH_TICKS).map((value) => ({
+      at: y(depth.toMetric(value)),
+      label: String(value),
+    })),
+    timeTicks: ticksUpTo(endS / 60, width / TIME_TICK_PX)
+      .slice(1)
+      .map((minutes) => ({ at: x(minutes * 60), label: `${minutes}′` })),
   };
 }

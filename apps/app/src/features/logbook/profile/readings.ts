@@ -19,7 +19,9 @@ export function elapsedLabel(tSec: number): string {
 
 /** Depth first, then time, temperature and each tank's pressure. */
 export function describeSample(sample: Sample, units: Units): string[] {
-  const pressures = (sample.pressuresBar ?? []).flatMap((bar) => (bar === null ? [] : formatQuantity('pressure', bar, units)));
+  const pressures = (sample.pressuresBar ?? []).flatMap((bar) =>
+    bar === null ? [] : formatQuantity('pressure', bar, units),
+  );
   const temperature = sample.tempC === null ? [] : [formatQuantity('temperature', sample.tempC, units)];
   return [formatQuantity('depth', sample.depthM, units), elapsedLabel(sample.tSec), ...temperature, ...pressures];
 }

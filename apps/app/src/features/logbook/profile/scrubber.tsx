@@ -27,7 +27,14 @@ export function Scrubber({ samples, plot, width, units }: ScrubberProps): ReactN
   const moveToX = (x: number): void => setIndex(sampleIndexAt(samples, plot.timeAt(x)));
   const follow = ({ nativeEvent }: GestureResponderEvent): void => moveToX(nativeEvent.locationX);
 
-  const keyMoves: Record<string, number> = { ArrowLeft: -arrowStep, ArrowRight: arrowStep, PageDown: -10 * arrowStep, PageUp: 10 * arrowStep, Home: -last, End: last };
+  const keyMoves: Record<string, number> = {
+    ArrowLeft: -arrowStep,
+    ArrowRight: arrowStep,
+    PageDown: -10 * arrowStep,
+    PageUp: 10 * arrowStep,
+    Home: -last,
+    End: last,
+  };
   const pointerAndKeys = {
     tabIndex: 0 as const,
     onPointerMove: ({ nativeEvent }: PointerEvent) => moveToX(nativeEvent.offsetX),
@@ -53,12 +60,17 @@ export function Scrubber({ samples, plot, width, units }: ScrubberProps): ReactN
       aria-valuenow={index ?? 0}
       aria-valuetext={sample && [depth, ...details].join(', ')}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) => moveBy(nativeEvent.actionName === 'increment' ? arrowStep : -arrowStep)}
+      onAccessibilityAction={({ nativeEvent }) =>
+        moveBy(nativeEvent.actionName === 'increment' ? arrowStep : -arrowStep)
+      }
       onStartShouldSetResponder={() => true}
       onResponderGrant={follow}
       onResponderMove={follow}
       {...(Platform.OS === 'web' && pointerAndKeys)}
-      style={[StyleSheet.absoluteFill, Platform.OS === 'web' && ({ touchAction: 'pan-y', userSelect: 'none' } as object)]}
+      style={[
+        StyleSheet.absoluteFill,
+        Platform.OS === 'web' && ({ touchAction: 'pan-y', userSelect: 'none' } as object),
+      ]}
     >
       {sample && (
         <View style={styles.marks}>
@@ -80,8 +92,22 @@ export function Scrubber({ samples, plot, width, units }: ScrubberProps): ReactN
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
   marks: { flex: 1, pointerEvents: 'none' },
-  rule: { position: 'absolute', top: PLOT_MARGIN.top, bottom: PLOT_MARGIN.bottom, width: 1, backgroundColor: colors.text },
-  dot: { position: 'absolute', width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.round, borderWidth: 2, borderColor: colors.deep, backgroundColor: colors.text },
+  rule: {
+    position: 'absolute',
+    top: PLOT_MARGIN.top,
+    bottom: PLOT_MARGIN.bottom,
+    width: 1,
+    backgroundColor: colors.text,
+  },
+  dot: {
+    position: 'absolute',
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colors.deep,
+    backgroundColor: colors.text,
+  },
   tooltip: {
     position: 'absolute',
     top: PLOT_MARGIN.top + space.sm,

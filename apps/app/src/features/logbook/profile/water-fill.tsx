@@ -15,7 +15,14 @@ export function WaterFill({ line, strokeWidth }: { line: string; strokeWidth: nu
         </LinearGradient>
       </Defs>
       <Path d={`${line}Z`} fill={`url(#${id})`} />
-      <Path d={line} fill="none" stroke={water[0]} strokeWidth={strokeWidth} strokeLinejoin="round" vectorEffect="non-scaling-stroke" />
+      <Path
+        d={line}
+        fill="none"
+        stroke={water[0]}
+        strokeWidth={strokeWidth}
+        strokeLinejoin="round"
+        vectorEffect="non-scaling-stroke"
+      />
     </>
   );
 }

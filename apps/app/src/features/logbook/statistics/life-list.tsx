@@ -10,7 +10,10 @@ export function LifeList({ entries }: { entries: LifeListEntry[] }): ReactNode {
   const [showAll, setShowAll] = useState(false);
   const shown = showAll ? entries : entries.slice(0, SHOWN_AT_FIRST);
   return (
-    <Section title="Life list" action={entries.length > 0 && <Text color="muted">{entries.length.toLocaleString()} species</Text>}>
+    <Section
+      title="Life list"
+      action={entries.length > 0 && <Text color="muted">{entries.length.toLocaleString()} species</Text>}
+    >
       {entries.length === 0 ? (
         <Text color="muted">Add sightings to your dives, and every species you have met is listed here.</Text>
       ) : (

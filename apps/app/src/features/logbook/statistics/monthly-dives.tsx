@@ -11,17 +11,30 @@ export function MonthlyDives({ years }: { years: LogStatistics['divesPerMonth'] 
   const shown = newestFirst[yearsBack] ?? newestFirst[0];
   if (!shown) return null;
   const [year, counts] = shown;
-  const data = counts.map((value, month) => ({ value, label: formatWallClock(`${year}-${String(month + 1).padStart(2, '0')}`, 'month') }));
+  const data = counts.map((value, month) => ({
+    value,
+    label: formatWallClock(`${year}-${String(month + 1).padStart(2, '0')}`, 'month'),
+  }));
   return (
     <Section
       title="Dives per month"
       action={
         <Row>
-          <IconButton icon={ChevronLeft} label="Earlier year" disabled={yearsBack >= newestFirst.length - 1} onPress={() => setYearsBack(yearsBack + 1)} />
+          <IconButton
+            icon={ChevronLeft}
+            label="Earlier year"
+            disabled={yearsBack >= newestFirst.length - 1}
+            onPress={() => setYearsBack(yearsBack + 1)}
+          />
           <Text variant="strong" tabular>
             {year}
           </Text>
-          <IconButton icon={ChevronRight} label="Later year" disabled={yearsBack === 0} onPress={() => setYearsBack(yearsBack - 1)} />
+          <IconButton
+            icon={ChevronRight}
+            label="Later year"
+            disabled={yearsBack === 0}
+            onPress={() => setYearsBack(yearsBack - 1)}
+          />
         </Row>
       }
     >

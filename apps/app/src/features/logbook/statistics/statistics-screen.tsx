@@ -6,7 +6,20 @@ import Timer from 'lucide-react-native/icons/timer';
 import { type ReactNode, useMemo } from 'react';
 import { useNavigator } from '../../../navigation/index.ts';
 import { useUnits } from '../../../session/index.ts';
-import { BarChart, Button, EmptyState, formatWallClock, type IconGlyph, LineChart, ListGroup, ListRow, QueryView, Screen, Section, Text } from '../../../ui/index.ts';
+import {
+  BarChart,
+  Button,
+  EmptyState,
+  formatWallClock,
+  type IconGlyph,
+  LineChart,
+  ListGroup,
+  ListRow,
+  QueryView,
+  Screen,
+  Section,
+  Text,
+} from '../../../ui/index.ts';
 import { LogTotals } from '../list/log-totals.tsx';
 import { useAllDives } from '../queries.ts';
 import { durationReading, type Reading, readingLabel, readingOf, siteLabel } from '../wording.ts';
@@ -19,7 +32,13 @@ function Records({ deepest, longest, siteCount }: LogStatistics): ReactNode {
   const navigator = useNavigator();
   const units = useUnits();
   const record = (title: string, icon: IconGlyph, dive: Dive, reading: Reading): ReactNode => (
-    <ListRow icon={icon} title={title} subtitle={`${siteLabel(dive)} · ${formatWallClock(dive.startAt)}`} value={readingLabel(reading)} {...navigator.link('Dive', { id: dive.id })} />
+    <ListRow
+      icon={icon}
+      title={title}
+      subtitle={`${siteLabel(dive)} · ${formatWallClock(dive.startAt)}`}
+      value={readingLabel(reading)}
+      {...navigator.link('Dive', { id: dive.id })}
+    />
   );
   return (
     <ListGroup>
@@ -43,13 +62,21 @@ function Charts({ statistics }: { statistics: LogStatistics }): ReactNode {
       <Records {...statistics} />
       <MonthlyDives years={statistics.divesPerMonth} />
       <Section title={depthTitle}>
-        <BarChart label={`Dives by ${depthTitle}`} data={statistics.depthHistogram.map(({ from, to, diveCount }) => ({ label: `${from}–${to}`, value: diveCount }))} />
+        <BarChart
+          label={`Dives by ${depthTitle}`}
+          data={statistics.depthHistogram.map(({ from, to, diveCount }) => ({
+            label: `${from}–${to}`,
+            value: diveCount,
+          }))}
+        />
       </Section>
       <Section title={sacTitle}>
         {sac.length > 1 ? (
           <LineChart label={`${sacTitle} on your latest dives`} data={sac} />
         ) : (
-          <Text color="muted">Log tank size, pressures and average depth on two dives to see how your gas use changes.</Text>
+          <Text color="muted">
+            Log tank size, pressures and average depth on two dives to see how your gas use changes.
+          </Text>
         )}
       </Section>
       <LifeList entries={statistics.lifeList} />
@@ -64,13 +91,19 @@ export function StatisticsScreen(): ReactNode {
   const statistics = useMemo(() => computeStatistics(query.data ?? [], units), [query.data, units]);
   const hasDives = statistics.diveCount > 0;
   return (
-    <Screen title="Statistics" hero={hasDives && <LogTotals {...statistics} deepestM={statistics.deepest?.maxDepthM ?? null} />}>
+    <Screen
+      title="Statistics"
+      hero={hasDives && <LogTotals {...statistics} deepestM={statistics.deepest?.maxDepthM ?? null} />}
+    >
       <QueryView query={query}>
         {() =>
           hasDives ? (
             <Charts statistics={statistics} />
           ) : (
-            <EmptyState title="Nothing to count yet" message="Your totals, depths and species appear with your first dive.">
+            <EmptyState
+              title="Nothing to count yet"
+              message="Your totals, depths and species appear with your first dive."
+            >
               <Button label="Log your first dive" variant="primary" {...navigator.link('NewDive')} />
             </EmptyState>
           )
