@@ -1,0 +1,4 @@
+/** "1 dive", "2,000 dives". */
+export function counted(count: number, noun: string, plural = `${noun}s`): string {
+  return `${count.toLocaleString()} ${count === 1 ? noun : plural}`;
+}
