@@ -1,5 +1,5 @@
 import { wallClockSeconds } from '@scuba-social/core/common';
-import type { ImportedDive, Tank } from '@scuba-social/core/logbook';
+import { AIR_O2_PCT, type ImportedDive, type Tank } from '@scuba-social/core/logbook';
 import { psiToBar, roundTo, tankLitres } from '@scuba-social/core/units';
 import { completeDive, type StatedDive } from './reading/complete.ts';
 import type { Entry } from './reading/entry.ts';
@@ -8,7 +8,7 @@ import { type FileUnit, findMeasure } from './reading/measures.ts';
 import { NOT_KEPT } from './reading/not-kept.ts';
 import { Profile } from './reading/profile.ts';
 import { findStart, requireStart } from './reading/start.ts';
-import { AIR_O2_PCT, type Gas, makeTank } from './reading/tanks.ts';
+import { type Gas, makeTank } from './reading/tanks.ts';
 
 // The positions of the fields in each segment.
 const ZRH = { model: 2, serial: 3, depthUnit: 4, temperatureUnit: 6, pressureUnit: 7 };

@@ -1,7 +1,6 @@
 import type { Sample, Tank } from '@scuba-social/core/logbook';
 import type { Profile } from './profile.ts';
 
-export const AIR_O2_PCT = 21;
 /** A gas switch this early names the gas that the dive began on. */
 export const FIRST_GAS_WITHIN_S = 60;
 

@@ -1,9 +1,9 @@
-import { MAX_TANKS, type Tank } from '@scuba-social/core/logbook';
+import { AIR_O2_PCT, MAX_TANKS, type Tank } from '@scuba-social/core/logbook';
 import type { Entry } from '../reading/entry.ts';
 import type { Log } from '../reading/log.ts';
 import { NOT_KEPT } from '../reading/not-kept.ts';
 import type { Profile } from '../reading/profile.ts';
-import { AIR_O2_PCT, FIRST_GAS_WITHIN_S, type Gas, makeTank } from '../reading/tanks.ts';
+import { FIRST_GAS_WITHIN_S, type Gas, makeTank } from '../reading/tanks.ts';
 import type { XmlElement } from '../xml/element.ts';
 import { readSeconds } from './clock.ts';
 
