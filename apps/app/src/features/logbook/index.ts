@@ -1,3 +1,6 @@
+export { newNames } from './editor/dive-form.ts';
+export { NamesField } from './editor/names-field.tsx';
+export { Suggestions } from './editor/suggestions.tsx';
 export { DiveRow } from './list/dive-row.tsx';
 export { Sparkline } from './profile/sparkline.tsx';
 export * from './queries.ts';

@@ -1,3 +1,4 @@
+import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
@@ -21,6 +22,7 @@ export function EmptyLog({ hasSynced }: { hasSynced: boolean }): ReactNode {
       message="Every dive is saved on this device first, so you can log with no signal."
     >
       <Button label="Log your first dive" variant="primary" icon={Plus} {...link('NewDive')} />
+      <Button label="Import a logbook" icon={FileDown} {...link('Import')} />
     </EmptyState>
   );
 }

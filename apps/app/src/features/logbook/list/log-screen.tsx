@@ -2,7 +2,18 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useCallback } from 'react';
 import { useNavigator, useParams, useSetParams } from '../../../navigation/index.ts';
-import { Button, Column, IconButton, Screen, SkeletonRows, SplitView, space, useIsWide } from '../../../ui/index.ts';
+import {
+  Banner,
+  Button,
+  Column,
+  counted,
+  IconButton,
+  Screen,
+  SkeletonRows,
+  SplitView,
+  space,
+  useIsWide,
+} from '../../../ui/index.ts';
 import { DiveView } from '../detail/dive-view.tsx';
 import { useLogPages, useLogSummary } from '../queries.ts';
 import { SyncNotice } from '../sync-state.tsx';
@@ -57,6 +68,12 @@ export function LogScreen(): ReactNode {
         header={
           <Column gap="md" style={{ paddingHorizontal: space.lg, paddingTop: space.lg }}>
             <SyncNotice />
+            {summary && summary.draftCount > 0 && (
+              <Banner
+                message={`${counted(summary.draftCount, 'draft')} to check`}
+                action={{ label: 'Review', onPress: () => navigator.navigate('Drafts') }}
+              />
+            )}
             {hasDives && <LogFilters {...filters} />}
           </Column>
         }
