@@ -1,6 +1,7 @@
 import type { Feature } from './feature.ts';
 import { accounts } from './features/accounts/index.ts';
 import { logbook } from './features/logbook/index.ts';
+import { payments } from './features/payments/index.ts';
 import { places } from './features/places/index.ts';
 import { reviewsOf } from './features/reviews/index.ts';
 import { siteReviews, sites } from './features/sites/index.ts';
@@ -13,5 +14,6 @@ export const features: Feature[] = [
   logbook,
   reviewsOf([siteReviews]),
   sites,
+  payments,
   telemetry,
 ];

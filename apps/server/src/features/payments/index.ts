@@ -1,0 +1,26 @@
+import type { Feature } from '../../feature.ts';
+import { MINUTE_S, onJob, onSchedule } from '../../infra/index.ts';
+import { ledgerMigrations } from '../../ledger/index.ts';
+import './events.ts';
+import { settlePaymentJob, settleRefundJob } from './jobs.ts';
+import { reconcile } from './reconcile.ts';
+import { settleRefund } from './refunds.ts';
+import { routes } from './routes.ts';
+import { settlePayment } from './settle-payment.ts';
+import { migrations } from './tables.ts';
+
+export * from './open-payment.ts';
+export { paymentsFor, refundsFor, requirePaymentProvider, toPayment, toRefund } from './queries.ts';
+export { refundPayment, retryFailedRefunds, unsentRefundsMinor } from './refunds.ts';
+export { pollPayment, settlePayment } from './settle-payment.ts';
+export type { PaymentRow, RefundReason, RefundRow } from './tables.ts';
+
+export const payments: Feature = {
+  migrations: { ...ledgerMigrations, ...migrations },
+  routes,
+  workers: (services) => [
+    onJob(settlePaymentJob, ({ paymentId }) => settlePayment(services, paymentId)),
+    onJob(settleRefundJob, ({ refundId }) => settleRefund(services, refundId)),
+    onSchedule('payments.reconcile', MINUTE_S, () => reconcile(services)),
+  ],
+};
