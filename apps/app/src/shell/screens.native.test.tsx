@@ -7,7 +7,8 @@ test.each(routes)('$name opens from a link with no server', async ({ name, path,
   await openApp(path.replace(/:\w+\??/g, newId()), access === 'anyone' ? 'signedOut' : access);
 
   expect(screen.getByTestId(`screen-${name}`)).toBeOnTheScreen();
-  expect(screen.queryByText('This screen stopped working')).toBeNull();
+  // The heading of both a crash and a module that failed to load.
+  expect(screen.queryByRole('heading', { name: 'Sorry' })).toBeNull();
 });
 
 test('Back from a link to nowhere leads home', async () => {

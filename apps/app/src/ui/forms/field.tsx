@@ -45,7 +45,7 @@ export function Field(props: FieldProps & { noteId?: string; children: ReactNode
 /** The box around an input. */
 export function useBoxStyle({ error, focused }: { error?: string; focused?: boolean }): StyleProp<ViewStyle> {
   const styles = useStyles();
-  return [styles.box, focused && styles.focused, error ? styles.invalid : null];
+  return [styles.box, error ? styles.invalid : null, focused && (error ? styles.invalidFocused : styles.focused)];
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
@@ -62,4 +62,5 @@ const useStyles = makeStyles(({ colors, radius }) => ({
   },
   focused: { borderColor: colors.teal, boxShadow: `0 0 0 2px ${colors.teal}` },
   invalid: { borderColor: colors.danger },
+  invalidFocused: { boxShadow: `0 0 0 2px ${colors.danger}` },
 }));
