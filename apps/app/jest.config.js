@@ -9,6 +9,7 @@ const TRANSFORMED = [
   '@shopify/flash-list',
   '@maplibre',
   'gifted-charts-core',
+  'image-dimensions',
   'nanoid',
   'uuid',
   '@scure',
