@@ -1,6 +1,8 @@
 import type { Feature } from './feature.ts';
 import { accounts } from './features/accounts/index.ts';
 import { logbook } from './features/logbook/index.ts';
+import { offerings } from './features/offerings/index.ts';
+import { operators } from './features/operators/index.ts';
 import { payments } from './features/payments/index.ts';
 import { places } from './features/places/index.ts';
 import { reviewsOf } from './features/reviews/index.ts';
@@ -15,5 +17,7 @@ export const features: Feature[] = [
   reviewsOf([siteReviews]),
   sites,
   payments,
+  operators,
+  offerings,
   telemetry,
 ];

@@ -96,6 +96,8 @@ export const meSchema = z.object({
   /** Blank until onboarding asks for it. */
   displayName: z.string(),
   role: roleSchema,
+  /** The shop that the user owns, or else the first that they work at. */
+  operatorId: idSchema.nullable(),
   avatarPhotoId: tokenSchema.nullable(),
   email: z.string().nullable(),
   emailConfirmed: z.boolean(),

@@ -8,7 +8,21 @@ export async function requireMe(db: Db, userId: string): Promise<Me> {
   const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
   if (!user) throw new AppError('unauthenticated');
   const { isModerator, createdAt, updatedAt: _, ...profile } = user;
-  return { ...profile, role: isModerator ? 'moderator' : 'diver', createdAt: createdAt.toISOString() };
+  const membership = await db
+    .selectFrom('operatorMembers')
+    .select(['operatorId', 'role'])
+    .where('userId', '=', userId)
+    .orderBy('role')
+    .orderBy('joinedAt')
+    .limit(1)
+    .executeTakeFirst();
+  const shopRole = membership && (`operator_${membership.role}` as const);
+  return {
+    ...profile,
+    role: isModerator ? 'moderator' : (shopRole ?? 'diver'),
+    operatorId: membership?.operatorId ?? null,
+    createdAt: createdAt.toISOString(),
+  };
 }
 
 export function updateProfile(

@@ -1,0 +1,17 @@
+import type { Feature } from '../../feature.ts';
+import { offeringPhotos } from './queries.ts';
+import { addBrowsingRoutes } from './routes.ts';
+import { addShopRoutes } from './shop-routes.ts';
+import { migrations } from './tables.ts';
+
+export { fetchOfferings, matchesSearch } from './queries.ts';
+export { fetchSlots } from './slot-queries.ts';
+
+export const offerings: Feature = {
+  migrations,
+  photoParents: [offeringPhotos],
+  routes(api, services) {
+    addBrowsingRoutes(api, services);
+    addShopRoutes(api, services);
+  },
+};

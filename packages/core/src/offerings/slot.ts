@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { idSchema, wallClockSchema } from '../common/index.ts';
+
+export const MAX_CAPACITY = 500;
+export const MAX_REPEAT_DAYS = 366;
+export const MAX_UPCOMING_SLOTS = 800;
+const CAPACITY_MESSAGE = `Enter a whole number from 1 to ${MAX_CAPACITY}.`;
+const DAY_MS = 86_400_000;
+
+export const daySchema = z.iso.date('Enter a valid date.').regex(/^2/, 'Enter a valid date.');
+
+/** `start` and `end` are by the shop's clock. They fall on different days for a course or a liveaboard. */
+export const slotInputSchema = z
+  .object({
+    start: wallClockSchema,
+    end: wallClockSchema,
+    capacity: z.int(CAPACITY_MESSAGE).min(1, CAPACITY_MESSAGE).max(MAX_CAPACITY, CAPACITY_MESSAGE),
+  })
+  .refine(({ start, end }) => end > start, { path: ['end'], error: 'The end must be after the start.' });
+export type SlotInput = z.infer<typeof slotInputSchema>;
+
+const repeatSchema = z.object({
+  /** 0 is Sunday. */
+  weekdays: z.array(z.int().min(0).max(6)).min(1, 'Choose at least one day.').max(7),
+  /** The last day on which one may start. */
+  until: daySchema,
+});
+
+export const scheduleSchema = slotInputSchema
+  .safeExtend({ repeat: repeatSchema.nullable().default(null) })
+  .superRefine(({ start, repeat }, context) => {
+    if (!repeat) return;
+    const days = (Date.parse(repeat.until) - Date.parse(start.slice(0, 10))) / DAY_MS;
+    const path = ['repeat', 'until'];
+    if (days < 0) context.addIssue({ code: 'custom', path, message: 'Choose a day after the first date.' });
+    if (days > MAX_REPEAT_DAYS) context.addIssue({ code: 'custom', path, message: 'Repeat for at most a year.' });
+  });
+export type Schedule = z.infer<typeof scheduleSchema>;
+
+export const slotSchema = z.object({
+  id: idSchema,
+  offeringId: idSchema,
+  startAt: z.iso.datetime(),
+  endAt: z.iso.datetime(),
+  timeZone: z.string(),
+  capacity: z.int(),
+  /** Seats that are confirmed, or held for someone who is paying. */
+  booked: z.int(),
+  seatsLeft: z.int(),
+  cancelled: z.boolean(),
+  /** Shared by the dates that one weekly rule made. */
+  seriesId: idSchema.nullable(),
+});
+export type Slot = z.infer<typeof slotSchema>;

@@ -1,0 +1,3 @@
+export * from './locale.ts';
+export * from './operator.ts';
+export * from './staff.ts';
