@@ -22,6 +22,7 @@ export function testDiver(changes: Partial<Me> = {}): Me {
     divesBeforeLog: 0,
     role: 'diver',
     avatarPhotoId: null,
+    operatorId: null,
     email: 'diver@example.com',
     emailConfirmed: true,
     phone: null,

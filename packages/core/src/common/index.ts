@@ -1,5 +1,6 @@
 export * from './ids.ts';
 export * from './limits.ts';
+export * from './name-search.ts';
 export * from './position.ts';
 export * from './text.ts';
 export * from './visibility.ts';

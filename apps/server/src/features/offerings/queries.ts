@@ -99,7 +99,7 @@ export function matchesSearch(search: OfferingSearch, now: Date): Expression<Sql
   return eb.and([
     eb.and({ 'offerings.status': 'published', payoutStatus: 'active', kind, siteId, operatorId }),
     isOpen,
-    sql`offerings.search_text || operators.search_text like all(${prefixes}::text[])`,
+    sql<boolean>`offerings.search_text || operators.search_text like all(${prefixes}::text[])`,
     eb(nextStart(now, search), 'is not', null),
   ]);
 }

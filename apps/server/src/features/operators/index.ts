@@ -1,4 +1,5 @@
 import type { Feature } from '../../feature.ts';
+import { recordPayoutStatus } from './payout-account.ts';
 import { operatorPhotos } from './queries.ts';
 import { addOperatorRoutes } from './routes.ts';
 import { addStaffRoutes } from './staff-routes.ts';
@@ -12,13 +13,13 @@ export {
   operatorOwner,
   operatorParams,
 } from './members.ts';
-export { recordPayoutStatus } from './payout-account.ts';
 export { employs, isOpen, type OperatorRow, requireOperator } from './queries.ts';
 export { inviteStaff } from './staff.ts';
 
 export const operators: Feature = {
   migrations,
   photoParents: [operatorPhotos],
+  listeners: ({ live }) => ({ 'payout_account.changed': (tx, change) => recordPayoutStatus(tx, live, change) }),
   routes(api, services) {
     addOperatorRoutes(api, services);
     addStaffRoutes(api, services);

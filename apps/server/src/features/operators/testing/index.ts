@@ -1,5 +1,7 @@
 import type { OperatorInput } from '@scuba-social/core/operators';
+import { transact } from '../../../infra/index.ts';
 import type { TestServer, TestUser } from '../../../testing/index.ts';
+import { inviteStaff } from '../staff.ts';
 
 export function operatorInput(values: Partial<OperatorInput> = {}): OperatorInput {
   return {
@@ -32,7 +34,7 @@ export async function openShop(server: TestServer, values: Partial<OperatorInput
     timeZone,
     async hire(user?: TestUser): Promise<TestUser> {
       const staff = user ?? (await server.signUp({ displayName: 'Sam Staff' }));
-      const invitation = await owner.post(`${path}/invitations`, { email: staff.email });
+      const invitation = await transact(server.db, (tx) => inviteStaff(tx, server.services, id, { userId: staff.id }));
       await staff.post('/api/invitations/accept', { id: invitation.id });
       return staff;
     },
