@@ -14,6 +14,7 @@ type SideFile = { bundle: string } | { copy: string };
  * or copied from a path under the repository's root.
  */
 const SIDE_FILES: Record<string, SideFile> = {
+  'maplibre-worker.js': { bundle: 'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs' },
   'sql-worker.js': { bundle: 'apps/app/src/platform/sql/sql.worker.ts' },
   'wa-sqlite-async.wasm': { copy: 'node_modules/@journeyapps/wa-sqlite/dist/wa-sqlite-async.wasm' },
 };

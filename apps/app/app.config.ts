@@ -31,6 +31,7 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   plugins: [
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 140, backgroundColor: DEEP }],
+    '@maplibre/maplibre-react-native',
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',

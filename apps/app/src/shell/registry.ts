@@ -1,5 +1,6 @@
 import { accountRoutes } from '../features/accounts/index.ts';
 import { logbookRoutes } from '../features/logbook/index.ts';
+import { siteRoutes } from '../features/sites/routes.ts';
 import { transferRoutes } from '../features/transfer/index.ts';
 import type { Route } from '../navigation/define-routes.ts';
 import { notFoundRoute } from './not-found.tsx';
@@ -8,6 +9,7 @@ import { notFoundRoute } from './not-found.tsx';
 export const routes: Route[] = [
   // Features
   logbookRoutes,
+  siteRoutes,
   transferRoutes,
   accountRoutes,
   notFoundRoute,

@@ -1,3 +1,5 @@
+import { counted } from './counts.ts';
+
 const DATE = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 
@@ -36,4 +38,17 @@ export function formatWallClock(wallClock: string, style: DateStyle = 'date'): s
 /** What the device's clock shows at `instant`, as 'YYYY-MM-DDTHH:MM'. */
 export function wallClockOf(instant: Date): string {
   return new Date(instant.getTime() - instant.getTimezoneOffset() * 60_000).toISOString().slice(0, 16);
+}
+
+const AGE_STEPS = [
+  ['day', 86_400_000],
+  ['hour', 3_600_000],
+  ['minute', 60_000],
+] as const;
+
+/** "Just now", "5 minutes ago" or "3 days ago". */
+export function formatAge(instant: Date | string, now: Date = new Date()): string {
+  const ageMs = now.getTime() - new Date(instant).getTime();
+  const step = AGE_STEPS.find(([, ms]) => ageMs >= ms);
+  return step ? `${counted(Math.floor(ageMs / step[1]), step[0])} ago` : 'Just now';
 }

@@ -9,7 +9,7 @@ export { Touchable } from './basics/touchable.tsx';
 export type { ChartPoint } from './charts/chart-props.ts';
 export { BarChart, LineChart } from './charts/charts.tsx';
 export { counted } from './counts.ts';
-export { type DateStyle, formatInstant, formatWallClock, wallClockOf } from './dates.ts';
+export { type DateStyle, formatAge, formatInstant, formatWallClock, wallClockOf } from './dates.ts';
 export * from './forms/bound-fields.tsx';
 export { ChipGroup, type Option, RadioList, SegmentedControl } from './forms/choices.tsx';
 export { DateField, TimeField } from './forms/clock-fields.tsx';

@@ -1,6 +1,7 @@
 export * from './conditions.ts';
 export * from './credits.ts';
 export * from './directory-file.ts';
+export * from './dive-sites.ts';
 export * from './filters.ts';
 export * from './merge.ts';
 export * from './regions.ts';

@@ -32,6 +32,11 @@ export function boundsOf(points: readonly Position[]): Bounds | null {
   return { ...span, south, north };
 }
 
+export function isWithin({ west, south, east, north }: Bounds, { lat, lng }: Position): boolean {
+  const eastOfWest = (((lng - west) % 360) + 360) % 360;
+  return lat >= south && lat <= north && eastOfWest <= east - west;
+}
+
 export function centreOf({ west, south, east, north }: Bounds): Position {
   const lng = (west + east) / 2;
   return { lat: (south + north) / 2, lng: lng > 180 ? lng - 360 : lng };

@@ -1,4 +1,4 @@
-import { distanceKm, EARTH_RADIUS_KM, type Position } from '../common/index.ts';
+import { distanceKm, EARTH_RADIUS_KM } from '../common/index.ts';
 import { wordKey } from '../common/name-search.ts';
 import { judgeSite, type SiteFilters } from './filters.ts';
 import { type Site, sitePlace } from './site.ts';
@@ -67,14 +67,14 @@ export class SiteIndex<S extends Site = Site> {
   }
 
   /** Sites that the text names come before those that merely lie in a place that it names. Then the nearest come first. */
-  search(filters: SiteFilters): SiteResults<S> {
-    const { near, radiusKm = Number.POSITIVE_INFINITY, includeUnknown } = filters;
+  search(filters: SiteFilters & { among?: (site: S) => boolean }): SiteResults<S> {
+    const { near, radiusKm = Number.POSITIVE_INFINITY, includeUnknown, among } = filters;
     const words = wordKey(filters.text ?? '').match(/ [^ ]+/g) ?? [];
     const found: (SiteMatch<S> & { byPlace: number; order: number })[] = [];
     let unknownCount = 0;
 
     for (const { site, nameKey, fullKey, order } of this.#candidates(filters, words)) {
-      if (!words.every((word) => fullKey.includes(word))) continue;
+      if (!words.every((word) => fullKey.includes(word)) || among?.(site) === false) continue;
       const distance = near ? distanceKm(near, site) : null;
       if (distance !== null && distance > radiusKm) continue;
       const verdict = judgeSite(site, filters);
@@ -90,10 +90,6 @@ export class SiteIndex<S extends Site = Site> {
 
     found.sort((a, b) => a.byPlace - b.byPlace || (a.distanceKm ?? 0) - (b.distanceKm ?? 0) || a.order - b.order);
     return { matches: found.map(({ site, distanceKm }) => ({ site, distanceKm })), unknownCount };
-  }
-
-  nearest(position: Position, withinKm: number): SiteMatch<S> | undefined {
-    return this.search({ near: position, radiusKm: withinKm }).matches[0];
   }
 
   #candidates({ near, radiusKm }: SiteFilters, words: string[]): Iterable<Entry<S>> {

@@ -14,7 +14,7 @@ declare module '../../navigation/params.ts' {
       tag?: string;
     };
     Dive: { id: string };
-    NewDive: undefined;
+    NewDive: { siteId?: string; siteName?: string } | undefined;
     EditDive: { id: string };
     Statistics: undefined;
     Trips: undefined;

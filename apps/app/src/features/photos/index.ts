@@ -1,2 +1,3 @@
 export { PhotoGallery } from './photo-gallery.tsx';
+export { PhotoStrip } from './photo-strip.tsx';
 export { PhotosField } from './photos-field.tsx';

@@ -39,7 +39,7 @@ export function PhotoGallery({ ownerId, ids }: { ownerId: string; ids: readonly 
           ))}
         </View>
       ))}
-      {shown !== null && <PhotoViewer ownerId={ownerId} ids={ids} index={shown} onShow={setShown} />}
+      {shown !== null && <PhotoViewer photos={ids.map((id) => ({ ownerId, id }))} index={shown} onShow={setShown} />}
     </View>
   );
 }

@@ -9,22 +9,26 @@ import { IconButton, makeStyles, OnWater, Row, Text } from '../../ui/index.ts';
 
 const SWIPE_PX = 48;
 
-interface PhotoViewerProps {
+export interface PhotoRef {
   ownerId: string;
-  ids: readonly string[];
+  id: string;
+}
+
+interface PhotoViewerProps {
+  photos: readonly PhotoRef[];
   index: number;
   onShow: (index: number | null) => void;
 }
 
 /** One photo at a time over the whole screen. */
-export function PhotoViewer({ ownerId, ids, index, onShow }: PhotoViewerProps): ReactNode {
+export function PhotoViewer({ photos, index, onShow }: PhotoViewerProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const swipeStartX = useRef(0);
-  const id = ids[index];
-  const place = `Photo ${index + 1} of ${ids.length}`;
-  const step = (by: number): void => onShow((index + by + ids.length) % ids.length);
-  if (!id) return null;
+  const photo = photos[index];
+  const place = `Photo ${index + 1} of ${photos.length}`;
+  const step = (by: number): void => onShow((index + by + photos.length) % photos.length);
+  if (!photo) return null;
 
   return (
     <Modal visible aria-label="Photos" statusBarTranslucent onRequestClose={() => onShow(null)}>
@@ -44,9 +48,9 @@ export function PhotoViewer({ ownerId, ids, index, onShow }: PhotoViewerProps): 
               if (Math.abs(swipedPx) > SWIPE_PX) step(-Math.sign(swipedPx));
             }}
           >
-            <Photo ownerId={ownerId} id={id} label={place} size="full" fit="contain" style={styles.fill} />
+            <Photo {...photo} label={place} size="full" fit="contain" style={styles.fill} />
           </View>
-          {ids.length > 1 && (
+          {photos.length > 1 && (
             <Row padding="sm" gap="lg" justify="center">
               <IconButton icon={ChevronLeft} label="Previous photo" onPress={() => step(-1)} />
               <Text variant="label" tabular>

@@ -8,6 +8,7 @@ import { useNavigator } from '../../../navigation/index.ts';
 import { useMe } from '../../../session/index.ts';
 import { IconButton, ListGroup, ListRow, Menu, QueryView, Screen, Section, Text } from '../../../ui/index.ts';
 import { PhotoGallery } from '../../photos/index.ts';
+import { DiveSite } from '../../sites/index.ts';
 import { MissingDive } from '../missing-dive.tsx';
 import { useDiveNumber, useLogEntry } from '../queries.ts';
 import type { LogEntry } from '../store/dive-queries.ts';
@@ -63,6 +64,7 @@ function DivePage({ entry, onGone }: { entry: LogEntry } & Pick<DiveViewProps, '
       <DiveNotices entry={entry} />
       <DiveLabels entry={entry} />
       <DiveFacts dive={dive} />
+      <DiveSite dive={dive} />
       <PhotoGallery ownerId={me.id} ids={dive.photos.map((photo) => photo.id)} />
       {dive.notes !== '' && (
         <Section title="Notes">

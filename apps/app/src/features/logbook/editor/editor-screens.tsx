@@ -1,3 +1,4 @@
+import { type Dive, diveFieldsSchema } from '@scuba-social/core/logbook';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { deviceQueryOptions, useAccount } from '../../../account/index.ts';
@@ -13,7 +14,7 @@ import { UnsavedInput } from './unsaved-input.ts';
 import type { EditorStart } from './use-dive-editor.ts';
 
 /** Reads once what the editor starts from, so that a sync never changes a form under the diver's hands. */
-function EditorLoader({ id, title }: { id?: string; title: string }): ReactNode {
+function EditorLoader({ id, title, site }: { id?: string; title: string; site?: Partial<Dive> }): ReactNode {
   const account = useAccount();
   const logbook = useLogbook();
   const { units, defaultVisibility } = useMe();
@@ -24,7 +25,7 @@ function EditorLoader({ id, title }: { id?: string; title: string }): ReactNode 
     if (recovered) return { ...recovered, isNew: !id, unsaved };
     const base = id
       ? (await logbook.find(id))?.dive
-      : newDive((await logbook.list({}, { limit: 1 }))[0]?.dive, defaultVisibility, account.now());
+      : { ...newDive((await logbook.list({}, { limit: 1 }))[0]?.dive, defaultVisibility, account.now()), ...site };
     return base ? { base, units, form: toDiveForm(base, units), isNew: !id, unsaved } : null;
   }
 
@@ -38,7 +39,8 @@ function EditorLoader({ id, title }: { id?: string; title: string }): ReactNode 
 }
 
 export function NewDiveScreen(): ReactNode {
-  return <EditorLoader title="Log a dive" />;
+  const site = diveFieldsSchema.pick({ siteId: true, siteName: true }).safeParse(useParams('NewDive')).data;
+  return <EditorLoader title="Log a dive" site={site} />;
 }
 
 export function EditDiveScreen(): ReactNode {

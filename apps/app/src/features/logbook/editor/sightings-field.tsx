@@ -1,24 +1,17 @@
 import { newId } from '@scuba-social/core/common';
 import { MAX_SIGHTING_COUNT, type Sighting, speciesIdentity, speciesNameOf } from '@scuba-social/core/logbook';
 import { type Species, searchSpecies, speciesLabel } from '@scuba-social/core/species';
-import { useQuery } from '@tanstack/react-query';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { deviceQueryOptions } from '../../../account/index.ts';
 import { Column, Icon, IconButton, ListGroup, ListRow, Row, Text, TextField } from '../../../ui/index.ts';
+import { useSpeciesList } from '../../sites/index.ts';
 import { freeTextSighting } from './dive-form.ts';
 import type { DiveFormApi } from './use-dive-editor.ts';
 
 const MATCHES_SHOWN = 5;
-
-function useSpeciesList(): readonly Species[] {
-  const load = async (): Promise<readonly Species[]> =>
-    (await import('@scuba-social/core/starter-species')).STARTER_SPECIES;
-  return useQuery({ ...deviceQueryOptions([]), queryKey: ['species'], queryFn: load }).data ?? [];
-}
 
 function sightingOf({ usageKey, canonicalName, commonName }: Species): Sighting {
   return { id: newId(), speciesKey: usageKey, scientificName: canonicalName, commonName, count: 1 };
@@ -51,7 +44,7 @@ function SightingCounter({ sighting, onCount }: { sighting: Sighting; onCount: (
 export function SightingsField({ form: { control } }: { form: DiveFormApi }): ReactNode {
   const { field: sightings } = useController({ control, name: 'sightings' });
   const { field: text, fieldState } = useController({ control, name: 'sightingText' });
-  const species = useSpeciesList();
+  const species = useSpeciesList().data ?? [];
   const typed = text.value.trim();
   const matches = typed ? searchSpecies(species, typed, MATCHES_SHOWN) : [];
 

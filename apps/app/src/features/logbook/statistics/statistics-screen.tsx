@@ -20,6 +20,7 @@ import {
   Section,
   Text,
 } from '../../../ui/index.ts';
+import { DiveMapSection } from '../../sites/index.ts';
 import { LogTotals } from '../list/log-totals.tsx';
 import { useAllDives } from '../queries.ts';
 import { durationReading, type Reading, readingLabel, readingOf, siteLabel } from '../wording.ts';
@@ -60,6 +61,7 @@ function Charts({ statistics }: { statistics: LogStatistics }): ReactNode {
   return (
     <>
       <Records {...statistics} />
+      <DiveMapSection />
       <MonthlyDives years={statistics.divesPerMonth} />
       <Section title={depthTitle}>
         <BarChart

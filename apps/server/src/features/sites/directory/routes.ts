@@ -1,7 +1,8 @@
 import compress from '@fastify/compress';
 import { idSchema, latSchema, lngSchema, nameSchema } from '@scuba-social/core/common';
 import { creditSchema, difficultySchema, SiteIndex, siteSchema } from '@scuba-social/core/sites';
-import { speciesSchema } from '@scuba-social/core/species';
+import { type Species, speciesSchema } from '@scuba-social/core/species';
+import { STARTER_SPECIES } from '@scuba-social/core/starter-species';
 import { z } from 'zod';
 import { type Api, anyone, anyoneOrSignedIn, createApi } from '../../../access/index.ts';
 import { type Db, pageQuerySchema, parseEnvironment, type Services } from '../../../infra/index.ts';
@@ -53,8 +54,15 @@ const directorySchema = z.object({
   mapStyleUrl: z.string().nullable(),
 });
 
+/** A list's order breaks ties in a search, where the species that divers commonly log should win. */
+function commonFirst(list: Species[]): Species[] {
+  const places = new Map(STARTER_SPECIES.map(({ canonicalName }, place) => [canonicalName, place]));
+  const placeOf = ({ canonicalName }: Species): number => places.get(canonicalName) ?? places.size;
+  return list.toSorted((a, b) => placeOf(a) - placeOf(b));
+}
+
 function addListRoutes(api: Api, db: Db, readIndex: () => Promise<Revised<SiteIndex>>): void {
-  const readSpecies = cachedByRevision(db, 'species', () => allSpecies(db));
+  const readSpecies = cachedByRevision(db, 'species', async () => commonFirst(await allSpecies(db)));
 
   api.get(
     '/directory/sites',

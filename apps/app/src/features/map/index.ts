@@ -1,0 +1,3 @@
+export { MapView } from './map-view.tsx';
+export { formatPosition, PositionField } from './position-field.tsx';
+export type { MapPin } from './types.ts';

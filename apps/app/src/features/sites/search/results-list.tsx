@@ -1,0 +1,48 @@
+import { CREDITS, type SiteMatch } from '@scuba-social/core/sites';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { useNavigator } from '../../../navigation/index.ts';
+import { Button, Column, Divider, Text } from '../../../ui/index.ts';
+import { SiteRow } from '../site-row.tsx';
+
+interface ResultsListProps {
+  matches: SiteMatch[];
+  favourites: ReadonlySet<string>;
+  header: ReactElement;
+  empty: ReactElement;
+}
+
+export function ResultsList({ matches, favourites, header, empty }: ResultsListProps): ReactNode {
+  const navigator = useNavigator();
+  return (
+    <FlashList
+      role="group"
+      aria-label="Sites found"
+      data={matches}
+      extraData={favourites}
+      keyExtractor={({ site }) => site.id}
+      renderItem={({ item }) => (
+        <SiteRow
+          {...item}
+          isFavourite={favourites.has(item.site.id)}
+          {...navigator.link('Site', { id: item.site.id })}
+        />
+      )}
+      ItemSeparatorComponent={Divider}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      ListFooterComponent={
+        <Column padding="lg" align="center">
+          <Text variant="caption" color="muted" align="center">
+            {CREDITS.osm.text}
+          </Text>
+          <Button label="Data sources" variant="ghost" compact {...navigator.link('DataSources')} />
+        </Column>
+      }
+    />
+  );
+}
