@@ -18,9 +18,9 @@ module.exports = {
   forbidden: [
     forbid(
       'no-cycles',
-      'Move what both sides need into a module of its own. Imports of types alone may form a cycle.',
+      'Move what both sides need into a module of its own. Imports of types alone, and lazy ones, may form a cycle.',
       {},
-      { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
+      { circular: true, viaOnly: { dependencyTypesNot: ['type-only', 'dynamic-import'] } },
     ),
     forbid('no-test-code', 'The product imports no test helper.', {}, { path: `^(apps|packages)/.*${TESTS}` }),
 
