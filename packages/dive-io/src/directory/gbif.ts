@@ -22,7 +22,7 @@ export function readGbifRows(reading: DirectoryReading, header: string[], rows: 
   for (const { number, cells } of rows) {
     const cell = (name: string): string => textCell(cells[keys.indexOf(columnKey(name))] ?? '');
     const canonicalName = cell('species');
-    const keyOf = (name: string): number | undefined => parseNumber(cell(name));
+    const keyOf = (name: string): number | undefined => parseNumber(cell(name).replace(/[.,'\s](?=\d{3})/g, ''));
     const usageKey = keyOf('speciesKey');
     let scientificName = '';
     if (keyOf('taxonKey') === usageKey) scientificName = cell('scientificName');

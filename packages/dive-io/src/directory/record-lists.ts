@@ -4,6 +4,7 @@ import { speciesSchema } from '@scuba-social/core/species';
 import { z } from 'zod';
 import { requireShape } from '../formats/reading/json.ts';
 import type { DirectoryReading } from './reading.ts';
+import { readCountry } from './values.ts';
 
 /** By the prefix of a site's id. */
 const SOURCE_CREDITS = new Map<string, Credit>([
@@ -23,10 +24,11 @@ export function readSiteRecords(reading: DirectoryReading, records: unknown[]): 
       continue;
     }
     const { id, altNames, depthM, ...values } = data;
+    const country = typeof values.country === 'string' ? readCountry(values.country) : values.country;
     const source = id.slice(0, id.indexOf('-'));
     const credit = SOURCE_CREDITS.get(source);
     if (credit) reading.credit(credit, CREDITS.geonames);
-    reading.addSite(id, source, id, { ...values, otherNames: altNames, typicalDepthM: depthM });
+    reading.addSite(id, source, id, { ...values, country, otherNames: altNames, typicalDepthM: depthM });
   }
 }
 

@@ -1,5 +1,7 @@
+import { searchWords } from '@scuba-social/core/common';
 import { unreadable } from '../formats/reading/log.ts';
 import { firstRows, type Row, SEPARATORS, withoutEmptyEnd } from '../spreadsheet/rows.ts';
+import { findUnit } from '../spreadsheet/units.ts';
 import { isGbifHeader, readGbifRows } from './gbif.ts';
 import { findSiteColumn, readSiteCells } from './named-fields.ts';
 import { type DirectoryReading, MAX_DIRECTORY_RECORDS, requireFewEnough } from './reading.ts';
@@ -7,6 +9,7 @@ import { type DirectoryReading, MAX_DIRECTORY_RECORDS, requireFewEnough } from '
 /** Titles may stand above the header. */
 const HEADER_WITHIN_ROWS = 30;
 const HEADER_WITHIN_CHARACTERS = 65_536;
+const TOTAL = /^((grand |sub)?totals?|sum|average):?$/i;
 
 function isSiteHeader(cells: string[]): boolean {
   const fields = new Set(cells.map((cell) => findSiteColumn(cell)?.field));
@@ -14,11 +17,15 @@ function isSiteHeader(cells: string[]): boolean {
 }
 
 function readSiteRows(reading: DirectoryReading, header: string[], rows: Row[], source: string): void {
-  const columns = header.map(findSiteColumn);
+  const unitsRow = rows[0]?.cells.some((cell) => /\d/.test(cell)) ? undefined : rows[0];
+  const units = unitsRow?.cells.map((cell) => searchWords(cell).find((word) => findUnit(word, 'length'))) ?? [];
+  const columns = header.map((name, index) => findSiteColumn(`${name} ${units[index] ?? ''}`));
   const unused = header.filter((name, index) => name.trim() !== '' && !columns[index]);
   if (unused.length > 0) reading.problems.push(`These columns were not used: ${unused.join(', ')}.`);
-  for (const { number, cells } of rows) {
-    if (withoutEmptyEnd(cells).length > header.length) {
+  for (const { number, cells } of rows.slice(units.some(Boolean) ? 1 : 0)) {
+    if (TOTAL.test(cells[0]?.trim() ?? '')) {
+ reading.problems.push(`Row ${number} was left out: it is a total.`);
+ } else if (withoutEmptyEnd(cells).length > header.length) {
       reading.problems.push(
         `Row ${number} was left out: it has more cells than the header. Quote any text with a separator in it.`,
       );

@@ -60,6 +60,7 @@ export function MapView({ style, children, onFail, ...map }: MapViewProps): Reac
   return (
     <View
       style={[styles.frame, style]}
+      testID="map"
       // A screen that is hidden has no size, and keeps its map as it was.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
     >
