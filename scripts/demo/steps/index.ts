@@ -1,7 +1,9 @@
 import type { SeedStep } from '../world.ts';
 import { seedAccounts } from './accounts.ts';
+import { seedSites } from './sites.ts';
 
 /** One step for each feature, run in this order. */
 export const SEED_STEPS: Record<string, SeedStep> = {
   accounts: seedAccounts,
+  sites: seedSites,
 };

@@ -62,7 +62,10 @@ export async function seedSites({ people, random, clock }: World): Promise<void>
     description: 'A made-up site for the demo: rock ledges that step down to sand.',
     species: ['Octopus vulgaris'],
   });
-  await people.olivia.api.PUT('/api/sites/{id}', { params: { path: { id: site.id } }, body: { ...site, suggest: true } });
+  await people.olivia.api.PUT('/api/sites/{id}', {
+    params: { path: { id: site.id } },
+    body: { ...site, suggest: true },
+  });
   await people.tarek.api.POST('/api/sites/{id}/corrections', {
     params: { path: { id: starterSiteId('canyon-dahab') } },
     body: { changes: { minDepthM: 3 }, note: 'The lagoon is part of the dive, and it starts at 3 m.' },

@@ -11,7 +11,14 @@ afterAll(server.close);
 async function runImport(files, ...options) {
   const paths = Object.keys(files).map((name) => join(server.env.DATA_DIR, name));
   await Promise.all(Object.values(files).map((content, index) => writeFile(paths[index], content)));
-  const command = ['--import=tsx', join(import.meta.dirname, '../main.ts'), 'directory', 'import', ...paths, ...options];
+  const command = [
+    '--import=tsx',
+    join(import.meta.dirname, '../main.ts'),
+    'directory',
+    'import',
+    ...paths,
+    ...options,
+  ];
   return promisify(execFile)(process.execPath, command, { env: { ...process.env, ...server.env } });
 }
 const count = async (q) => (await server.signedOut.get(`/api/sites?q=${q}`)).total;
@@ -31,6 +38,9 @@ test('adds sites and their credit to a running server, and names what it left ou
 test('imports nothing when one of the files cannot be read', async () => {
   const run = runImport({ 'good.csv': 'name,lat,lng\nSkua Shelf,-50,60\n', 'cut.json': '{"elements": [' });
 
-  await expect(run).rejects.toMatchObject({ code: 1, stderr: expect.stringMatching(/cut\.json: .*Nothing was imported/) });
+  await expect(run).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/cut\.json: .*Nothing was imported/),
+  });
   expect(await count('skua')).toBe(0);
 });

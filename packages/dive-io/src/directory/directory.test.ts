@@ -77,7 +77,10 @@ test('reads GeoJSON longitude first, an area by its middle, and OpenStreetMap fe
 });
 
 test.each([
-  ['a row of units and a total', 'name,lat,lng,country,max depth\n,,,,(ft)\nCala Petita,-8.5,115.25,ID,100\nTotal,-8.5,115.25,,100'],
+  [
+    'a row of units and a total',
+    'name,lat,lng,country,max depth\n,,,,(ft)\nCala Petita,-8.5,115.25,ID,100\nTotal,-8.5,115.25,,100',
+  ],
   ['commas', 'name,lat,lng,country,max depth\nCala Petita,-8.5,115.25,ID,30.48\n'],
   [
     'a title, semicolons and decimal commas',

@@ -24,8 +24,8 @@ function readSiteRows(reading: DirectoryReading, header: string[], rows: Row[], 
   if (unused.length > 0) reading.problems.push(`These columns were not used: ${unused.join(', ')}.`);
   for (const { number, cells } of rows.slice(units.some(Boolean) ? 1 : 0)) {
     if (TOTAL.test(cells[0]?.trim() ?? '')) {
- reading.problems.push(`Row ${number} was left out: it is a total.`);
- } else if (withoutEmptyEnd(cells).length > header.length) {
+      reading.problems.push(`Row ${number} was left out: it is a total.`);
+    } else if (withoutEmptyEnd(cells).length > header.length) {
       reading.problems.push(
         `Row ${number} was left out: it has more cells than the header. Quote any text with a separator in it.`,
       );
