@@ -1,5 +1,7 @@
 import type { Feature } from './feature.ts';
 import { accounts } from './features/accounts/index.ts';
+import { bookings } from './features/bookings/index.ts';
+import { certifications } from './features/certifications/index.ts';
 import { logbook } from './features/logbook/index.ts';
 import { offerings } from './features/offerings/index.ts';
 import { operators } from './features/operators/index.ts';
@@ -8,6 +10,7 @@ import { places } from './features/places/index.ts';
 import { reviewsOf } from './features/reviews/index.ts';
 import { siteReviews, sites } from './features/sites/index.ts';
 import { telemetry } from './features/telemetry/index.ts';
+import { bookingWorkflows } from './workflows/booking/index.ts';
 
 // biome-ignore format: one line for each, so that additions merge
 export const features: Feature[] = [
@@ -19,5 +22,8 @@ export const features: Feature[] = [
   payments,
   operators,
   offerings,
+  certifications,
+  bookings,
+  bookingWorkflows,
   telemetry,
 ];

@@ -8,8 +8,8 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Viewer } from '../../access/index.ts';
 import { type Database, type Db, fetchPage, type Page, type PageQuery } from '../../infra/index.ts';
 import type { PhotoParent, PhotoRef } from '../../media/index.ts';
+import { seatsTaken } from '../bookings/index.ts';
 import { employs, isOpen } from '../operators/index.ts';
-import { seatsTaken } from './seats.ts';
 
 type Days = Pick<OfferingSearch, 'from' | 'to'>;
 const eb = expressionBuilder<Database, 'offerings' | 'operators'>();

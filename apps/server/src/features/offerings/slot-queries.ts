@@ -3,8 +3,8 @@ import type { Slot } from '@scuba-social/core/offerings';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import type { Viewer } from '../../access/index.ts';
 import type { Database, Db } from '../../infra/index.ts';
+import { seatsTaken } from '../bookings/index.ts';
 import { readableBy } from './queries.ts';
-import { seatsTaken } from './seats.ts';
 
 const eb = expressionBuilder<Database, 'slots'>();
 

@@ -1,6 +1,6 @@
 import { AppError } from '@scuba-social/core/errors';
 import type { Payment, Refund } from '@scuba-social/core/money';
-import { type Db, type PaymentProvider, type Providers, requireProvider, type Tx } from '../../infra/index.ts';
+import { anyOf, type Db, type PaymentProvider, type Providers, requireProvider, type Tx } from '../../infra/index.ts';
 import type { PaymentRow, RefundRow } from './tables.ts';
 
 export function requirePaymentProvider({ payments }: Providers): PaymentProvider {
@@ -24,26 +24,26 @@ export function lockPayment(tx: Tx, paymentId: string): Promise<PaymentRow> {
 }
 
 /** Oldest first. */
-export function paymentsFor(db: Db, referenceId: string): Promise<PaymentRow[]> {
-  return db.selectFrom('payments').selectAll().where('referenceId', '=', referenceId).orderBy('id').execute();
+export function paymentsFor(db: Db, referenceIds: string[]): Promise<PaymentRow[]> {
+  return db.selectFrom('payments').selectAll().where('referenceId', '=', anyOf(referenceIds)).orderBy('id').execute();
 }
 
-export function refundsFor(db: Db, referenceId: string): Promise<RefundRow[]> {
+export function refundsFor(db: Db, referenceIds: string[]): Promise<RefundRow[]> {
   return db
     .selectFrom('refunds')
     .innerJoin('payments', 'payments.id', 'refunds.paymentId')
     .selectAll('refunds')
-    .where('payments.referenceId', '=', referenceId)
+    .where('payments.referenceId', '=', anyOf(referenceIds))
     .orderBy('refunds.id')
     .execute();
 }
 
 /** Only the payer is given the checkout's address. */
-export function toPayment(row: PaymentRow, viewerId: string): Payment {
+export function toPayment(row: PaymentRow, viewerId: string | null): Payment {
   const { id, kind, method, amountMinor, currency, status, failure } = row;
   return {
     ...{ id, kind, method, amountMinor, currency, status, failure },
-    checkoutUrl: status === 'processing' && row.payerId === viewerId ? row.checkoutUrl : null,
+    checkoutUrl: status === 'processing' && viewerId && row.payerId === viewerId ? row.checkoutUrl : null,
     isTest: row.provider === 'local',
     createdAt: row.createdAt.toISOString(),
   };
