@@ -1,3 +1,4 @@
+import { roundTo } from '@scuba-social/core/units';
 import type { Feature, FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
@@ -5,13 +6,15 @@ import atlas from 'world-atlas/countries-50m.json' with { type: 'json' };
 import type { Theme } from '../../ui/index.ts';
 
 const ANTARCTICA = '010';
+/** The atlas is no more exact than this, and more digits would triple its size as JSON. */
+const DECIMALS = 3;
 
 /** A ring that jumps from 180° to -180° would be drawn right across the map. */
 function unwrap(ring: Position[]): Position[] {
   let previous = ring[0]?.[0] ?? 0;
   return ring.map(([lng = 0, lat = 0]) => {
     previous = lng - 360 * Math.round((lng - previous) / 360);
-    return [previous, lat];
+    return [roundTo(previous, DECIMALS), roundTo(lat, DECIMALS)];
   });
 }
 

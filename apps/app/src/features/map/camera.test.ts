@@ -6,8 +6,8 @@ test('frames points on both sides of 180° closely, and not the world between th
   const points = [179, -179].map((lng) => ({ lat: 0, lng }));
   const bounds = boundsOf(points);
 
-  // 600 px less the padding is 512 px for 2°, and the world is 512 px wide at zoom 0.
-  expect(cameraFor(bounds, { width: 600, height: 400 }, 11)).toEqual({
+  // 664 px less the padding is 512 px for 2°, and the world is 512 px wide at zoom 0.
+  expect(cameraFor(bounds, { width: 664, height: 400 }, 11)).toEqual({
     lat: 0,
     lng: 180,
     zoom: expect.closeTo(Math.log2(180)),

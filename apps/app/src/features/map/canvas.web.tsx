@@ -10,9 +10,12 @@ import type { CanvasProps } from './types.ts';
 
 setWorkerUrl('/dist/maplibre-worker.js');
 
+/** As an address, the coastline is read by the worker and is not copied to it for each map. */
+const LAND_URL = URL.createObjectURL(new Blob([JSON.stringify(LAND)], { type: 'application/json' }));
+
 function bundledStyle(theme: Theme): StyleSpecification {
   const { sea, land } = baseMapLayers(theme);
-  return { version: 8, sources: { land: { type: 'geojson', data: LAND } }, layers: [sea, ...land] };
+  return { version: 8, sources: { land: { type: 'geojson', data: LAND_URL } }, layers: [sea, ...land] };
 }
 
 function MapMarker({ map, lat, lng, children }: Position & { map: MapLibre; children: ReactNode }): ReactNode {
@@ -35,7 +38,7 @@ export function Canvas({ ref, styleUrl, markers, ...props }: CanvasProps): React
 
   useEffect(() => {
     if (!container.current) return;
-    const { initialCamera, interactive, label } = latest();
+    const { initialCamera, interactive, wheelZoom, label } = latest();
     // Throws where there is no WebGL, which MapView catches.
     const created = new MapLibre({
       container: container.current,
@@ -43,6 +46,7 @@ export function Canvas({ ref, styleUrl, markers, ...props }: CanvasProps): React
       zoom: initialCamera.zoom,
       maxZoom: MAX_ZOOM,
       interactive,
+      scrollZoom: wheelZoom,
       dragRotate: false,
       touchPitch: false,
       attributionControl: { compact: true },
@@ -71,7 +75,7 @@ export function Canvas({ ref, styleUrl, markers, ...props }: CanvasProps): React
     return () => created.remove();
   }, []);
 
-  useEffect(() => void map?.setStyle(style, { diff: false }), [map, style]);
+  useEffect(() => void map?.setStyle(style), [map, style]);
 
   useImperativeHandle(ref, () => ({
     moveTo: ({ zoom, ...center }, duration) => void map?.easeTo({ center, zoom, duration }),

@@ -4,17 +4,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Divider, IconButton, makeStyles, useReducedMotion } from '../../ui/index.ts';
-import { cameraFor, MAX_ZOOM, wrapPosition } from './camera.ts';
+import { cameraFor, MAX_ZOOM, offsetPx, wrapPosition } from './camera.ts';
 import { Canvas } from './canvas';
 import { clusterPins } from './clusters.ts';
-import { Pin } from './pin.tsx';
-import type { Camera, CanvasHandle, CanvasProps, MapViewProps, Viewport } from './types.ts';
+import { nameWouldCover, Pin } from './pin.tsx';
+import type { Camera, CanvasHandle, CanvasProps, MapPin, MapViewProps, Viewport } from './types.ts';
 
 const MOVE_MS = 400;
 /** How far the map zooms in by itself: the bundled coast is too rough to be looked at closely. */
 const FIT_ZOOM = { bundled: 7, detailed: 12 };
-const CLOSE_FIT_ZOOM = 11;
-const NAMED_UP_TO_PINS = 10;
+const CLOSE_FIT_ZOOM = 10;
 
 export interface PinMapProps extends Omit<MapViewProps, 'style' | 'children'> {
   size: { width: number; height: number };
@@ -58,7 +57,11 @@ export default function PinMap(props: PinMapProps): ReactNode {
   const selected = pins.find((pin) => pin.id === selectedId);
   const clustered = useMemo(() => clusterPins(pins.filter((pin) => pin.id !== selectedId)), [pins, selectedId]);
   const shown = viewport ? clustered(viewport) : { clusters: [], pins: [] };
-  const isSparse = shown.pins.length + shown.clusters.length <= NAMED_UP_TO_PINS;
+  const drawnPins = selected ? [...shown.pins, selected] : shown.pins;
+  const hasRoomForName = (pin: MapPin): boolean =>
+    ![...shown.clusters, ...drawnPins].some(
+      (other) => other !== pin && nameWouldCover(offsetPx(pin, other, viewport?.camera.zoom ?? 0)),
+    );
 
   const markers: CanvasProps['markers'] = [
     ...shown.clusters.map(({ id, lat, lng, count, expansionZoom }) => {
@@ -66,9 +69,10 @@ export default function PinMap(props: PinMapProps): ReactNode {
       const view = <Pin label={`${count} here. Zoom in`} count={count} onPress={onPress} />;
       return { key: `cluster-${id}`, lat, lng, onPress, view };
     }),
-    ...[...shown.pins, ...(selected ? [selected] : [])].map(({ id, lat, lng, ...pin }) => {
+    ...drawnPins.map((pin) => {
+      const { id, lat, lng } = pin;
       const onPress = props.onPinPress && (() => props.onPinPress?.(id));
-      const view = <Pin {...pin} selected={id === selectedId} named={isSparse} onPress={onPress} />;
+      const view = <Pin {...pin} selected={id === selectedId} named={hasRoomForName(pin)} onPress={onPress} />;
       return { key: id, lat, lng, onPress, view };
     }),
   ];
@@ -82,6 +86,7 @@ export default function PinMap(props: PinMapProps): ReactNode {
         styleUrl={styleUrl}
         initialCamera={fitted}
         interactive={interactive}
+        wheelZoom={props.wheelZoom ?? false}
         markers={markers}
         onMoved={onMoved}
         onPress={(position) => props.onPress?.(wrapPosition(position))}

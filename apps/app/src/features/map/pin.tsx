@@ -59,6 +59,11 @@ export function Pin({ label, count, color = 'teal', selected, named, onPress }: 
 
 const NAME_WIDTH = 140;
 
+/** Whether a pin's name would cover another pin, or its name, at this offset from it. */
+export function nameWouldCover({ x, y }: { x: number; y: number }): boolean {
+  return Math.abs(x) < NAME_WIDTH && y > -20 && y < 54;
+}
+
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   target: { minWidth: TARGET_SIZE, height: TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
   dot: {

@@ -26,8 +26,10 @@ export interface MapViewProps {
   /** Called when the user has moved the map. */
   onAreaChange?: (area: Bounds) => void;
   onFail?: () => void;
-  /** `false` for a small map in a page that scrolls. */
+  /** `false` for a map that only shows where something is. */
   interactive?: boolean;
+  /** Lets the mouse wheel zoom, for a map that is not in a page that scrolls. */
+  wheelZoom?: boolean;
   /** Must give it a size. */
   style?: StyleProp<ViewStyle>;
   /** Drawn over the map. */
@@ -54,6 +56,7 @@ export interface CanvasProps {
   styleUrl: string | null;
   initialCamera: Camera;
   interactive: boolean;
+  wheelZoom: boolean;
   markers: (Position & { key: string; view: ReactElement; onPress: (() => void) | undefined })[];
   onMoved(viewport: Viewport, byUser: boolean): void;
   onPress(position: Position): void;

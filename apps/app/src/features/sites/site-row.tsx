@@ -17,11 +17,12 @@ interface SiteRowProps {
   site: KnownSite;
   distanceKm?: number | null;
   isFavourite?: boolean;
+  selected?: boolean;
   href?: string;
   onPress: () => void;
 }
 
-export function SiteRow({ site, distanceKm = null, isFavourite, href, onPress }: SiteRowProps): ReactNode {
+export function SiteRow({ site, distanceKm = null, isFavourite, selected, href, onPress }: SiteRowProps): ReactNode {
   const styles = useStyles();
   const units = useUnits();
   const depth = describeDepth(site, units);
@@ -30,7 +31,12 @@ export function SiteRow({ site, distanceKm = null, isFavourite, href, onPress }:
     .filter(Boolean)
     .join(' · ');
   return (
-    <Touchable href={href} onPress={onPress} style={styles.row}>
+    <Touchable
+      href={href}
+      onPress={onPress}
+      feedback={selected ? 'fade' : 'wash'}
+      style={[styles.row, selected && styles.selected]}
+    >
       <Seascape seed={site.id} style={styles.picture} />
       <Column grow>
         <Row gap="xs">
@@ -61,7 +67,7 @@ export function SiteRow({ site, distanceKm = null, isFavourite, href, onPress }:
   );
 }
 
-const useStyles = makeStyles(({ space, radius }) => ({
+const useStyles = makeStyles(({ colors, space, radius }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -69,6 +75,7 @@ const useStyles = makeStyles(({ space, radius }) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  selected: { backgroundColor: colors.tealTint },
   picture: { width: 64, height: 64, borderRadius: radius.control },
   facts: { marginTop: 2 },
 }));

@@ -21,7 +21,7 @@ test('with no server, the map shows bundled sites across 180° and narrows the l
   expect(screen.getByText('2 sites on the map')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('button', { name: 'Purple Wall (Qamea)' }));
-  await userEvent.press(screen.getAllByRole('link', { name: /^Purple Wall/ })[0]);
+  await userEvent.press(screen.getAllByRole('link', { name: /Fiji/ })[0]);
   expect(await screen.findByText(/A wall of purple soft coral/)).toBeOnTheScreen();
 });
 

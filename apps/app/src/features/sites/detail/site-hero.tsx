@@ -16,16 +16,18 @@ export function SiteHero({ site, detail }: { site: Site; detail: SiteDetail | un
   return (
     <>
       {cover ? <Photo {...cover} style={picture} /> : <Seascape seed={site.id} style={picture} />}
-      <Column gap="sm">
-        {place !== '' && <Text color="muted">{place}</Text>}
-        {tags.length > 0 && (
-          <Row gap="sm" wrap>
-            {tags.map((tag) => (
-              <Badge key={tag} label={tag} />
-            ))}
-          </Row>
-        )}
-      </Column>
+      {(place !== '' || tags.length > 0) && (
+        <Column gap="sm">
+          {place !== '' && <Text color="muted">{place}</Text>}
+          {tags.length > 0 && (
+            <Row gap="sm" wrap>
+              {tags.map((tag) => (
+                <Badge key={tag} label={tag} />
+              ))}
+            </Row>
+          )}
+        </Column>
+      )}
       <Row gap="xl" wrap>
         <Figure label="Depth" value={depth ? capitalise(depth.value) : 'Unknown'} unit={depth?.unit} />
         <Figure label="Difficulty" value={site.difficulty ? DIFFICULTY_LABELS[site.difficulty] : 'Unknown'} />

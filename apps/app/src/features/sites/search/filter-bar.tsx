@@ -7,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAccountIfSignedIn } from '../../../account/index.ts';
 import { useUnits } from '../../../session/index.ts';
-import { Chip, space } from '../../../ui/index.ts';
+import { Chip, space, useIsWide } from '../../../ui/index.ts';
 import { SpeciesSheet } from '../pickers/species-sheet.tsx';
 import { FilterSheet } from './filter-sheet.tsx';
 import { PlaceSheet } from './place-sheet.tsx';
@@ -22,6 +22,7 @@ interface FilterBarProps {
 
 export function FilterBar({ params, search, onChange }: FilterBarProps): ReactNode {
   const { origin, regions, speciesName, results } = search;
+  const wide = useIsWide();
   const units = useUnits();
   const signedIn = useAccountIfSignedIn() !== undefined;
   const [sheet, setSheet] = useState<'place' | 'species' | 'filters'>();
@@ -40,11 +41,12 @@ export function FilterBar({ params, search, onChange }: FilterBarProps): ReactNo
   return (
     <>
       <ScrollView
-        horizontal
+        // A mouse cannot swipe, so on a desk the chips wrap.
+        horizontal={!wide}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         style={styles.bar}
-        contentContainerStyle={styles.chips}
+        contentContainerStyle={[styles.chips, wide && styles.wrapped]}
       >
         <Chip
           icon={MapPin}
@@ -98,5 +100,6 @@ export function FilterBar({ params, search, onChange }: FilterBarProps): ReactNo
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
+  chips: { columnGap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

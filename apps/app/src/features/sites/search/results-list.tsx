@@ -9,11 +9,12 @@ import { SiteRow } from '../site-row.tsx';
 interface ResultsListProps {
   matches: SiteMatch[];
   favourites: ReadonlySet<string>;
+  selectedId: string | undefined;
   header: ReactElement;
   empty: ReactElement;
 }
 
-export function ResultsList({ matches, favourites, header, empty }: ResultsListProps): ReactNode {
+export function ResultsList({ matches, favourites, selectedId, header, empty }: ResultsListProps): ReactNode {
   const navigator = useNavigator();
   return (
     <FlashList
@@ -25,6 +26,7 @@ export function ResultsList({ matches, favourites, header, empty }: ResultsListP
       renderItem={({ item }) => (
         <SiteRow
           {...item}
+          selected={item.site.id === selectedId}
           isFavourite={favourites.has(item.site.id)}
           {...navigator.link('Site', { id: item.site.id })}
         />

@@ -1,6 +1,6 @@
 import type { Position } from '@scuba-social/core/common';
 import type { Bounds, SiteMatch } from '@scuba-social/core/sites';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useNavigator } from '../../../navigation/index.ts';
 import { Card, space } from '../../../ui/index.ts';
@@ -12,15 +12,26 @@ interface ResultsMapProps {
   matches: SiteMatch[];
   focus: Position[];
   favourites: ReadonlySet<string>;
+  selectedId: string | undefined;
+  onSelect: (id: string | undefined) => void;
+  /** Shows the selected site over the map, for when there is no list beside it. */
+  showsCard: boolean;
   onAreaChange: (area: Bounds) => void;
   onFail: () => void;
   style: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-export function ResultsMap({ matches, favourites, children, ...map }: ResultsMapProps): ReactNode {
+export function ResultsMap({
+  matches,
+  favourites,
+  selectedId,
+  onSelect,
+  showsCard,
+  children,
+  ...map
+}: ResultsMapProps): ReactNode {
   const navigator = useNavigator();
-  const [selectedId, setSelectedId] = useState<string>();
   const selected = matches.find(({ site }) => site.id === selectedId);
   const pins = useMemo(
     () => matches.map(({ site: { id, name, lat, lng } }) => ({ id, label: name, lat, lng })),
@@ -32,12 +43,13 @@ export function ResultsMap({ matches, favourites, children, ...map }: ResultsMap
       label="Map of dive sites"
       pins={pins}
       selectedId={selectedId}
-      onPinPress={setSelectedId}
-      onPress={() => setSelectedId(undefined)}
+      onPinPress={onSelect}
+      onPress={() => onSelect(undefined)}
+      wheelZoom
     >
       <SiteCredit />
       {children}
-      {selected && (
+      {showsCard && selected && (
         <Card padding="none" style={styles.card}>
           <SiteRow
             {...selected}
@@ -51,5 +63,5 @@ export function ResultsMap({ matches, favourites, children, ...map }: ResultsMap
 }
 
 const styles = StyleSheet.create({
-  card: { position: 'absolute', left: space.sm, right: space.sm, bottom: space.xl, maxWidth: 420 },
+  card: { position: 'absolute', left: space.sm, right: space.sm, bottom: space.xl },
 });

@@ -61,7 +61,7 @@ export function SitesScreen(): ReactNode {
   const navigator = useNavigator();
   const params = useParams('Sites');
   const setParams = useSetParams('Sites');
-  const [typed, setTyped] = useState(params.q ?? '');
+  const typed = params.q ?? '';
   const q = useDeferredValue(typed);
   const search = useSiteSearch({ ...params, q });
   const { results, origin, favourites } = search;
@@ -72,7 +72,11 @@ export function SitesScreen(): ReactNode {
   const searchKey = JSON.stringify({ ...params, q });
   const [moved, setMoved] = useState<{ searchKey: string; area: Bounds }>();
   const area = moved?.searchKey === searchKey ? moved.area : undefined;
-  const listed = useMemo(() => (area ? matches.filter(({ site }) => isWithin(area, site)) : matches), [matches, area]);
+  const [selectedId, setSelectedId] = useState<string>();
+  const listed = useMemo(() => {
+    const inView = area ? matches.filter(({ site }) => isWithin(area, site)) : [...matches];
+    return inView.sort((a, b) => Number(b.site.id === selectedId) - Number(a.site.id === selectedId));
+  }, [matches, area, selectedId]);
 
   const showsNearest = origin !== null && q === '' && !params.radiusKm && !params.only;
   const focus = useMemo(
@@ -80,13 +84,7 @@ export function SitesScreen(): ReactNode {
     [matches, showsNearest],
   );
 
-  function setText(text: string): void {
-    setTyped(text);
-    setParams({ q: text || undefined });
-  }
-
   function startAgain(): void {
-    setTyped('');
     setMoved(undefined);
     setParams({ ...NO_FILTERS, q: undefined });
   }
@@ -97,6 +95,9 @@ export function SitesScreen(): ReactNode {
       matches={matches}
       focus={focus}
       favourites={favourites}
+      selectedId={selectedId}
+      onSelect={setSelectedId}
+      showsCard={isFull}
       onAreaChange={(shown) => setMoved({ searchKey, area: shown })}
       onFail={() => setMapState('failed')}
       style={wide || isFull ? styles.fill : styles.sharedMap}
@@ -159,7 +160,7 @@ export function SitesScreen(): ReactNode {
             <SearchField
               label="Search sites or regions"
               value={typed}
-              onChange={setText}
+              onChange={(text) => setParams({ q: text || undefined })}
               maxLength={LIMITS.nameLength}
             />
           </View>
@@ -168,7 +169,14 @@ export function SitesScreen(): ReactNode {
           {!isFull && (
             <QueryView query={results}>
               {() => (
-                <ResultsList key={searchKey} matches={listed} favourites={favourites} header={header} empty={empty} />
+                <ResultsList
+                  key={`${searchKey} ${selectedId}`}
+                  selectedId={selectedId}
+                  matches={listed}
+                  favourites={favourites}
+                  header={header}
+                  empty={empty}
+                />
               )}
             </QueryView>
           )}

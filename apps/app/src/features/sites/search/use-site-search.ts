@@ -1,7 +1,14 @@
-import { MAX_SITE_SPECIES, regionsOf, type SiteRegion, type SiteResults } from '@scuba-social/core/sites';
+import {
+  MAX_SITE_SPECIES,
+  regionsOf,
+  type SiteRegion,
+  type SiteResults,
+  searchRegions,
+} from '@scuba-social/core/sites';
 import { searchSpecies, speciesLabel } from '@scuba-social/core/species';
 import { useMemo } from 'react';
 import { $api } from '../../../api/index.ts';
+import { useSession } from '../../../session/index.ts';
 import { type KnownSite, type ListQuery, useSiteIndex, useSpeciesList } from '../directory/lists.ts';
 import { useMySites } from '../directory/my-sites.ts';
 import { type Origin, type Origins, useOrigins } from '../directory/origin.ts';
@@ -17,7 +24,11 @@ export interface SiteSearch {
   lacksSightings: boolean;
 }
 
-function chooseOrigin(near: string | undefined, { device, home }: Origins, regions: SiteRegion[]): Origin | null {
+function chooseOrigin(
+  near: string | undefined,
+  { device, home }: Pick<Origins, 'device' | 'home'>,
+  regions: SiteRegion[],
+): Origin | null {
   if (near === 'anywhere') return null;
   if (near === 'home') return home;
   return regions.find(({ name }) => name === near) ?? device ?? home;
@@ -40,7 +51,14 @@ export function useSiteSearch(params: SearchParams): SiteSearch {
   const favouriteIds = useMySites()?.favouriteIds;
   const favourites = useMemo(() => new Set(favouriteIds), [favouriteIds]);
   const regions = useMemo(() => regionsOf(index.data?.sites ?? []), [index.data]);
-  const origin = chooseOrigin(params.near, useOrigins(), regions);
+  const { device, home } = useOrigins();
+  // A home that was typed has no position, but may name a region of the directory.
+  const homeName = useSession((session) => session.me?.region ?? '');
+  const origin = chooseOrigin(
+    params.near,
+    { device, home: home ?? searchRegions(regions, homeName, 1)[0] ?? null },
+    regions,
+  );
 
   const species = useWantedSpecies(params.species);
   const sightings = $api.useQuery(
