@@ -3,6 +3,7 @@ import { accounts } from './features/accounts/index.ts';
 import { bookings } from './features/bookings/index.ts';
 import { certifications } from './features/certifications/index.ts';
 import { logbook } from './features/logbook/index.ts';
+import { notifications } from './features/notifications/index.ts';
 import { offerings } from './features/offerings/index.ts';
 import { operators } from './features/operators/index.ts';
 import { payments } from './features/payments/index.ts';
@@ -15,6 +16,7 @@ import { bookingWorkflows } from './workflows/booking/index.ts';
 // biome-ignore format: one line for each, so that additions merge
 export const features: Feature[] = [
   accounts,
+  notifications,
   places,
   logbook,
   reviewsOf([siteReviews]),

@@ -1,8 +1,8 @@
 import type { Tx } from './database/index.ts';
+import type { NotificationEvents } from './notification-events.ts';
 
 /** Each event's payload by its name. The feature that emits an event adds it here by declaration merging. */
-// biome-ignore lint/suspicious/noEmptyInterface: filled by declaration merging
-export interface DomainEvents {}
+export interface DomainEvents extends NotificationEvents {}
 
 export type EventName = keyof DomainEvents;
 

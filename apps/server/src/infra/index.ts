@@ -5,6 +5,7 @@ export * from './events.ts';
 export * from './jobs/index.ts';
 export * from './live/index.ts';
 export * from './log.ts';
+export type * from './notification-events.ts';
 export * from './providers/index.ts';
 export * from './rate-limiter.ts';
 export * from './services.ts';

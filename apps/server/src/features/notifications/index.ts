@@ -1,0 +1,17 @@
+import type { Feature } from '../../feature.ts';
+import { DAY_S, onSchedule } from '../../infra/index.ts';
+import { sweepInboxes } from './inbox.ts';
+import { listeners } from './listeners.ts';
+import { pushWorkers } from './push.ts';
+import { routes } from './routes.ts';
+import { migrations } from './tables.ts';
+
+export const notifications: Feature = {
+  migrations,
+  routes,
+  listeners,
+  workers: (services) => [
+    ...pushWorkers(services),
+    onSchedule('notifications.sweep', DAY_S, () => sweepInboxes(services.db, services.clock)),
+  ],
+};

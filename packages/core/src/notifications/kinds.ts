@@ -1,0 +1,36 @@
+export const NOTIFICATION_GROUPS = ['Sites', 'People', 'Bookings', 'Business', 'Account'] as const;
+export type NotificationGroup = (typeof NOTIFICATION_GROUPS)[number];
+
+export interface KindRules {
+  /** Names its switch in Settings. */
+  label: string;
+  group: NotificationGroup;
+  /** Has no switch: the user must hear of it. */
+  required?: true;
+  /** Drawn as a warning, and pushed on a channel of its own. */
+  urgent?: true;
+}
+
+const kinds = {
+  danger_report: { group: 'Sites', label: 'Dangers at your sites', urgent: true },
+  report_verified: { group: 'Sites', label: 'Your report is verified' },
+
+  friend_request: { group: 'People', label: 'Friend requests' },
+  friend_accepted: { group: 'People', label: 'Accepted requests' },
+  comment: { group: 'People', label: 'Comments' },
+  message: { group: 'People', label: 'Messages' },
+
+  booking: { group: 'Bookings', label: 'Your bookings' },
+  payment: { group: 'Bookings', label: 'Payments and refunds' },
+
+  shop_booking: { group: 'Business', label: 'Bookings and payments at your shop' },
+
+  moderation: { group: 'Account', label: 'Decisions by moderators', required: true },
+} satisfies Record<string, KindRules>;
+
+export type NotificationKind = keyof typeof kinds;
+export const NOTIFICATION_KINDS: Record<NotificationKind, KindRules> = kinds;
+export const KIND_NAMES = Object.keys(kinds) as NotificationKind[];
+
+/** Android's notification channels. The app creates them and the server names one in each push. */
+export const PUSH_CHANNELS = { urgent: 'safety', other: 'default' } as const;
