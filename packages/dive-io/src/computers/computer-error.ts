@@ -1,6 +1,7 @@
 import { AppError } from '@scuba-social/core/errors';
 
 const WORDING = {
+  unreachable: 'The computer could not be reached. Put it in Bluetooth mode, keep it close and try again.',
   timeout: 'The computer stopped answering. Wake it, keep it close and try again.',
   disconnected: 'The connection to the computer was lost. Keep it close and try again.',
   protocol: 'The computer sent something unexpected. Try again.',

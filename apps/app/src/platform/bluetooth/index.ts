@@ -1,0 +1,3 @@
+export { bluetooth } from './bluetooth';
+export { BluetoothError, type BluetoothProblem } from './bluetooth-error.ts';
+export type { FoundDevice } from './types.ts';
