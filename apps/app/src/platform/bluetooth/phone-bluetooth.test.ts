@@ -23,7 +23,7 @@ const phone = vi.hoisted(() => ({
 }));
 
 vi.mock('react-native-ble-manager', async () => ({
-  ...(await import('../../../../../node_modules/react-native-ble-manager/src/types.ts')),
+  ...(await import('react-native-ble-manager/src/types.ts')),
   get default() {
     return phone.manager;
   },

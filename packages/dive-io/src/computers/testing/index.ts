@@ -17,6 +17,8 @@ export { type FakeComputer, FakeMemory, profileOf } from './fake-computer.ts';
 export { makeBlueLinkDevice } from './fake-mares.ts';
 export { FAKE_PIN, fakePelagic, makeClassicDevice, makeNewDevice, requirePelagicModel } from './fake-pelagic.ts';
 
+export { fakeShearwater } from './fake-shearwater.ts';
+
 /** One for each protocol. */
 export const FAKE_PROTOCOLS: FakeComputer[] = [
   fakeShearwater,

@@ -4,6 +4,8 @@ import { CLASSIC_MODELS, NEW_MODELS } from './models.ts';
 import { connectNew } from './new-driver.ts';
 import { parsePelagicDive } from './parser.ts';
 
+export { PIN_DIGITS } from './new-access.ts';
+
 const SHARED = {
   namePattern: /^[a-z]{2}\d{6}$/i,
   replyTimeoutMs: 3000,

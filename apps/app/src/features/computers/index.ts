@@ -1,0 +1,2 @@
+export { computersModule } from './inbox/inbox.ts';
+export { computerRoutes } from './routes.ts';

@@ -1,0 +1,1 @@
+export { ComputerScreen } from './computer-screen.tsx';
