@@ -57,7 +57,11 @@ export async function attachRadio(page: Page, device: VirtualDevice): Promise<Ra
     async radioConnect() {
       const { advertisedName, profile } = radio.device;
       takeWrite = radio.device.start((packet) => answers.push(Array.from(packet)));
-      return { name: advertisedName, service: profile.service, uuids: [...(profile.write ?? []), ...(profile.notify ?? [])] };
+      return {
+        name: advertisedName,
+        service: profile.service,
+        uuids: [...(profile.write ?? []), ...(profile.notify ?? [])],
+      };
     },
     async radioWrite(bytes) {
       const effect = radio.onWrite(bytes);

@@ -13,7 +13,9 @@ function allowBluetooth(isAllowed: boolean) {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
   jest
     .spyOn(PermissionsAndroid, 'requestMultiple')
-    .mockImplementation(async (wanted) => Object.fromEntries(wanted.map((name) => [name, isAllowed ? 'granted' : 'denied'])));
+    .mockImplementation(async (wanted) =>
+      Object.fromEntries(wanted.map((name) => [name, isAllowed ? 'granted' : 'denied'])),
+    );
 }
 
 async function search() {

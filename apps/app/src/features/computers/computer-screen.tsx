@@ -40,10 +40,17 @@ export function ComputerScreen(): ReactNode {
   }
 
   function renderComputers(computers: Computer[]): ReactNode {
-    if (isRunning) return <RunningDownload device={state.request.device} progress={state.progress} onCancel={download.cancel} />;
+    if (isRunning)
+      return <RunningDownload device={state.request.device} progress={state.progress} onCancel={download.cancel} />;
     if (computers.length === 0) return <FirstComputer onSearch={startSearch} />;
     return computers.map((computer, index) => (
-      <KnownComputer key={computer.id} computer={computer} isMain={index === 0 && !hasNewDives} onDownload={startDownload} onForgotten={download.reset} />
+      <KnownComputer
+        key={computer.id}
+        computer={computer}
+        isMain={index === 0 && !hasNewDives}
+        onDownload={startDownload}
+        onForgotten={download.reset}
+      />
     ));
   }
 
@@ -59,13 +66,17 @@ export function ComputerScreen(): ReactNode {
             data={dives}
             extraData={selection}
             keyExtractor={({ id }) => String(id)}
-            renderItem={({ item }) => <InboxRow dive={item} isTicked={selection.isTicked(item)} onToggle={() => selection.toggle(item)} />}
+            renderItem={({ item }) => (
+              <InboxRow dive={item} isTicked={selection.isTicked(item)} onToggle={() => selection.toggle(item)} />
+            )}
             ItemSeparatorComponent={Divider}
             maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={
               <Column gap="md" padding="lg" style={{ paddingBottom: 0 }}>
                 {search.state.phase === 'failed' && <FailureNotice error={search.state.error} onRetry={startSearch} />}
-                {state.phase === 'failed' && <FailureNotice error={state.error} onRetry={() => startDownload(state.request)} />}
+                {state.phase === 'failed' && (
+                  <FailureNotice error={state.error} onRetry={() => startDownload(state.request)} />
+                )}
                 {renderComputers(computers)}
                 {state.phase === 'done' && <ResultNotice result={state.result} />}
                 {dives.length > 0 && <InboxHeading dives={dives} selection={selection} />}
@@ -74,7 +85,11 @@ export function ComputerScreen(): ReactNode {
             ListFooterComponent={
               isRunning ? null : (
                 <Column gap="md" padding="lg">
-                  <OtherSources computers={computers} onSearch={startSearch} onSimulate={() => startDownload({ device: SIMULATED_DEVICE })} />
+                  <OtherSources
+                    computers={computers}
+                    onSearch={startSearch}
+                    onSimulate={() => startDownload({ device: SIMULATED_DEVICE })}
+                  />
                 </Column>
               )
             }

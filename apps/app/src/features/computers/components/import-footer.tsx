@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../../account/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
-import { counted, Banner, Button, errorMessage, toast } from '../../../ui/index.ts';
+import { Banner, Button, counted, errorMessage, toast } from '../../../ui/index.ts';
 import { importAsDrafts, type ReviewedDive } from '../inbox/review.ts';
 
 export function ImportFooter({ ticked, onImported }: { ticked: ReviewedDive[]; onImported(): void }): ReactNode {
@@ -19,7 +19,9 @@ export function ImportFooter({ ticked, onImported }: { ticked: ReviewedDive[]; o
   });
   return (
     <>
-      {importing.isError && <Banner tone="danger" title="Nothing was imported" message={errorMessage(importing.error)} />}
+      {importing.isError && (
+        <Banner tone="danger" title="Nothing was imported" message={errorMessage(importing.error)} />
+      )}
       <Button
         variant="primary"
         label={ticked.length > 0 ? `Import ${counted(ticked.length, 'dive')}` : 'Tick the dives to import'}

@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { counted, Button, Column, confirm, errorMessage, IconButton, Row, Text, toast } from '../../../ui/index.ts';
+import { Button, Column, confirm, counted, errorMessage, IconButton, Row, Text, toast } from '../../../ui/index.ts';
 import { useComputerInbox } from '../inbox/queries.ts';
 import { canImport, isDuplicate, type ReviewedDive } from '../inbox/review.ts';
 import type { Selection } from '../inbox/use-selection.ts';
@@ -27,7 +27,14 @@ export function InboxHeading({ dives, selection }: { dives: ReviewedDive[]; sele
           {newCount > 0 ? counted(newCount, 'new dive') : 'Nothing to import'}
         </Text>
       </Column>
-      {newCount > 1 && <Button compact variant="ghost" label={selection.areAllTicked ? 'Untick all' : 'Tick all'} onPress={selection.toggleAll} />}
+      {newCount > 1 && (
+        <Button
+          compact
+          variant="ghost"
+          label={selection.areAllTicked ? 'Untick all' : 'Tick all'}
+          onPress={selection.toggleAll}
+        />
+      )}
       <IconButton icon={Trash} label="Clear the list" color="muted" onPress={clear} />
     </Row>
   );

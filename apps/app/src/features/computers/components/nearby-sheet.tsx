@@ -13,7 +13,12 @@ export function NearbySheet({ search, onPick }: { search: Search; onPick(device:
   if (state.phase !== 'searching' && state.phase !== 'over') return null;
   const isOver = state.phase === 'over';
   return (
-    <Sheet visible title="Nearby computers" onClose={search.stop} footer={isOver && <Button label="Search again" onPress={search.start} />}>
+    <Sheet
+      visible
+      title="Nearby computers"
+      onClose={search.stop}
+      footer={isOver && <Button label="Search again" onPress={search.start} />}
+    >
       {state.found.length > 0 && (
         <ListGroup>
           {state.found.map(({ device, model }) => (
@@ -22,7 +27,9 @@ export function NearbySheet({ search, onPick }: { search: Search; onPick(device:
         </ListGroup>
       )}
       {isOver ? (
-        state.found.length === 0 && <Text role="status">No computer was found. Put it in Bluetooth mode, close to the phone.</Text>
+        state.found.length === 0 && (
+          <Text role="status">No computer was found. Put it in Bluetooth mode, close to the phone.</Text>
+        )
       ) : (
         <Row gap="md" role="status">
           <ActivityIndicator aria-hidden color={colors.teal} />

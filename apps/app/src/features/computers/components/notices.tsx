@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { BluetoothError, type BluetoothProblem, bluetooth } from '../../../platform/bluetooth/index.ts';
-import { counted, Banner, errorMessage } from '../../../ui/index.ts';
+import { Banner, counted, errorMessage } from '../../../ui/index.ts';
 import type { InboxDownloadResult } from '../download/download-to-inbox.ts';
 
 const PROBLEM_TITLES: Record<BluetoothProblem, string> = {

@@ -30,10 +30,20 @@ export function OtherSources({ computers, onSearch, onSimulate }: OtherSourcesPr
         <ListGroup>
           {hasRadio && computers.length > 0 && <ListRow icon={Plus} title="Find another computer" onPress={onSearch} />}
           {canSimulate && (
-            <ListRow icon={FlaskConical} title="Try a simulated computer" subtitle="With generated dives, for the demo" onPress={onSimulate} />
+            <ListRow
+              icon={FlaskConical}
+              title="Try a simulated computer"
+              subtitle="With generated dives, for the demo"
+              onPress={onSimulate}
+            />
           )}
           {offersFile && (
-            <ListRow icon={FileDown} title="Import a file" subtitle="From Garmin, Suunto or any other logbook" {...navigator.link('Import')} />
+            <ListRow
+              icon={FileDown}
+              title="Import a file"
+              subtitle="From Garmin or another app"
+              {...navigator.link('Import')}
+            />
           )}
         </ListGroup>
       )}

@@ -16,7 +16,12 @@ export function PinSheet({ question, onCancel }: { question: PinQuestion; onCanc
   }
 
   return (
-    <Sheet visible title="Pair your computer" onClose={onCancel} footer={<Button label="Pair" variant="primary" onPress={submit} />}>
+    <Sheet
+      visible
+      title="Pair your computer"
+      onClose={onCancel}
+      footer={<Button label="Pair" variant="primary" onPress={submit} />}
+    >
       <TextField
         label="PIN"
         hint="The computer shows it now. You need it only once."

@@ -50,8 +50,18 @@ export async function downloadToInbox(account: Account, download: InboxDownload)
   // Connecting comes first, because a browser opens its chooser only straight after a press.
   const [connection, accessCode] = await Promise.all([connect(), inbox.findAccessCode(device.name)]);
   const pairing: Pairing = { accessCode, askPin, keepAccessCode: (code) => inbox.keepAccessCode(device.name, code) };
-  const result = await downloadDives(connection, { ...options, advertisedName: device.name, openInbox, pairing });
-  const duplicateIds = await findDuplicateIds(account);
-  await inbox.markSkipped(duplicateIds);
-  return { ...result, skipped: duplicateIds.length };
+  try {
+    const result = await downloadDives(connection, { ...options, advertisedName: device.name, openInbox, pairing });
+    return { ...result, skipped: await skipDuplicates(account) };
+  } catch (error) {
+    await skipDuplicates(account);
+    throw error;
+  }
+}
+
+/** They stay in the list for the diver to see, but are no longer unsynced work. */
+async function skipDuplicates(account: Account): Promise<number> {
+  const ids = await findDuplicateIds(account);
+  await account.service(computersModule).markSkipped(ids);
+  return ids.length;
 }

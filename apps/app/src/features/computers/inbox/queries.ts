@@ -26,5 +26,8 @@ export function useInboxContents(): UseQueryResult<InboxContents> {
 export function useReviewedDives(dives: readonly InboxDive[] | undefined): ReviewedDive[] {
   const account = useAccount();
   const log = useAllDives().data;
-  return useMemo(() => (dives?.length && log ? reviewDives(dives, contextOf(account, log)) : []), [account, dives, log]);
+  return useMemo(
+    () => (dives?.length && log ? reviewDives(dives, contextOf(account, log)) : []),
+    [account, dives, log],
+  );
 }

@@ -1,6 +1,8 @@
 import { newId } from '@scuba-social/core/common';
 import {
-  type Dive, type ImportContext, type ImportedDive,
+  type Dive,
+  type ImportContext,
+  type ImportedDive,
   makeImportedDive,
   type PlannedDive,
   planImport,
@@ -25,7 +27,10 @@ export const isDuplicate = ({ status }: ReviewedDive): boolean => status === 'du
 export function previewOf(raw: Uint8Array, computer: { model: string; serial: string }): Preview {
   try {
     const { number, startAt, durationS, maxDepthM, computerSerial, problems, samples } = parseRawDive(raw, computer);
-    return { dive: { number, startAt, durationS, maxDepthM, computerSerial, problems }, sparkline: sparklineOf(samples) };
+    return {
+      dive: { number, startAt, durationS, maxDepthM, computerSerial, problems },
+      sparkline: sparklineOf(samples),
+    };
   } catch (error) {
     if (!(error instanceof ComputerError)) throw error;
     return { dive: null, damage: error.message };
@@ -55,7 +60,9 @@ export function reviewDives(dives: readonly InboxDive[], context: ImportContext)
 export async function findDuplicateIds(account: Account): Promise<number[]> {
   const dives = await account.service(computersModule).listDives();
   if (dives.length === 0) return [];
-  return reviewDives(dives, await readContext(account)).filter(isDuplicate).map(({ id }) => id);
+  return reviewDives(dives, await readContext(account))
+    .filter(isDuplicate)
+    .map(({ id }) => id);
 }
 
 /** Adds the dives to the log as drafts and takes them out of the inbox, all in one transaction. */
