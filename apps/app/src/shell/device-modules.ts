@@ -1,7 +1,9 @@
 import type { DeviceModule } from '../account/index.ts';
+import { computersModule } from '../features/computers/index.ts';
 import { logbookModule } from '../features/logbook/index.ts';
 
 // biome-ignore format: one line for each feature that keeps tables on the device
 export const deviceModules: DeviceModule[] = [
   logbookModule,
+  computersModule,
 ];

@@ -1,4 +1,5 @@
 import { accountRoutes } from '../features/accounts/index.ts';
+import { computerRoutes } from '../features/computers/index.ts';
 import { logbookRoutes } from '../features/logbook/index.ts';
 import { siteRoutes } from '../features/sites/routes.ts';
 import { transferRoutes } from '../features/transfer/index.ts';
@@ -11,6 +12,7 @@ export const routes: Route[] = [
   logbookRoutes,
   siteRoutes,
   transferRoutes,
+  computerRoutes,
   accountRoutes,
   notFoundRoute,
 ].flat();

@@ -14,6 +14,13 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('react-native-ble-manager', () => {
+  const { FakeBleManager } = jest.requireActual<{ FakeBleManager: new () => object }>(
+    '../platform/bluetooth/testing/fake-ble-manager.ts',
+  );
+  const constants = jest.requireActual<object>('react-native-ble-manager/src/types.ts');
+  return { ...constants, __esModule: true, default: new FakeBleManager() };
+});
 jest.mock('expo-sqlite', () => jest.requireActual('./expo-sqlite.ts'));
 jest.mock('expo-secure-store', () => {
   const items = new Map<string, string>();

@@ -1,6 +1,7 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Watch from 'lucide-react-native/icons/watch';
 import type { ReactNode } from 'react';
 import { useSyncFailure } from '../../../account/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
@@ -22,6 +23,7 @@ export function EmptyLog({ hasSynced }: { hasSynced: boolean }): ReactNode {
       message="Every dive is saved on this device first, so you can log with no signal."
     >
       <Button label="Log your first dive" variant="primary" icon={Plus} {...link('NewDive')} />
+      <Button label="Import from computer" icon={Watch} {...link('Computer')} />
       <Button label="Import a logbook" icon={FileDown} {...link('Import')} />
     </EmptyState>
   );
