@@ -12,6 +12,8 @@ const TRANSFORMED = [
   'image-dimensions',
   'nanoid',
   'uuid',
+  'saxen',
+  'fit-file-parser',
   '@scure',
 ];
 
