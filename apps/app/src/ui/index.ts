@@ -21,6 +21,7 @@ export { CheckboxRow, CheckMark, SwitchRow } from './forms/toggles.tsx';
 export { useSubmit } from './forms/use-submit.tsx';
 export { Card } from './layout/card.tsx';
 export { ListGroup, ListRow } from './layout/list-row.tsx';
+export { LongList } from './layout/long-list.tsx';
 export { PagedList } from './layout/paged-list.tsx';
 export { Screen } from './layout/screen.tsx';
 export { ScreenPlaceContext } from './layout/screen-context.ts';

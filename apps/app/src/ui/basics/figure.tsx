@@ -21,7 +21,14 @@ interface FigureProps {
 /** An instrument's read-out: a large number, a small unit, and what it measures. */
 export function Figure({ value, unit, label, size = 'medium', color, align }: FigureProps): ReactNode {
   return (
-    <View accessible role="group" aria-label={label} accessibilityValue={{ text: `${value} ${unit ?? ''}` }}>
+    <View
+      {...(label && {
+        accessible: true,
+        role: 'group',
+        'aria-label': label,
+        accessibilityValue: { text: `${value} ${unit ?? ''}` },
+      })}
+    >
       <Text variant={SIZES[size].value} color={color} align={align} tabular maxFontSizeMultiplier={1.5}>
         {typeof value === 'number' ? value.toLocaleString() : value}
         {unit ? <Text variant={SIZES[size].unit} color="muted">{` ${unit}`}</Text> : null}

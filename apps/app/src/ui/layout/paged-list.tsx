@@ -1,9 +1,10 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { ErrorState } from '../states/error-state.tsx';
 import { QueryFallback, type QueryLike } from '../states/query-view.tsx';
 import { SkeletonRows } from '../states/skeleton.tsx';
+import { LongList } from './long-list.tsx';
 import { Divider } from './stack.tsx';
 
 /** The part of a TanStack infinite query that the list reads. */
@@ -34,7 +35,7 @@ export function PagedList<Page, Item>(props: PagedListProps<Page, Item>): ReactN
   }
 
   return (
-    <FlashList
+    <LongList
       ItemSeparatorComponent={Divider}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
