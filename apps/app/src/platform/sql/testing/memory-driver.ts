@@ -6,11 +6,11 @@ import type { SqlDriver } from '../types.ts';
 import { wasmConnection } from '../wasm-connection.ts';
 
 const wasmPath = createRequire(import.meta.url).resolve('@journeyapps/wa-sqlite/dist/wa-sqlite.wasm');
-const engine = readFile(wasmPath).then(async (wasmBinary) => Factory(await loadSqlite({ wasmBinary })));
 
 /** Like a file on a device, it keeps its content when closed, so a test can open it again as a restarted app would. */
 export async function openMemoryDriver(): Promise<SqlDriver> {
-  const sqlite = await engine;
+  // An engine of its own, since one engine's calls share scratch memory and must not interleave.
+  const sqlite = Factory(await loadSqlite({ wasmBinary: await readFile(wasmPath) }));
   const connection = wasmConnection(sqlite, await sqlite.open_v2(':memory:'));
   return { ...connection, close: async () => {}, destroy: connection.close };
 }

@@ -1,0 +1,72 @@
+import type { Locator, Page } from '@playwright/test';
+import { newId } from '@scuba-social/core/common';
+import { type Dive, MAX_MUTATIONS_PER_SYNC, makeProfile, type Sample } from '@scuba-social/core/logbook';
+import { aDive } from '@scuba-social/core/logbook/testing';
+import { blankPhoto, type TestClient } from '@scuba-social/server/testing';
+import { expect } from '../support/index.ts';
+
+export function diveRow(page: Page, text: string | RegExp): Locator {
+  return page.getByRole('link', { name: text });
+}
+
+export function figure(page: Page, label: string): Locator {
+  return page.getByRole('group', { name: label, exact: true });
+}
+
+export async function fill(page: Page, fields: Record<string, string>) {
+  for (const [label, value] of Object.entries(fields)) {
+    await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
+  }
+}
+
+export async function addPhoto(page: Page) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Add photos' }).click();
+  await (await chooser).setFiles({
+    name: 'reef.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await blankPhoto().jpeg().toBuffer(),
+  });
+  await expect(page.getByText(/\d+ of 20 photos/)).toBeVisible();
+}
+
+export async function saveDive(page: Page) {
+  await page.getByRole('button', { name: 'Save dive' }).click();
+  await expect(page.getByRole('button', { name: 'Save dive' })).toBeHidden();
+}
+
+export async function logDive(page: Page, fields: Record<string, string>, { withPhoto = false } = {}) {
+  await page.getByRole('link', { name: /^Log (a|your first) dive$/ }).click();
+  await fill(page, { 'Max depth': '18', 'Bottom time': '45', ...fields });
+  if (withPhoto) await addPhoto(page);
+  await saveDive(page);
+}
+
+/** Puts dives in a diver's log on the server, as another device would. */
+export async function uploadDives(
+  diver: TestClient,
+  given: (Partial<Dive> & { samples?: Sample[] })[],
+): Promise<Dive[]> {
+  const dives: Dive[] = [];
+  for (let start = 0; start < given.length; start += MAX_MUTATIONS_PER_SYNC) {
+    const batch = given.slice(start, start + MAX_MUTATIONS_PER_SYNC).map(({ samples = [], ...values }) => {
+      const profile = makeProfile(samples, values.durationS ?? null);
+      return { dive: aDive({ profile: profile?.summary ?? null, ...values }), packed: profile?.packed };
+    });
+    const profiles = batch.flatMap(({ packed }) =>
+      packed ? { id: packed.id, data: Buffer.from(packed.bytes).toString('base64') } : [],
+    );
+    await diver.put('/api/dive-profiles', { profiles });
+    const mutations = batch.map(({ dive }) => ({ id: newId(), version: 1, type: 'create', diveId: dive.id, dive }));
+    const { results } = await diver.post('/api/sync', { epoch: null, cursor: 0, units: 'metric', mutations });
+    expect(results.filter(({ status }) => status !== 'applied')).toEqual([]);
+    dives.push(...batch.map(({ dive }) => dive));
+  }
+  return dives;
+}
+
+/** The first page of the diver's log as the server has it. */
+export async function serverDives(diver: TestClient): Promise<Dive[]> {
+  const { changes } = await diver.post('/api/sync', { epoch: null, cursor: 0, units: 'metric', mutations: [] });
+  return changes.flatMap((change) => change.dive ?? []);
+}
