@@ -2,6 +2,7 @@ import type { SeedStep } from '../world.ts';
 import { seedAccounts } from './accounts.ts';
 import { seedLogbook } from './logbook.ts';
 import { seedSites } from './sites.ts';
+
 /** One step for each feature, run in this order. */
 export const SEED_STEPS: Record<string, SeedStep> = {
   accounts: seedAccounts,
