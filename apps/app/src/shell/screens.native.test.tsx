@@ -8,7 +8,9 @@ jest.mock('../telemetry/index.ts');
 beforeEach(() => reportCrash.mockClear());
 
 test.each(routes)('$name opens from a link with no server', async ({ name, path, access = 'signedIn' }) => {
-  await openApp(path.replace(/:\w+\??/g, newId()), access === 'anyone' ? 'signedOut' : access);
+  await openApp(path.replace(/:\w+\??/g, newId()), access === 'anyone' ? 'signedOut' : access, {
+    expired: name === 'SignInAgain',
+  });
 
   expect(reportCrash.mock.calls.map(([error]) => `${error.message}\n${error.stack}`)).toEqual([]);
   expect(screen.getByTestId(`screen-${name}`)).toBeOnTheScreen();

@@ -33,9 +33,9 @@ export function testDiver(changes: Partial<Me> = {}): Me {
 }
 
 /** Starts the real app from a link, with a new account and no server, and waits for a screen's heading. */
-export async function openApp(path: string, audience: Audience = 'signedIn'): Promise<void> {
+export async function openApp(path: string, audience: Audience = 'signedIn', { expired = false } = {}): Promise<void> {
   const me = testDiver({ onboarded: audience === 'signedIn' });
-  const session = { me, sessionId: newId(), token: 'test-token', unsent: {}, expired: false };
+  const session = { me, sessionId: newId(), token: 'test-token', unsent: {}, expired };
   await writeSavedSession(audience === 'signedOut' ? null : session);
   useSession.setState(useSession.getInitialState());
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`scubasocial://${path}`);
