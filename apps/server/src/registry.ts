@@ -7,6 +7,7 @@ import { notifications } from './features/notifications/index.ts';
 import { offerings } from './features/offerings/index.ts';
 import { operators } from './features/operators/index.ts';
 import { payments } from './features/payments/index.ts';
+import { people } from './features/people/index.ts';
 import { places } from './features/places/index.ts';
 import { reviewsOf } from './features/reviews/index.ts';
 import { siteReviews, sites } from './features/sites/index.ts';
@@ -17,6 +18,7 @@ import { bookingWorkflows } from './workflows/booking/index.ts';
 export const features: Feature[] = [
   accounts,
   notifications,
+  people,
   places,
   logbook,
   reviewsOf([siteReviews]),

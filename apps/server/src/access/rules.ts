@@ -46,3 +46,13 @@ export function role<Admitted extends Viewer>(
 }
 
 export const moderator: Access<Viewer> = role('moderator', async (viewer) => (viewer.isModerator ? viewer : null));
+
+/** For writing what others will see. A suspended user keeps their own logbook and data, and reaches nobody else. */
+export const notSuspended: Access<Viewer> = {
+  name: 'not-suspended',
+  async admit(caller) {
+    const viewer = await signedIn.admit(caller);
+    if (viewer.isSuspended) throw new AppError('not_allowed', 'Your account is suspended.');
+    return viewer;
+  },
+};

@@ -6,6 +6,7 @@ export interface Viewer {
   /** Names this sign-in. It is not its token. */
   sessionId: string;
   isModerator: boolean;
+  isSuspended: boolean;
 }
 
 /**

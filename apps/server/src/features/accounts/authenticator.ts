@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Authenticator } from '../../access/index.ts';
 import type { Services } from '../../infra/index.ts';
 import { findCookieToken } from './session-cookies.ts';
@@ -11,6 +12,7 @@ export function createAuthenticator({ db, clock }: Pick<Services, 'db' | 'clock'
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
       .select(['sessions.id as sessionId', 'sessions.userId', 'users.isModerator'])
+      .select(sql<boolean>`users.suspended_at is not null`.as('isSuspended'))
       .where('sessions.tokenHash', '=', hashToken(token))
       .where('sessions.expiresAt', '>', clock.now())
       .executeTakeFirst();

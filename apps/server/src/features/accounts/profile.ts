@@ -1,13 +1,14 @@
 import { type Me, type MePatch, PROFILE_TOPIC } from '@scuba-social/core/accounts';
 import { AppError } from '@scuba-social/core/errors';
 import { expressionBuilder, sql } from 'kysely';
+import { seesPerson } from '../../access/index.ts';
 import { type Database, type Db, type Services, transact } from '../../infra/index.ts';
 import { type PhotoParent, type PhotoRef, requirePhotos } from '../../media/index.ts';
 
 export async function requireMe(db: Db, userId: string): Promise<Me> {
   const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
   if (!user) throw new AppError('unauthenticated');
-  const { isModerator, createdAt, updatedAt: _, ...profile } = user;
+  const { isModerator, createdAt, updatedAt: _, nameWords: _words, suspendedAt: _suspendedAt, ...profile } = user;
   const membership = await db
     .selectFrom('operatorMembers')
     .select(['operatorId', 'role'])
@@ -60,5 +61,5 @@ function isAvatar(photo: PhotoRef): ReturnType<PhotoParent['holds']> {
 
 export const avatars: PhotoParent = {
   holds: isAvatar,
-  shows: (photo, viewer) => (viewer ? isAvatar(photo) : sql.lit(false)),
+  shows: (photo, viewer) => sql`${isAvatar(photo)} and ${seesPerson(viewer, photo.ownerId)}`,
 };

@@ -22,6 +22,11 @@ export interface UsersTable {
   divesBeforeLog: Generated<number>;
   avatarPhotoId: string | null;
   isModerator: Generated<boolean>;
+  suspendedAt: Date | null;
+  /** Whether others are offered this user as a buddy. */
+  suggestAsBuddy: Generated<boolean>;
+  /** The words of the name, folded for search. */
+  nameWords: Generated<string[]>;
   onboarded: Generated<boolean>;
   createdAt: Generated<Date>;
   updatedAt: Generated<Date>;
@@ -55,11 +60,15 @@ export const migrations: Migrations = {
       dives_before_log integer not null default 0,
       avatar_photo_id text,
       is_moderator boolean not null default false,
+      suspended_at timestamptz,
+      suggest_as_buddy boolean not null default true,
+      name_words text[] not null default '{}',
       onboarded boolean not null default false,
       created_at timestamptz not null default now(),
       updated_at timestamptz not null default now(),
       check ((lat is null) = (lng is null))
     );
+    create index on users (id) where suspended_at is not null;
     create table sessions (
       id uuid primary key,
       user_id uuid not null references users on delete cascade,

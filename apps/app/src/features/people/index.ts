@@ -1,0 +1,1 @@
+export { PersonAvatar, PersonRow } from './person-row.tsx';

@@ -1,0 +1,2 @@
+export * from './friendship.ts';
+export * from './person.ts';
