@@ -70,7 +70,16 @@ export function Canvas(props: CanvasProps): ReactNode {
       />
       {styleUrl === null && <Land />}
       {markers.map(({ key, view, lat, lng, onPress: press }) => (
-        <Marker key={key} id={key} lngLat={[lng, lat]} onPress={press}>
+        <Marker
+          key={key}
+          id={key}
+          lngLat={[lng, lat]}
+          onPress={(event) => {
+            // It would bubble up as a press on the map.
+            event.stopPropagation();
+            press?.();
+          }}
+        >
           {view}
         </Marker>
       ))}

@@ -20,7 +20,7 @@ test('with no server, the map shows bundled sites across 180° and narrows the l
   await act(() => map.props.onRegionDidChange({ nativeEvent: view }));
   expect(screen.getByText('2 sites on the map')).toBeOnTheScreen();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Purple Wall (Qamea)' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Purple Wall (Qamea)' }), { stopPropagation() {} });
   await userEvent.press(screen.getAllByRole('link', { name: /Fiji/ })[0]);
   expect(await screen.findByText(/A wall of purple soft coral/)).toBeOnTheScreen();
 });

@@ -65,6 +65,10 @@ test('a rejected site stays with its diver, who sees why', async () => {
     status: 'rejected',
     mySuggestion: { reason: 'This is a marina.' },
   });
+  expect((await ana.get('/api/notifications')).items[0]).toMatchObject({
+    title: 'Lantern Ledge was declined',
+    path: `/sites/${id}`,
+  });
 });
 
 test('an approved correction changes only what it names, once', async () => {

@@ -137,6 +137,14 @@ export function decideSuggestion(
       await update.set({ status: 'rejected' }).execute();
     }
     live.hint(tx, [authorId], { topic: 'sites', id: site.id });
+    await events.emit(tx, 'notification.requested', {
+      kind: 'moderation',
+      to: [authorId],
+      title: `${changes ? `Your correction to ${site.name}` : site.name} was ${decision.reason ? 'declined' : 'approved'}`,
+      body: decision.reason,
+      path: `/sites/${site.id}`,
+      about: [suggestionId],
+    });
     await events.emit(tx, 'site-suggestion.decided', {
       ...decision,
       suggestionId,

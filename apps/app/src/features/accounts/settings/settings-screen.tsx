@@ -1,6 +1,8 @@
+import Database from 'lucide-react-native/icons/database';
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
+import { useNavigator } from '../../../navigation/index.ts';
 import { useMe } from '../../../session/index.ts';
 import { Badge, Card, ListGroup, ListRow, RadioList, Screen, Section, Text } from '../../../ui/index.ts';
 import { VISIBILITY_OPTIONS } from '../visibility-options.ts';
@@ -11,6 +13,7 @@ import { UnitsSetting } from './units-setting.tsx';
 
 export function SettingsScreen(): ReactNode {
   const { defaultVisibility, email, emailConfirmed, phone } = useMe();
+  const navigator = useNavigator();
   return (
     <Screen title="Settings">
       <Section title="Logbook">
@@ -43,6 +46,12 @@ export function SettingsScreen(): ReactNode {
           )}
           {phone && <ListRow icon={Smartphone} title={phone} />}
           <SignOutRow />
+        </ListGroup>
+      </Section>
+
+      <Section title="About">
+        <ListGroup>
+          <ListRow icon={Database} title="Data sources" {...navigator.link('DataSources')} />
         </ListGroup>
       </Section>
     </Screen>

@@ -18,6 +18,7 @@ export function SignInScreen(): ReactNode {
       <Column gap="sm">
         <Button label="Create an account" {...navigator.link('SignUp')} />
         <Button label="Continue with phone" icon={Smartphone} {...navigator.link('PhoneSignIn')} />
+        <Button label="Browse dive sites" variant="ghost" {...navigator.link('Sites')} />
       </Column>
     </WelcomeFrame>
   );

@@ -1,9 +1,8 @@
 import { CREDITS, type SiteMatch } from '@scuba-social/core/sites';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useNavigator } from '../../../navigation/index.ts';
-import { Button, Column, Divider, Text } from '../../../ui/index.ts';
+import { Button, Column, Divider, LongList, Text } from '../../../ui/index.ts';
 import { SiteRow } from '../site-row.tsx';
 
 interface ResultsListProps {
@@ -17,7 +16,7 @@ interface ResultsListProps {
 export function ResultsList({ matches, favourites, selectedId, header, empty }: ResultsListProps): ReactNode {
   const navigator = useNavigator();
   return (
-    <FlashList
+    <LongList
       role="group"
       aria-label="Sites found"
       data={matches}

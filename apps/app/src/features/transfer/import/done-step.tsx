@@ -5,6 +5,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useNavigator } from '../../../navigation/index.ts';
 import { Banner, Button, Column, counted, ListGroup, ListRow, Screen, Text } from '../../../ui/index.ts';
+import { SiteOffersNotice } from '../../sites/index.ts';
 import type { ImportOutcome } from './save-import.ts';
 import { useUndoImport } from './use-undo-import.ts';
 
@@ -39,6 +40,7 @@ export function DoneStep({ outcome, onStartAgain }: { outcome: ImportOutcome; on
       {lostPhotoCount > 0 && (
         <Banner tone="warning" message={`${counted(lostPhotoCount, 'photo')} could not be read from the archive.`} />
       )}
+      <SiteOffersNotice />
       <ListGroup>
         {draftCount > 0 && (
           <ListRow
