@@ -3,7 +3,7 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
-import { Button, Chip, Column, counted, Icon, Row, Section, Text } from '../../../ui/index.ts';
+import { Button, Card, Column, counted, Icon, Row, Section, Text } from '../../../ui/index.ts';
 import { type FileResult, hasSheet, type SheetResult } from './read-files.ts';
 import { ShortList } from './short-list.tsx';
 
@@ -73,14 +73,12 @@ export function FileReports({
       </Section>
       {notKept.length > 0 && (
         <Section title="What we do not keep">
-          <Row gap="sm" wrap>
-            {notKept.map((kind) => (
-              <Chip key={kind} label={kind} />
-            ))}
-          </Row>
+          <Card gap="sm">
+<Text variant="small">{notKept.join('  ·  ')}</Text>
           <Text variant="small" color="muted">
             A dive here has no place for these. Hold on to your original files if you need them.
           </Text>
+</Card>
         </Section>
       )}
     </>

@@ -13,7 +13,8 @@ interface ChangeSheetProps {
 /** A form that closes once its change is saved, and otherwise says why it was not. */
 export function ChangeSheet({ title, actionLabel, onApply, onClose, children }: ChangeSheetProps): ReactNode {
   const [saving, setSaving] = useState(false);
-  const [failure, setFailure] = useState<string | null>(null);
+  // Kept with the form that it was about, so that it goes once the form changes.
+  const [failure, setFailure] = useState<{ message: string; form: ReactNode } | null>(null);
 
   async function apply(): Promise<void> {
     setSaving(true);
@@ -21,7 +22,7 @@ export function ChangeSheet({ title, actionLabel, onApply, onClose, children }: 
       await onApply?.();
       onClose();
     } catch (error) {
-      setFailure(errorMessage(error));
+      setFailure({ message: errorMessage(error), form: children });
       setSaving(false);
     }
   }
@@ -30,7 +31,7 @@ export function ChangeSheet({ title, actionLabel, onApply, onClose, children }: 
   return (
     <Sheet visible title={title} onClose={onClose} footer={footer}>
       {children}
-      {failure && <Banner tone="danger" title="Nothing was changed" message={failure} />}
+      {failure && failure.form === children && <Banner tone="danger" title="Nothing was changed" message={failure.message} />}
     </Sheet>
   );
 }

@@ -57,7 +57,7 @@ export function DiveChecklist({ dives, selectedIds, onChange }: DiveChecklistPro
   return (
     <>
       <Row gap="sm" padding="lg">
-        <SearchField grow label="Site, trip, computer, month" value={text} onChange={setText} />
+        <SearchField grow label="Search dives" value={text} onChange={setText} />
         <Button
           label={hasAll ? 'Select none' : 'Select all'}
           variant="ghost"
@@ -72,7 +72,7 @@ export function DiveChecklist({ dives, selectedIds, onChange }: DiveChecklistPro
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={<EmptyState icon={SearchX} title="No dives match" message="Try fewer words." />}
+        ListEmptyComponent={<EmptyState icon={SearchX} title="No dives match" message="Search by site, trip, tag, dive computer or month." />}
         renderItem={({ item: dive }) => (
           <Touchable role="checkbox" aria-checked={selectedIds.has(dive.id)} onPress={() => toggle(dive.id)}>
             <RecordRow dive={dive} leading={<CheckMark checked={selectedIds.has(dive.id)} />} />
