@@ -197,3 +197,13 @@ test('shifts, tags and merges many dives, and undoes the import later', async ({
   await page.goto('/log');
   await expect(page.getByText('Your logbook starts here')).toBeVisible();
 });
+
+test('asks once about the dates of files that could be read two ways', async ({ signUp, openAs }) => {
+  const page = await openAs(await signUp(), '/log/import');
+  const shearwater = (date: string) =>
+    `<dive><diveLog><startDate>${date} 9:00:00 AM</startDate><maxDepth>18</maxDepth><maxTime>2700</maxTime></diveLog></dive>`;
+  await pick(page, 'Choose files', { 'a.xml': shearwater('3/4/2021'), 'b.xml': shearwater('3/5/2021') });
+  await expect(page.getByText('Your answer also settles 1 other file.')).toBeVisible();
+  await button(page, 'Month first').click();
+  await expect(page.getByText('4 Mar 2021 to 5 Mar 2021')).toBeVisible();
+});

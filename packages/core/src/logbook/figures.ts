@@ -1,3 +1,4 @@
+import type { Position } from '../common/index.ts';
 import type { Dive, Tank } from './dive.ts';
 
 const METRES_PER_BAR = 10;
@@ -52,3 +53,8 @@ export const TANK_PRESETS = [
   { name: 'Steel 15 L', volumeL: 15 },
   { name: 'Twin 12 L', volumeL: 24 },
 ] as const;
+
+/** The position that a computer recorded, which outlives a change of site. One that came from the dive's site does not. */
+export function recordedPosition(position: Position | null, linkedSite: Position | undefined): Position | null {
+  return linkedSite && linkedSite.lat === position?.lat && linkedSite.lng === position.lng ? null : position;
+}

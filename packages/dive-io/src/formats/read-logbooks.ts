@@ -21,7 +21,7 @@ export interface LogbookFile {
   bytes: Uint8Array;
 }
 
-/** A spreadsheet's text and what was understood of it, from which it can be read again with other choices. */
+/** A file's text, from which it can be read again with other choices. Only a spreadsheet's mapping has columns. */
 export interface Sheet {
   text: string;
   mapping: SheetMapping;
@@ -116,7 +116,9 @@ class Import {
     const recognised = recogniseText(text, { fileName: name, dateOrder: choices?.dateOrder }, log);
     if (recognised) {
       yield* recognised.steps;
-      this.keep(name, recognised.format, log);
+      const sheet = { text, mapping: { columns: [], dateOrder: null } };
+      if (log.question) this.results.push({ status: 'question', name, questions: [log.question], sheet });
+      else this.keep(name, recognised.format, log);
     } else {
       yield* this.readSheet(name, text, choices, log);
     }

@@ -32,10 +32,10 @@ test.each([
   expect(await read(dated(date), options)).toMatchObject({ dives: [{ startAt }], warnings: [] });
 });
 
-test('says how it read a date that nothing settles', async () => {
+test('asks about a date that nothing settles', async () => {
   expect(await read(dated('3/4/2025 9:00:00 AM'))).toMatchObject({
-    dives: [{ startAt: '2025-03-04T09:00:00' }],
-    warnings: [expect.stringContaining('taken as month first')],
+    status: 'question',
+    questions: [{ option: 'dateOrder', message: expect.stringContaining('day first (2025-04-03) or month first') }],
   });
 });
 

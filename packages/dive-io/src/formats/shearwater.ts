@@ -1,7 +1,8 @@
 import type { ImportedDive } from '@scuba-social/core/logbook';
 import { roundTo } from '@scuba-social/core/units';
+import { askDateOrder } from '../spreadsheet/index.ts';
 import { completeDive } from './reading/complete.ts';
-import { type Entry, quote } from './reading/entry.ts';
+import type { Entry } from './reading/entry.ts';
 import { type Log, unreadable } from './reading/log.ts';
 import { findMeasure, toMetric } from './reading/measures.ts';
 import { notKeptByField } from './reading/not-kept.ts';
@@ -48,11 +49,11 @@ function readStart(text: string | null, hints: DateHints, log: Log): Start {
   const namedDay = findStart(/\d{4}-\d\d?-\d\d?/.exec(hints.fileName)?.[0] ?? '')?.startAt.slice(0, 10);
   const named = [dayFirst, monthFirst].find(({ startAt }) => startAt.slice(0, 10) === namedDay);
   if (named) return named;
-  const looksAmerican = half !== undefined && !first.startsWith('0') && !middle.startsWith('0');
-  log.warnings.add(
-    `The date ${quote(text)} can be read two ways and was taken as ${looksAmerican ? 'month' : 'day'} first.`,
-  );
-  return looksAmerican ? monthFirst : dayFirst;
+  log.question = askDateOrder(text, [
+    { order: 'dmy', date: dayFirst.startAt.slice(0, 10) },
+    { order: 'mdy', date: monthFirst.startAt.slice(0, 10) },
+  ]);
+  return dayFirst;
 }
 
 function readDive(dive: XmlElement, hints: DateHints, entry: Entry, log: Log): ImportedDive {

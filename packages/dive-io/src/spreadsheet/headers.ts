@@ -23,17 +23,31 @@ const ABBREVIATIONS: [RegExp, string][] = [
   [/temperat[a-z]*$/, 'temp'],
   [/^(number|num|nr|n|nummer|numero)$/, 'no'],
   [/^(cylinder|cyl|bottle)/, 'tank'],
-  [/^starting$/, 'start'],
+  [/^(starting|beginning)$/, 'start'],
   [/^ending$/, 'end'],
   [/^press$/, 'pressure'],
 ];
 const FILLERS = new Set(['of', 'the', 'de', 'du', 'd', 'la', 'del', 'dell', 'di', 'da', 'do', 'der', 'des', 'en']);
 /** Words that a name can gain without changing its meaning. */
-const NOISE = new Set(['dive', 'diving', 'plongee', 'inmersion', 'immersione', 'my', 'local', 'used', 'reached', 'in']);
+const NOISE = new Set([
+  'dive',
+  'diving',
+  'plongee',
+  'inmersion',
+  'immersione',
+  'my',
+  'local',
+  'used',
+  'reached',
+  'in',
+  'percent',
+  'percentage',
+]);
 
 function wordsOf(text: string): string[] {
   const spaced = text
     .replace(/#/g, ' no ')
+    .replace(/\bT[°º]/g, ' temp ')
     .replace(/Ø/g, ' avg ')
     .replace(/\bl['’]/gi, ' ')
     .replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')
@@ -80,7 +94,9 @@ export function readHeader(header: string): HeaderReading | undefined {
   const outside = named(wordsOf(text.replace(BRACKETED, ' ')));
   // "PSI in" and "Start (bar)" are pressures, though their words alone are not.
   const asPressure = inside.map((word) => (word.length > 1 && findUnit(word, 'pressure') ? 'pressure' : word));
-  const attempts = [asPressure, inside, unitless(inside), outside, unitless(outside)];
+  // "Dive site / Location" offers two names for one thing.
+  const firstName = unitless(named(wordsOf(text.split('/')[0] ?? '')));
+  const attempts = [asPressure, inside, unitless(inside), outside, unitless(outside), firstName];
   const entry = attempts.map(lookUp).find((found) => found !== undefined);
   if (!entry) return undefined;
   const bracketed = wordsOf(text.match(BRACKETED)?.join(' ') ?? '');

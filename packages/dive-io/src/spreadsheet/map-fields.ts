@@ -32,11 +32,12 @@ function fieldOf(column: Column, { meaning }: HeaderReading): Field | null {
   if (meaning === 'time' && unitWords.includes('min')) return 'duration';
   if (meaning === 'timeOrDuration') {
     if (holdsTimesOfDay(column)) return 'time';
-    return /^(start|beginn|d.but|ini[cz]io)/i.test(header) ? null : 'duration';
+    return /^(start|entry|einstieg|beginn|d.but|ini[cz]io)/i.test(header) ? null : 'duration';
   }
   // Subsurface and others rate visibility with stars.
   if (meaning === 'visibility' && unitWords.length === 0 && values.every((value) => /^[0-5]([.,]0+)?$/.test(value)))
     return null;
+  if (meaning === 'date' && most(values, (value) => /^\d\d?$/.test(value))) return null;
   if (meaning === 'profile' && !most(values, (value) => value.startsWith('['))) return null;
   // "Water" can be its temperature or "Salt", and "Day" a date or "Monday".
   if (

@@ -34,9 +34,10 @@ export interface SheetChoices {
 }
 
 /** Something that the sheet leaves open, and the choice that settles it. */
-export type SheetQuestion =
-  | { option: 'dateOrder'; message: string; readings: { order: DateOrder; date: string }[] }
-  | { option: 'units' | 'columns'; message: string };
+export interface SheetQuestion {
+  option: 'dateOrder' | 'units' | 'columns';
+  message: string;
+}
 
 /** A column while its mapping is worked out. */
 export interface Column extends ColumnMapping {
@@ -44,4 +45,12 @@ export interface Column extends ColumnMapping {
   values: string[];
   /** The words of its header that may be a unit. */
   unitWords: string[];
+}
+
+const ORDER_NAMES = { dmy: 'day first', mdy: 'month first', ymd: 'year first' };
+
+/** `readings` are the `YYYY-MM-DD` that the example would be in each order. */
+export function askDateOrder(example: string, readings: { order: DateOrder; date: string }[]): SheetQuestion {
+  const ways = readings.map(({ order, date }) => `${ORDER_NAMES[order]} (${date})`).join(' or ');
+  return { option: 'dateOrder', message: `The dates can be read in more than one way. Is ${example} ${ways}?` };
 }

@@ -6,7 +6,7 @@ import { findDateOrder, parseDate, type SheetDate } from './dates.ts';
 import { FIELDS } from './fields.ts';
 import { mapFields } from './map-fields.ts';
 import { mapUnits } from './map-units.ts';
-import type { Column, SheetChoices, SheetMapping, SheetQuestion } from './mapping.ts';
+import { askDateOrder, type Column, type SheetChoices, type SheetMapping, type SheetQuestion } from './mapping.ts';
 import { readDive, VITAL_FIELDS } from './read-dive.ts';
 import { RowReader, type Sheet } from './row-reader.ts';
 import { tooManyDives } from './rows.ts';
@@ -26,7 +26,6 @@ export interface SheetReading {
 const MAX_LISTED_ROWS = 20;
 const TOTALS = /^(totals?|totale|sum|summe|gesamt|somme|totaal|average|avg|mean|durchschnitt|moyenne)\b/;
 const DIVING = /div|scuba|apn|ccr|tauch|plong|buce|i[mn]mers|duik|mergulh|dyk/;
-const ORDER_NAMES = { dmy: 'day first', mdy: 'month first', ymd: 'year first' };
 
 function askAboutColumns(columns: Column[]): SheetQuestion[] {
   const fields = new Set(columns.map(({ field }) => field));
@@ -44,10 +43,7 @@ function settleDateOrder(
   if (finding.kind === 'settled')
     return { dateOrder: finding.order && (choices.dateOrder ?? finding.order), questions: [] };
   if (choices.dateOrder) return { dateOrder: choices.dateOrder, questions: [] };
-  const { example, readings } = finding;
-  const ways = readings.map(({ order, date }) => `${ORDER_NAMES[order]} (${date})`).join(' or ');
-  const message = `The dates in "${column?.header}" can be read in more than one way. Is ${example} ${ways}?`;
-  return { dateOrder: null, questions: [{ option: 'dateOrder', message, readings }] };
+  return { dateOrder: null, questions: [askDateOrder(finding.example, finding.readings)] };
 }
 
 function sheetOf(table: Table, mapping: SheetMapping): Sheet {

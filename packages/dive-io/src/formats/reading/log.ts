@@ -1,6 +1,7 @@
 import { LIMITS } from '@scuba-social/core/common';
 import { AppError } from '@scuba-social/core/errors';
 import type { ImportedDive } from '@scuba-social/core/logbook';
+import type { SheetQuestion } from '../../spreadsheet/index.ts';
 import { Entry } from './entry.ts';
 
 /** A reader pauses by yielding the share of its input that it has read. */
@@ -28,6 +29,8 @@ export class Log {
   readonly unreadable: UnreadableEntry[] = [];
   readonly warnings = new Set<string>();
   readonly notKept = new Set<string>();
+  /** While there is one, none of the dives count. */
+  question: SheetQuestion | null = null;
   private readonly room: number;
 
   /** `room` is how many more dives the import may hold. */

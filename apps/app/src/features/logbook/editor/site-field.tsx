@@ -1,3 +1,4 @@
+import { recordedPosition } from '@scuba-social/core/logbook';
 import { type Site, sitePlace } from '@scuba-social/core/sites';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -19,10 +20,8 @@ export function SiteField({ form }: { form: DiveFormApi }): ReactNode {
   const [hasTyped, setHasTyped] = useState(false);
   const text = useDeferredValue(site.siteName.trim());
 
-  // A position that a computer recorded outlives a change of site. One that came from a site goes with it.
   const linked = site.siteId === null ? undefined : index?.find(site.siteId);
-  const recorded =
-    linked && linked.lat === site.position?.lat && linked.lng === site.position.lng ? null : site.position;
+  const recorded = recordedPosition(site.position, linked);
   const rename = (siteName: string): void => field.onChange({ siteName, siteId: null, position: recorded });
   const pick = ({ id, name, lat, lng }: Site): void =>
     field.onChange({ siteId: id, siteName: name, position: recorded ?? { lat, lng } });

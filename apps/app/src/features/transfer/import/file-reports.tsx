@@ -74,11 +74,11 @@ export function FileReports({
       {notKept.length > 0 && (
         <Section title="What we do not keep">
           <Card gap="sm">
-<Text variant="small">{notKept.join('  ·  ')}</Text>
-          <Text variant="small" color="muted">
-            A dive here has no place for these. Hold on to your original files if you need them.
-          </Text>
-</Card>
+            <Text variant="small">{notKept.join('  ·  ')}</Text>
+            <Text variant="small" color="muted">
+              A dive here has no place for these. Hold on to your original files if you need them.
+            </Text>
+          </Card>
         </Section>
       )}
     </>

@@ -1,5 +1,5 @@
 import { stageOf, type Watch } from '@scuba-social/dive-io/pacing';
-import type { SheetChoices } from '@scuba-social/dive-io/spreadsheet';
+import type { DateOrder, SheetChoices } from '@scuba-social/dive-io/spreadsheet';
 import { type ReactNode, useState } from 'react';
 import { useLeaveGuard } from '../../../navigation/index.ts';
 import { pickFiles } from '../../../platform/file-picker/index.ts';
@@ -10,11 +10,12 @@ import { reportFailure } from '../report-failure.ts';
 import { useDevice } from '../use-device.ts';
 import { useTask } from '../use-task.ts';
 import { ChooseStep } from './choose-step.tsx';
+import { DateOrderStep } from './date-order-step.tsx';
 import { DoneStep } from './done-step.tsx';
 import { MappingStep } from './mapping-step.tsx';
 import { type ImportPlan, planFiles } from './plan.ts';
 import { PreviewStep } from './preview-step.tsx';
-import { type FileResult, hasSheet, readFiles, type SheetResult } from './read-files.ts';
+import { asksOnlyDateOrder, type FileResult, hasSheet, readAgain, readFiles, type SheetResult } from './read-files.ts';
 import { type ImportDecisions, type ImportOutcome, saveImport } from './save-import.ts';
 
 /** The files that have been read, and what the diver has settled about each, by its place among them. */
@@ -89,6 +90,17 @@ export function ImportScreen(): ReactNode {
   if (step.name === 'choose') return <ChooseStep failure={task.failure} onChoose={choose} />;
 
   const { reading, sheet } = step;
+  const undated = reading.results.filter(asksOnlyDateOrder);
+  if (undated.includes(sheet)) {
+    const answer = (dateOrder: DateOrder): void =>
+      void task.run('Reading your logbook', async (watch) => {
+        const again = await readAgain(undated, { dateOrder }, stageOf(watch, 0, READING_SHARE));
+        const results = reading.results.map((result) => (asksOnlyDateOrder(result) && again.shift()) || result);
+        await proceed({ ...reading, results }, stageOf(watch, READING_SHARE, 1));
+      });
+    return <DateOrderStep files={undated} onAnswer={answer} onCancel={startAgain} />;
+  }
+
   const index = reading.results.indexOf(sheet);
   function settle(result: FileResult, choices: SheetChoices): void {
     const results = reading.results.map((other) => (other === sheet ? result : other));

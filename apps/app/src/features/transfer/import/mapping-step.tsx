@@ -6,7 +6,7 @@ import { siteLabel } from '../../logbook/index.ts';
 import { useTask } from '../use-task.ts';
 import { summaryOf } from '../wording.ts';
 import { ColumnList } from './column-list.tsx';
-import { hasSheet, readSheetAgain, type SheetResult } from './read-files.ts';
+import { hasSheet, readAgain, type SheetResult } from './read-files.ts';
 import { SheetQuestions } from './sheet-questions.tsx';
 
 const SAMPLE_DIVES = 3;
@@ -32,9 +32,9 @@ export function MappingStep({ initial, initialChoices, onContinue, onSkip, onCan
   function choose(next: SheetChoices): void {
     setChoices(next);
     void task.run('Reading', async (watch) => {
-      const again = await readSheetAgain(initial.name, initial.sheet.text, next, watch);
-      setFailure(again.status === 'failed' ? again.cause : null);
-      if (hasSheet(again)) setResult(again);
+      const [again] = await readAgain([initial], next, watch);
+      setFailure(again?.status === 'failed' ? again.cause : null);
+      if (again && hasSheet(again)) setResult(again);
     });
   }
 

@@ -84,13 +84,18 @@ export async function readFiles(files: readonly PickedFile[], watch: Watch): Pro
   return [...results, ...(await readLogbooks(logbooks, stageOf(watch, archivesShare, 1)))];
 }
 
-export async function readSheetAgain(
-  name: string,
-  text: string,
+/** Reads files that had questions again, with one set of answers, and gives their results in the same order. */
+export function readAgain(
+  results: readonly SheetResult[],
   choices: SheetChoices,
   watch: Watch,
-): Promise<LogbookResult> {
-  const file = { name, bytes: new TextEncoder().encode(text) };
-  const [result] = await readLogbooks([file], { ...watch, choicesFor: () => choices });
-  return result ?? { status: 'failed', name, cause: 'The file could not be read.' };
+): Promise<LogbookResult[]> {
+  const encoder = new TextEncoder();
+  const files = results.map(({ name, sheet }) => ({ name, bytes: encoder.encode(sheet.text) }));
+  return readLogbooks(files, { ...watch, choicesFor: () => choices });
+}
+
+/** Its one question is the order of its dates: Shearwater Cloud writes a file like this for each dive. */
+export function asksOnlyDateOrder(result: FileResult): result is SheetResult {
+  return result.status === 'question' && result.sheet.mapping.columns.length === 0;
 }

@@ -11,10 +11,11 @@ test('a shift moves the wall clock across midnight, and a date-only dive by whol
   expect(shiftBy(-25 * 3600)(dateOnly).startAt).toBe('2024-03-30T00:00:00');
 });
 
-test("a typed site keeps a recorded position, but not another site's", () => {
-  const [edit, position] = [setSite({ siteId: null, siteName: 'Wall', position: null }), { lat: 1, lng: 2 }];
-  expect(edit(dive({ position }))).toMatchObject({ siteName: 'Wall', position });
-  expect(edit(dive({ position, siteId: 'b' }))).toMatchObject({ siteId: null, position: null });
+test("a new site keeps a recorded position, but not the old site's", () => {
+  const [recorded, ofOldSite, ofNewSite] = [1, 2, 3].map((lat) => ({ lat, lng: 0 }));
+  const edit = setSite({ siteId: 'new', siteName: 'Wall', position: ofNewSite }, () => ofOldSite);
+  expect(edit(dive({ siteId: 'old', position: recorded }))).toMatchObject({ siteName: 'Wall', position: recorded });
+  expect(edit(dive({ siteId: 'old', position: ofOldSite }))).toMatchObject({ siteId: 'new', position: ofNewSite });
 });
 
 test('tags are added once and removed', () => {

@@ -1,9 +1,9 @@
-import { foldText, shiftWallClock } from '@scuba-social/core/common';
-import type { Dive } from '@scuba-social/core/logbook';
+import { foldText, type Position, shiftWallClock } from '@scuba-social/core/common';
+import { type Dive, recordedPosition } from '@scuba-social/core/logbook';
 
 export const DAY_S = 86_400;
 
-export type SiteChoice = Pick<Dive, 'siteId' | 'siteName' | 'position'>;
+export type DiveSite = Pick<Dive, 'siteId' | 'siteName' | 'position'>;
 export type BulkEdit = (dive: Dive) => Dive;
 
 /** A dive that has only a date moves by the whole days of the shift. */
@@ -14,9 +14,11 @@ export function shiftBy(seconds: number): BulkEdit {
   });
 }
 
-/** A site with no position leaves each dive the one that its computer recorded. */
-export function setSite({ siteId, siteName, position }: SiteChoice): BulkEdit {
-  return (dive) => ({ ...dive, siteId, siteName, position: position ?? (dive.siteId ? null : dive.position) });
+export function setSite(site: DiveSite, findSite: (id: string) => Position | undefined): BulkEdit {
+  return (dive) => {
+    const recorded = recordedPosition(dive.position, dive.siteId === null ? undefined : findSite(dive.siteId));
+    return { ...dive, ...site, position: recorded ?? site.position };
+  };
 }
 
 export function changeTags(add: readonly string[], remove: readonly string[]): BulkEdit {

@@ -31,7 +31,9 @@ export function ChangeSheet({ title, actionLabel, onApply, onClose, children }: 
   return (
     <Sheet visible title={title} onClose={onClose} footer={footer}>
       {children}
-      {failure && failure.form === children && <Banner tone="danger" title="Nothing was changed" message={failure.message} />}
+      {failure && failure.form === children && (
+        <Banner tone="danger" title="Nothing was changed" message={failure.message} />
+      )}
     </Sheet>
   );
 }

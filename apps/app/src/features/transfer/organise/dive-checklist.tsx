@@ -72,7 +72,13 @@ export function DiveChecklist({ dives, selectedIds, onChange }: DiveChecklistPro
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={<EmptyState icon={SearchX} title="No dives match" message="Search by site, trip, tag, dive computer or month." />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title="No dives match"
+            message="Search by site, trip, tag, dive computer or month."
+          />
+        }
         renderItem={({ item: dive }) => (
           <Touchable role="checkbox" aria-checked={selectedIds.has(dive.id)} onPress={() => toggle(dive.id)}>
             <RecordRow dive={dive} leading={<CheckMark checked={selectedIds.has(dive.id)} />} />

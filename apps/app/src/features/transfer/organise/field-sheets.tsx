@@ -3,26 +3,30 @@ import { type ReactNode, useState } from 'react';
 import { Card, ChipGroup, RadioList, TextField } from '../../../ui/index.ts';
 import { VISIBILITY_OPTIONS } from '../../accounts/index.ts';
 import { NamesField, newNames, Suggestions } from '../../logbook/index.ts';
-import { changeTags, type SiteChoice, setSite } from './bulk-edits.ts';
+import { SitePicker, useSiteIndex } from '../../sites/index.ts';
+import { changeTags, type DiveSite, setSite } from './bulk-edits.ts';
 import { BulkSheet, type BulkSheetProps } from './bulk-sheet.tsx';
 
-const typedSite = (siteName: string): SiteChoice => ({ siteId: null, siteName, position: null });
-
 export function SiteSheet(props: BulkSheetProps): ReactNode {
-  const [site, setChoice] = useState(typedSite(''));
-  const siteName = site.siteName.trim();
+  const index = useSiteIndex().data;
+  const [site, setChoice] = useState<DiveSite>({ siteId: null, siteName: '', position: null });
   return (
-    <BulkSheet {...props} title="Set the site" edit={siteName ? setSite({ ...site, siteName }) : null}>
-      <TextField
+    <BulkSheet {...props} title="Set the site" edit={site.siteName ? setSite(site, (id) => index?.find(id)) : null}>
+      <SitePicker
         label="Site"
-        maxLength={LIMITS.nameLength}
-        value={site.siteName}
-        onChange={(text) => setChoice(typedSite(text))}
+        freeText
+        ownSites
+        value={site}
+        near={props.dives.find(({ position }) => position)?.position}
+        onChange={(choice, picked) =>
+          setChoice({ ...choice, position: picked && { lat: picked.lat, lng: picked.lng } })
+        }
       />
       <Suggestions
         itemsOf={({ siteId, siteName, position }) => [{ siteId, siteName, position }]}
-        nameOf={(suggested) => suggested.siteName}
-        typed={site.siteName}
+        nameOf={({ siteName }) => siteName}
+        typed=""
+        taken={[site.siteName]}
         onPick={setChoice}
       />
     </BulkSheet>
