@@ -179,6 +179,11 @@ test('shifts, tags and merges many dives, and undoes the import later', async ({
   const first = page.getByRole('checkbox', { name: /Reef 1/ });
   await expect(first).toContainText('6 Jan 1996 · 16:00');
 
+  await button(page, 'Site').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Reef 1', exact: true }).click();
+  await button(page, 'Change 3 dives').click();
+  await expect(first).toHaveCount(3);
+
   await button(page, 'Tags').click();
   await page.getByRole('textbox', { name: 'Tags to add' }).fill('course');
   await button(page, 'Change 3 dives').click();
@@ -206,4 +211,24 @@ test('asks once about the dates of files that could be read two ways', async ({ 
   await expect(page.getByText('Your answer also settles 1 other file.')).toBeVisible();
   await button(page, 'Month first').click();
   await expect(page.getByText('4 Mar 2021 to 5 Mar 2021')).toBeVisible();
+});
+
+test('confirms all the drafts that break no rule', async ({ signUp, openAs }) => {
+  const page = await openAs(await signUp(), '/log/import');
+  const rows = [
+    'Date,Site,Depth (m),Duration',
+    '2024-03-15,Wall,18,45',
+    ',Bay,12,50',
+    ',Jetty,6,60',
+    '2024-03-16,Arch,,40',
+  ];
+  await pick(page, 'Choose files', { 'log.csv': `${rows.join('\n')}\n` });
+  await button(page, 'Continue').click();
+  await button(page, 'Import 4 dives').click();
+  await page.getByRole('link', { name: /Review 3 drafts/ }).click();
+  await expect(page.getByText('Row 3 has no date, so it was given that of the dive above.')).toBeVisible();
+  await screenshots(page, 'several-drafts');
+  await button(page, 'Confirm 2 of 3').click();
+  await expect(page.getByText('1 dive to check')).toBeVisible();
+  await expect(page.getByText('Max depth is missing.')).toBeVisible();
 });

@@ -1,8 +1,7 @@
 import { type Dive, findDiveProblems } from '@scuba-social/core/logbook';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
 import { useNavigator } from '../../../navigation/index.ts';
-import { Button, Column, counted, EmptyState, QueryView, Screen, space, Text } from '../../../ui/index.ts';
+import { Button, Column, counted, EmptyState, LongList, QueryView, Screen, space, Text } from '../../../ui/index.ts';
 import { useAllDives } from '../../logbook/index.ts';
 import { rulesOf } from '../device.ts';
 import { reportFailure } from '../report-failure.ts';
@@ -35,8 +34,7 @@ export function DraftsScreen(): ReactNode {
   const confirm = (dives: Dive[]): void =>
     change(dives, { draft: false }, `${counted(dives.length, 'dive')} added to your log`);
 
-  const confirmAll =
-    ready.length === drafts.length ? 'Confirm all' : `Confirm the ${ready.length.toLocaleString()} that can be`;
+  const confirmAll = ready.length === drafts.length ? 'Confirm all' : `Confirm ${ready.length} of ${drafts.length}`;
   return (
     <Screen
       title="Drafts"
@@ -57,7 +55,7 @@ export function DraftsScreen(): ReactNode {
               <Button label="Open my log" variant="primary" {...navigator.link('Log', {})} />
             </EmptyState>
           ) : (
-            <FlashList
+            <LongList
               data={drafts}
               keyExtractor={({ dive }) => dive.id}
               contentContainerStyle={LIST_STYLE}

@@ -1,6 +1,5 @@
 import { searchWords } from '@scuba-social/core/common';
 import type { Dive } from '@scuba-social/core/logbook';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import {
@@ -9,6 +8,7 @@ import {
   Divider,
   EmptyState,
   formatWallClock,
+  LongList,
   Row,
   SearchField,
   Touchable,
@@ -65,7 +65,7 @@ export function DiveChecklist({ dives, selectedIds, onChange }: DiveChecklistPro
           onPress={() => onChange(new Set(hasAll ? [] : shown.map(({ id }) => id)))}
         />
       </Row>
-      <FlashList
+      <LongList
         data={shown}
         extraData={selectedIds}
         keyExtractor={({ id }) => id}

@@ -1,9 +1,8 @@
 import type { Dive } from '@scuba-social/core/logbook';
-import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Merge from 'lucide-react-native/icons/merge';
 import type { ReactNode } from 'react';
-import { Button, Card, Column, Divider, EmptyState, space } from '../../../ui/index.ts';
+import { Button, Card, Column, Divider, EmptyState, LongList, space } from '../../../ui/index.ts';
 import { startLabel } from '../../logbook/index.ts';
 import { RecordRow } from '../record-row.tsx';
 
@@ -27,7 +26,7 @@ export function OverlapList({
     );
   }
   return (
-    <FlashList
+    <LongList
       data={pairs}
       keyExtractor={([, later]) => later.id}
       contentContainerStyle={LIST_STYLE}
