@@ -12,6 +12,7 @@ const TRANSFORMED = [
   'image-dimensions',
   'nanoid',
   'uuid',
+  '@exodus',
   'saxen',
   'fit-file-parser',
   '@scure',
