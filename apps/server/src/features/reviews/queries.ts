@@ -1,17 +1,18 @@
 import { idSchema } from '@scuba-social/core/common';
+import { personSchema } from '@scuba-social/core/people';
 import { MAX_RATING, type Rating, ratingSchema, reviewInputSchema } from '@scuba-social/core/reviews';
 import { type Expression, type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
 import { z } from 'zod';
-import { type Viewer, visibleTo } from '../../access/index.ts';
+import { isSuspended, type Viewer, visibleTo } from '../../access/index.ts';
 import { type Database, type Db, fetchPage, type Page, type PageQuery } from '../../infra/index.ts';
 import type { PhotoParent, PhotoRef } from '../../media/index.ts';
+import { personOf } from '../people/index.ts';
 import type { TargetRef } from './target.ts';
 
 export const reviewSchema = z.object({
   id: idSchema,
   userId: idSchema,
-  authorName: z.string(),
-  authorAvatarId: z.string().nullable(),
+  author: personSchema,
   ...reviewInputSchema.shape,
   /** By a moderator. Only its author still sees it. */
   hidden: z.boolean(),
@@ -38,9 +39,8 @@ async function fetchReviews(
   page: PageQuery,
 ): Promise<Page<Review>> {
   const query = reviewsOf(db, target)
-    .innerJoin('users', 'users.id', 'reviews.userId')
     .selectAll('reviews')
-    .select(['users.displayName as authorName', 'users.avatarPhotoId as authorAvatarId'])
+    .select(personOf(sql.ref('reviews.userId')).as('author'))
     .where(which);
   const { items, nextCursor } = await fetchPage(query, 'reviews.id', page);
   return { items: items.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })), nextCursor };
@@ -60,6 +60,7 @@ export async function ratingOf(db: Db, target: TargetRef): Promise<Rating & { st
   const rows = await reviewsOf(db, target)
     .select((eb) => ['rating', eb.fn.countAll<number>().as('count')])
     .where('hidden', '=', false)
+    .where(({ not }) => not(isSuspended(sql.ref('reviews.userId'))))
     .groupBy('rating')
     .execute();
   const reviewCount = rows.reduce((sum, { count }) => sum + count, 0);

@@ -17,7 +17,10 @@ test("a diver's second review replaces their first, and the rating follows", asy
   await review(ana, 'lundy', { rating: 4, text: 'Seals!' });
   await review(ben, 'lundy', { rating: 5 });
 
-  expect((await ben.get(pathOf('lundy'))).items).toMatchObject([{ rating: 5 }, { authorName: 'Ana', text: 'Seals!' }]);
+  expect((await ben.get(pathOf('lundy'))).items).toMatchObject([
+    { rating: 5 },
+    { author: { displayName: 'Ana' }, text: 'Seals!' },
+  ]);
   expect(await ana.get(`${pathOf('lundy')}/summary`)).toMatchObject({
     ratingAvg: 4.5,
     starCounts: [0, 0, 0, 1, 1],
@@ -53,4 +56,15 @@ test("refuses a rating out of range, another's photo, and an unknown target", as
     code: 'invalid_input',
   });
   await expect(ana.get(`/api/reviews/site/${newId()}`)).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('a block hides a review and its photos from the site page, both ways', async () => {
+  const cleo = await server.signUp();
+  await review(cleo, 'garajau', { photoIds: [await cleo.uploadPhoto()] });
+  await review(ben, 'garajau', {});
+  await cleo.put(`/api/blocks/${ben.id}`);
+
+  expect((await ben.get(pathOf('garajau'))).items).toMatchObject([{ userId: ben.id }]);
+  expect((await cleo.get(pathOf('garajau'))).items).toMatchObject([{ userId: cleo.id }]);
+  expect((await ben.get(`/api/sites/${starterSiteId('garajau')}`)).photos).toEqual([]);
 });

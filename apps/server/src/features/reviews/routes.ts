@@ -2,7 +2,7 @@ import { idSchema } from '@scuba-social/core/common';
 import { AppError } from '@scuba-social/core/errors';
 import { reviewInputSchema, reviewTargetTypeSchema } from '@scuba-social/core/reviews';
 import { z } from 'zod';
-import { type Api, signedIn, type Viewer } from '../../access/index.ts';
+import { type Api, notSuspended, signedIn, type Viewer } from '../../access/index.ts';
 import { pageQuerySchema, pageSchema, type Services } from '../../infra/index.ts';
 import { findOwnReview, listReviews, ratingBreakdownSchema, ratingOf, reviewSchema } from './queries.ts';
 import { deleteReview, saveReview } from './service.ts';
@@ -51,7 +51,7 @@ export function addReviewRoutes(api: Api, { db, clock }: Services, targets: Revi
 
   api.put(
     `${PATH}/mine`,
-    { summary: 'Write or replace your review', access: signedIn, params, body: reviewInputSchema },
+    { summary: 'Write or replace your review', access: notSuspended, params, body: reviewInputSchema },
     async ({ viewer, params, body }) => {
       const refusal = await findRefusal(viewer, params);
       if (refusal !== null) throw new AppError('not_allowed', refusal);

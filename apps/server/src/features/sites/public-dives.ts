@@ -1,13 +1,13 @@
 import { type Observation, readingsSchema } from '@scuba-social/core/sites';
 import { type Expression, type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
 import { z } from 'zod';
-import { type Viewer, visibleTo } from '../../access/index.ts';
+import { isSuspended, type Viewer, visibleTo } from '../../access/index.ts';
 import type { Database, Db } from '../../infra/index.ts';
 import { isLoggedDive } from '../logbook/index.ts';
 
 /** Figures name nobody, so a visitor gets them too. For a signed-in viewer they leave out those hidden from them. */
 export function countsFor(viewer: Viewer | null, ownerId: Expression<unknown>): Expression<SqlBool> {
-  return viewer ? visibleTo(viewer, { ownerId, visibility: sql.lit('public') }) : sql.lit(true);
+  return viewer ? visibleTo(viewer, { ownerId, visibility: sql.lit('public') }) : sql`not ${isSuspended(ownerId)}`;
 }
 
 /** The only dives that a site page reads. Not even the viewer's own count unless they are public. */

@@ -8,7 +8,7 @@ import {
 } from '@scuba-social/core/sites';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { type Api, moderator, signedIn } from '../../access/index.ts';
+import { type Api, moderator, notSuspended, signedIn } from '../../access/index.ts';
 import { fetchPage, pageQuerySchema, pageSchema, type Services } from '../../infra/index.ts';
 import { SITE_COLUMNS } from './queries.ts';
 import { decideSuggestion, deleteOwnSite, saveOwnSite, suggestCorrection } from './suggestions.ts';
@@ -34,7 +34,7 @@ export function addSuggestionRoutes(api: Api, services: Services): void {
     '/sites/:id',
     {
       summary: 'Add or edit a site of your own',
-      access: signedIn,
+      access: notSuspended,
       params,
       body: siteInputSchema,
       response: ownSiteSchema,
@@ -52,7 +52,7 @@ export function addSuggestionRoutes(api: Api, services: Services): void {
     '/sites/:id/corrections',
     {
       summary: 'Suggest a correction',
-      access: signedIn,
+      access: notSuspended,
       params,
       body: correctionInputSchema,
       response: params,
