@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { fakeShearwater, planDives } from '@scuba-social/dive-io/computers/testing';
 import { generateSubsurfaceLog } from '@scuba-social/dive-io/formats/testing';
 import { afterAll, expect, test } from 'vitest';
 
@@ -49,4 +50,18 @@ test('fails with one line for a file that is not there', async () => {
     stdout: '',
     stderr: expect.stringMatching(/^error: .*no such file\.\n$/),
   });
+});
+
+test("reads a raw dive as the named computer's, and refuses it as another's", async () => {
+  const [raw] = fakeShearwater.load(planDives(1)).raws;
+
+  const [right, wrong] = await Promise.all([
+    convert(raw, '--computer', 'Shearwater Perdix AI'),
+    convert(raw, '--computer', 'Suunto D5'),
+  ]);
+
+  const [dive] = JSON.parse(right.stdout).dives;
+  expect(dive).toMatchObject({ localStart: '2025-03-08T09:12:00', maxDepthM: 18.4, sampleCount: 288 });
+  expect(dive.samples[0]).toMatchObject({ tSec: 10, depthM: 0.9, tempC: 28 });
+  expect(wrong).toEqual({ code: 1, stdout: '', stderr: expect.stringMatching(/^error: .*not a Suunto dive\)\n$/) });
 });
