@@ -51,7 +51,7 @@ export interface Family {
   id: string;
   maker: string;
   models: readonly Model[];
-  /** Advertised names that tell the family but not the model. */
+  /** Other names that lead to this family, such as advertised ones that do not tell the model. */
   otherNames?: readonly Model[];
   /** A further test of an advertised name that starts right. */
   namePattern?: RegExp;

@@ -8,6 +8,8 @@ export const shearwater: Family = {
   id: 'shearwater',
   maker: 'Shearwater',
   models: SHEARWATER_MODELS,
+  // These have no Bluetooth LE, but their raw dives can be read.
+  otherNames: [{ name: 'Shearwater Petrel' }, { name: 'Shearwater NERD' }],
   // The Perdix 3 speaks another protocol.
   namePattern: /^(?!perdix ?3)/i,
   bluetoothHint: 'Open the menu and choose Bluetooth. The computer counts down while it waits.',
