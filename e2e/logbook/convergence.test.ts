@@ -26,8 +26,18 @@ const target = { device: fc.nat(2), dive: fc.nat(3) };
 const step = fc.oneof(
   { weight: 3, arbitrary: fc.record({ ...target, act: fc.constant('add') }) },
   { weight: 6, arbitrary: fc.record({ ...target, act: fc.constant('change'), change }) },
-  { weight: 5, arbitrary: fc.record({ ...target, act: fc.constantFrom('buddy', 'buddy', 'bin', 'restore', 'purge', 'restart') }) },
-  { weight: 6, arbitrary: fc.record({ ...target, act: fc.constant('sync'), faults: fc.array(fc.constantFrom('none', 'lost request', 'lost reply'), { maxLength: 3 }) }) },
+  {
+    weight: 5,
+    arbitrary: fc.record({ ...target, act: fc.constantFrom('buddy', 'buddy', 'bin', 'restore', 'purge', 'restart') }),
+  },
+  {
+    weight: 6,
+    arbitrary: fc.record({
+      ...target,
+      act: fc.constant('sync'),
+      faults: fc.array(fc.constantFrom('none', 'lost request', 'lost reply'), { maxLength: 3 }),
+    }),
+  },
 );
 
 /** What must still be there at the end, unless the dive was deleted for good. */
@@ -70,20 +80,29 @@ async function settle(device: Device) {
   await device.logbook.retry();
   await device.sync();
   for (const shelf of ['log', 'drafts', 'bin']) {
-    const refused = (await device.logbook.list({ shelf }, { limit: 100 })).filter(({ syncState }) => syncState === 'error');
-    await device.logbook.change(refused.map(({ dive }) => dive.id), (dive) => ({ ...dive, maxDepthM: 41, avgDepthM: null }));
+    const refused = (await device.logbook.list({ shelf }, { limit: 100 })).filter(
+      ({ syncState }) => syncState === 'error',
+    );
+    await device.logbook.change(
+      refused.map(({ dive }) => dive.id),
+      (dive) => ({ ...dive, maxDepthM: 41, avgDepthM: null }),
+    );
   }
   await device.sync();
 }
 
-test('three devices with wrong clocks, lost replies and restarts converge on valid dives', { timeout: 600_000 }, async () => {
+test('three devices with wrong clocks, lost replies and restarts converge on valid dives', {
+  timeout: 600_000,
+}, async () => {
   const property = fc.asyncProperty(fc.array(step, { minLength: 25, maxLength: 50 }), async (steps) => {
     const ana = await server.signUp();
     const devices = await Promise.all(CLOCK_ERRORS_MS.map((error) => openDevice(server, ana, error)));
     const promised: Promised = { buddiesByDive: new Map(), purgedIds: new Set() };
     for (const { device, ...given } of steps) {
       // A device refuses a change that breaks a rule, as the editor would.
-      await perform(devices[device], given, promised).catch((error) => expect(error).toMatchObject({ code: 'invalid_input' }));
+      await perform(devices[device], given, promised).catch((error) =>
+        expect(error).toMatchObject({ code: 'invalid_input' }),
+      );
     }
 
     // Time passes, so that what the fast clock dated is no longer in the future.
@@ -99,11 +118,15 @@ test('three devices with wrong clocks, lost replies and restarts converge on val
       expect((await device.logbook.readSamples(profileIds)).size).toBe(log.length);
       const entries = await device.logbook.list({}, { limit: 100 });
       const numbered = entries.toSorted((a, b) => a.rank - b.rank).map(({ rank, dive }) => [rank, dive.id]);
-      expect(numbered).toEqual(log.filter((dive) => !dive.draft && !dive.binned).map(({ id }, index) => [index + 1, id]));
+      expect(numbered).toEqual(
+        log.filter((dive) => !dive.draft && !dive.binned).map(({ id }, index) => [index + 1, id]),
+      );
     }
-    for (const dive of log) expect(findBlockingProblem(dive, { now: server.clock.now(), units: 'metric' })).toBeUndefined();
+    for (const dive of log)
+      expect(findBlockingProblem(dive, { now: server.clock.now(), units: 'metric' })).toBeUndefined();
     for (const [id, buddyIds] of promised.buddiesByDive) {
-      if (!promised.purgedIds.has(id)) expect(log.find((dive) => dive.id === id)?.buddies.map((buddy) => buddy.id)).toEqual(buddyIds);
+      if (!promised.purgedIds.has(id))
+        expect(log.find((dive) => dive.id === id)?.buddies.map((buddy) => buddy.id)).toEqual(buddyIds);
     }
     await Promise.all([...devices, fresh].map((device) => device.close()));
   });

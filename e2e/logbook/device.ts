@@ -9,7 +9,11 @@ export type Fault = 'none' | 'lost request' | 'lost reply';
 export type Device = Awaited<ReturnType<typeof openDevice>>;
 
 /** The app's own store and sync, on real SQLite and against the real server. Only the network and the clock are staged. */
-export async function openDevice(server: Pick<TestServer, 'url' | 'clock'>, user: Pick<TestUser, 'id' | 'headers'>, clockErrorMs = 0) {
+export async function openDevice(
+  server: Pick<TestServer, 'url' | 'clock'>,
+  user: Pick<TestUser, 'id' | 'headers'>,
+  clockErrorMs = 0,
+) {
   const driver = await openMemoryDriver();
   const network = { nextFault: (_url: string): Fault => 'none', bytes: 0 };
 
@@ -31,7 +35,13 @@ export async function openDevice(server: Pick<TestServer, 'url' | 'clock'>, user
       driver,
       api: createClient({ baseUrl: server.url, headers: user.headers, fetch: send }),
       async uploadPhoto(id, body) {
-        await send(new Request(`${server.url}/api/media/${id}`, { method: 'PUT', headers: { ...user.headers, 'content-type': 'image/jpeg' }, body }));
+        await send(
+          new Request(`${server.url}/api/media/${id}`, {
+            method: 'PUT',
+            headers: { ...user.headers, 'content-type': 'image/jpeg' },
+            body,
+          }),
+        );
       },
       now: () => new Date(server.clock.now().getTime() + clockErrorMs),
       units: () => 'metric',

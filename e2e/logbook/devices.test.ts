@@ -31,7 +31,10 @@ test('a refused dive shows its reason, blocks no other, and syncs once it is men
   await fast.logbook.write({ add: [early, fine] });
 
   await fast.sync();
-  expect(await fast.logbook.find(early.id)).toMatchObject({ syncState: 'error', syncError: 'A dive cannot start in the future.' });
+  expect(await fast.logbook.find(early.id)).toMatchObject({
+    syncState: 'error',
+    syncError: 'A dive cannot start in the future.',
+  });
   expect(await fast.logbook.find(fine.id)).toMatchObject({ syncState: 'synced' });
 
   await fast.logbook.change([early.id], (dive) => ({ ...dive, startAt: '2026-01-01T09:00:00' }));

@@ -1,6 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 import { newId } from '@scuba-social/core/common';
-import { type Dive, MAX_MUTATIONS_PER_SYNC, makeProfile, type Sample } from '@scuba-social/core/logbook';
+import {
+  type Dive,
+  MAX_MUTATIONS_PER_SYNC,
+  makeProfile,
+  type Sample,
+  type SyncResponse,
+} from '@scuba-social/core/logbook';
 import { aDive } from '@scuba-social/core/logbook/testing';
 import { blankPhoto, type TestClient } from '@scuba-social/server/testing';
 import { expect } from '../support/index.ts';
@@ -58,7 +64,12 @@ export async function uploadDives(
     );
     await diver.put('/api/dive-profiles', { profiles });
     const mutations = batch.map(({ dive }) => ({ id: newId(), version: 1, type: 'create', diveId: dive.id, dive }));
-    const { results } = await diver.post('/api/sync', { epoch: null, cursor: 0, units: 'metric', mutations });
+    const { results }: SyncResponse = await diver.post('/api/sync', {
+      epoch: null,
+      cursor: 0,
+      units: 'metric',
+      mutations,
+    });
     expect(results.filter(({ status }) => status !== 'applied')).toEqual([]);
     dives.push(...batch.map(({ dive }) => dive));
   }
@@ -67,6 +78,11 @@ export async function uploadDives(
 
 /** The first page of the diver's log as the server has it. */
 export async function serverDives(diver: TestClient): Promise<Dive[]> {
-  const { changes } = await diver.post('/api/sync', { epoch: null, cursor: 0, units: 'metric', mutations: [] });
+  const { changes }: SyncResponse = await diver.post('/api/sync', {
+    epoch: null,
+    cursor: 0,
+    units: 'metric',
+    mutations: [],
+  });
   return changes.flatMap((change) => change.dive ?? []);
 }

@@ -16,13 +16,25 @@ test('keeps an edit of the notes and one of the buddies, in either order', () =>
 
 test('lets the later edit of a group win whole, and offers the other back', () => {
   const dive = applyAll(editTo({ avgDepthM: 15 }), editTo({ maxDepthM: 12 }));
-  expect(dive).toMatchObject({ maxDepthM: 12, avgDepthM: null, displaced: [{ values: { maxDepthM: 18, avgDepthM: 15 } }] });
-  expect(settleDisplaced(dive, dive.displaced[0], 'restore')).toMatchObject({ maxDepthM: 18, avgDepthM: 15, displaced: [] });
+  expect(dive).toMatchObject({
+    maxDepthM: 12,
+    avgDepthM: null,
+    displaced: [{ values: { maxDepthM: 18, avgDepthM: 15 } }],
+  });
+  expect(settleDisplaced(dive, dive.displaced[0], 'restore')).toMatchObject({
+    maxDepthM: 18,
+    avgDepthM: 15,
+    displaced: [],
+  });
 });
 
 test('keeps the narrower visibility in a conflict, and widens without one', () => {
   const [narrow, wide] = [editTo({ visibility: 'private' }), editTo({ visibility: 'public' })];
-  expect([applyAll(narrow, wide), applyAll(wide, narrow), applyAll(wide)].map((dive) => dive.visibility)).toEqual(['private', 'private', 'public']);
+  expect([applyAll(narrow, wide), applyAll(wide, narrow), applyAll(wide)].map((dive) => dive.visibility)).toEqual([
+    'private',
+    'private',
+    'public',
+  ]);
 });
 
 test('combines two edits into one with the same effect', () => {

@@ -44,7 +44,9 @@ test("keeps a sensor's error code and the surface minutes out of the summary", (
 });
 
 test('marks an ascent over 18 m a minute, but not one at the limit or a moment of swell', () => {
-  expect(findFastAscents(at([0, 20], [10, 20], [20, 16], [30, 12], [40, 12]))).toEqual([{ firstIndex: 1, lastIndex: 3 }]);
+  expect(findFastAscents(at([0, 20], [10, 20], [20, 16], [30, 12], [40, 12]))).toEqual([
+    { firstIndex: 1, lastIndex: 3 },
+  ]);
   expect(findFastAscents(at([0, 20], [10, 17], [20, 14]))).toEqual([]);
   expect(findFastAscents(at([0, 5], [10, 5], [11, 4], [12, 5]))).toEqual([]);
 });

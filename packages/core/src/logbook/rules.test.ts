@@ -35,6 +35,8 @@ test("states a limit in the diver's units", () => {
 });
 
 test('lets a draft or a binned dive break the rules', () => {
-  const blocked = [{}, { draft: true }, { binned: true }].map((state) => findBlockingProblem(aDive({ maxDepthM: null, ...state }), context));
+  const blocked = [{}, { draft: true }, { binned: true }].map((state) =>
+    findBlockingProblem(aDive({ maxDepthM: null, ...state }), context),
+  );
   expect(blocked.map(Boolean)).toEqual([true, false, false]);
 });

@@ -46,6 +46,11 @@ test('puts 30.48 m in the bar that starts at 100 ft', () => {
 
 test('lists a species once, from the first dive on which it was seen', () => {
   const seen = (commonName) => ({ id: newId(), speciesKey: null, scientificName: null, commonName, count: 3 });
-  const log = [aDive({ sightings: [seen('Mérou'), seen('mérou')] }), aDive({ startAt: '2026-05-01T09:00:00', sightings: [seen('Merou')] })];
-  expect(computeStatistics(log, 'metric').lifeList).toMatchObject([{ diveCount: 2, firstSeenAt: '2026-04-01T09:00:00' }]);
+  const log = [
+    aDive({ sightings: [seen('Mérou'), seen('mérou')] }),
+    aDive({ startAt: '2026-05-01T09:00:00', sightings: [seen('Merou')] }),
+  ];
+  expect(computeStatistics(log, 'metric').lifeList).toMatchObject([
+    { diveCount: 2, firstSeenAt: '2026-04-01T09:00:00' },
+  ]);
 });

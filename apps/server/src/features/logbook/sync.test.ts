@@ -9,8 +9,15 @@ const server = await startTestServer();
 afterAll(() => server.close());
 
 const create = (dive) => ({ id: newId(), version: 1, type: 'create', diveId: dive.id, dive });
-const edit = (dive, values) => ({ id: newId(), version: 1, type: 'edit', diveId: dive.id, edit: diffDives(dive, { ...dive, ...values }) });
-const sync = (user, mutations = [], { epoch = null, cursor = 0 } = {}) => user.post('/api/sync', { epoch, cursor, units: 'metric', mutations });
+const edit = (dive, values) => ({
+  id: newId(),
+  version: 1,
+  type: 'edit',
+  diveId: dive.id,
+  edit: diffDives(dive, { ...dive, ...values }),
+});
+const sync = (user, mutations = [], { epoch = null, cursor = 0 } = {}) =>
+  user.post('/api/sync', { epoch, cursor, units: 'metric', mutations });
 const statusesOf = ({ results }) => results.map(({ status }) => status);
 
 test('applies a mutation once, however often it is sent', async () => {
@@ -29,7 +36,12 @@ test('a rejected or malformed mutation blocks its own dive and no other', async 
   const ana = await server.signUp();
   const [bad, good] = [aDive({ maxDepthM: 10, avgDepthM: 12 }), aDive()];
 
-  const reply = await sync(ana, [create(bad), edit(bad, { notes: 'x' }), create(aDive({ notes: 'a\0' })), create(good)]);
+  const reply = await sync(ana, [
+    create(bad),
+    edit(bad, { notes: 'x' }),
+    create(aDive({ notes: 'a\0' })),
+    create(good),
+  ]);
 
   expect(statusesOf(reply)).toEqual(['rejected', 'rejected', 'rejected', 'applied']);
   expect(reply.results[0].reason).toBe('Average depth cannot be deeper than max depth.');
@@ -59,7 +71,11 @@ test("a second device's copy of a computer dive is a duplicate, whose edits reac
   expect(statusesOf(await sync(ana, [create(copy), create(next)]))).toEqual(['duplicate', 'applied']);
   const { changes } = await sync(ana, [edit(copy, { notes: 'Mantas', binned: true })]);
 
-  expect(Object.fromEntries(changes.map(({ id, dive }) => [id, dive]))).toEqual({ [first.id]: { ...first, notes: 'Mantas' }, [copy.id]: null, [next.id]: next });
+  expect(Object.fromEntries(changes.map(({ id, dive }) => [id, dive]))).toEqual({
+    [first.id]: { ...first, notes: 'Mantas' },
+    [copy.id]: null,
+    [next.id]: next,
+  });
 });
 
 test('a reader that follows the cursor misses nothing while a dozen writers race', async () => {
@@ -105,7 +121,12 @@ test("shows a dive's photo to others only while the dive is shared with them", a
   // Naming another diver's photo on one's own dive gives no access to it.
   await sync(ben, [create(aDive({ photos: dive.photos, visibility: 'public' }))]);
 
-  for (const change of [{ notes: 'Private' }, { visibility: 'community' }, { draft: true }, { draft: false, binned: true }]) {
+  for (const change of [
+    { notes: 'Private' },
+    { visibility: 'community' },
+    { draft: true },
+    { draft: false, binned: true },
+  ]) {
     await sync(ana, [edit(dive, change)]);
     dive = { ...dive, ...change };
     statuses.push((await ben.request('GET', photoPath(ana.id, id))).status);

@@ -2,7 +2,13 @@ import { aDive, aTank } from '@scuba-social/core/logbook/testing';
 import { expect, test } from 'vitest';
 import { findFormProblems, fromDiveForm, toDiveForm } from './dive-form.ts';
 
-const base = aDive({ startAt: '2026-04-01T09:00:37', durationS: 2713, maxDepthM: 18.288, waterTempC: 26.13, tanks: [aTank({ startBar: 203.37 })] });
+const base = aDive({
+  startAt: '2026-04-01T09:00:37',
+  durationS: 2713,
+  maxDepthM: 18.288,
+  waterTempC: 26.13,
+  tanks: [aTank({ startBar: 203.37 })],
+});
 const typing = (values, units = 'metric') => fromDiveForm({ ...toDiveForm(base, units), ...values }, base, units);
 
 test.each(['metric', 'imperial'])('saving untouched in %s units rounds nothing', (units) => {
@@ -10,7 +16,11 @@ test.each(['metric', 'imperial'])('saving untouched in %s units rounds nothing',
 });
 
 test('reads a decimal comma, zero as a value and a blank as unknown', () => {
-  expect(typing({ maxDepthM: '18,5', waterTempC: '0', visibilityM: ' ' })).toMatchObject({ maxDepthM: 18.5, waterTempC: 0, visibilityM: null });
+  expect(typing({ maxDepthM: '18,5', waterTempC: '0', visibilityM: ' ' })).toMatchObject({
+    maxDepthM: 18.5,
+    waterTempC: 0,
+    visibilityM: null,
+  });
 });
 
 test('100 ft reopens as 100 ft', () => {
