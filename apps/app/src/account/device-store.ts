@@ -23,6 +23,18 @@ function explain(error: unknown): unknown {
   return new AppError('storage_full', 'This device is out of space. Free some and try again.', { cause: error });
 }
 
+async function findPendingMigrations(
+  sql: Sql,
+  schemas: readonly StoreSchema[],
+): Promise<(StoreSchema & { version: number })[]> {
+  const versions = await sql.all<{ name: string; version: number }>('select name, version from schema_version');
+  return schemas.flatMap(({ name, migrations }) => {
+    const version = versions.find((row) => row.name === name)?.version ?? 0;
+    if (version > migrations.length) throw new Error('This logbook was saved by a newer version. Update the app.');
+    return version < migrations.length ? { name, migrations, version } : [];
+  });
+}
+
 /** One account's SQLite database. Work runs one piece at a time, so no read sees half of a transaction. */
 export class DeviceStore implements Sql {
   readonly #driver: SqlDriver;
@@ -64,13 +76,12 @@ export class DeviceStore implements Sql {
   }
 
   async migrate(schemas: readonly StoreSchema[]): Promise<void> {
+    await this.all('create table if not exists schema_version (name text primary key, version integer not null)');
+    // Nearly every start has nothing to do, and need not wait for a write to reach the disk.
+    if ((await findPendingMigrations(this, schemas)).length === 0) return;
     await this.transaction(async (tx) => {
-      await tx.run('create table if not exists schema_version (name text primary key, version integer not null)');
-      const versions = await tx.all<{ name: string; version: number }>('select name, version from schema_version');
-      for (const { name, migrations } of schemas) {
-        const version = versions.find((row) => row.name === name)?.version ?? 0;
-        if (version > migrations.length) throw new Error('This logbook was saved by a newer version. Update the app.');
-        if (version === migrations.length) continue;
+      // Another window may have run them since.
+      for (const { name, migrations, version } of await findPendingMigrations(tx, schemas)) {
         for (const migration of migrations.slice(version)) await this.#driver.exec(migration);
         await tx.run('insert or replace into schema_version values (?, ?)', name, migrations.length);
       }

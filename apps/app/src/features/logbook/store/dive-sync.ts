@@ -75,7 +75,9 @@ export async function syncDives(account: Account): Promise<void> {
 
     const body = { epoch: progress.epoch, cursor: progress.cursor, units: account.units(), mutations };
     const reply = await dataOf(api.POST('/api/sync', { body }));
-    await store.transaction((tx) => applyReply(tx, account, progress, mutations, reply));
+    const isNews = reply.epoch !== progress.epoch || reply.cursor !== progress.cursor || reply.results.length > 0;
+    if (isNews || progress.recovering)
+      await store.transaction((tx) => applyReply(tx, account, progress, mutations, reply));
     const reached = await readProgress(store);
     more = reply.more || reached.cursor < reply.cursor;
   }
