@@ -54,3 +54,7 @@ globalThis.WebSocket = class extends EventTarget {
 } as unknown as typeof WebSocket;
 
 configure({ asyncUtilTimeout: 120_000 });
+
+// Seeing Node's Buffer, @exodus/bytes takes Expo's UTF-8-only TextDecoder for Node's. This mark of a polyfill sends it
+// down the path that it takes on a phone.
+Object.assign(Reflect.get(globalThis, 'Buffer'), { TYPED_ARRAY_SUPPORT: true });
