@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { cancellationPolicySchema } from '../bookings/cancellation-policy.ts';
+import { tierSchema } from '../certifications/tiers.ts';
 import { idSchema, textSchema, tokenSchema } from '../common/index.ts';
 import { amountMinorSchema } from '../money/index.ts';
 import { showcasedSiteSchema } from '../operators/index.ts';
@@ -40,8 +41,7 @@ export const offeringInputSchema = z.object({
   /** For one person, in the shop's currency. */
   priceMinor: amountMinorSchema,
   depositPct: z.int(PERCENT_MESSAGE).min(0, PERCENT_MESSAGE).max(100, PERCENT_MESSAGE),
-  /** A certification tier. */
-  minCertLevel: z.int().min(0).max(5).nullable(),
+  minCertLevel: tierSchema.nullable(),
   cancellationPolicy: cancellationPolicySchema,
   extras: z
     .array(extraSchema)

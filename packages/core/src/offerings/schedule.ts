@@ -44,3 +44,17 @@ export function expandSchedule({ start, end, repeat }: Omit<Schedule, 'capacity'
   }
   return periods;
 }
+
+/** The day that it is in a zone, as `YYYY-MM-DD`. */
+export function dayIn(instant: Date, timeZone: string): string {
+  return wallClockIn(instant, timeZone).slice(0, 10);
+}
+
+export function shiftDay(day: string, days: number): string {
+  return shiftWallClock(`${day}T00:00:00`, days * DAY_S).slice(0, 10);
+}
+
+/** How many days later `to` is than `from`. */
+export function daysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / 1000 / DAY_S;
+}

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { idSchema, wallClockSchema } from '../common/index.ts';
+import { offeringKindSchema } from './offering.ts';
+import { daysBetween } from './schedule.ts';
 
 export const MAX_CAPACITY = 500;
 export const MAX_REPEAT_DAYS = 366;
 export const MAX_UPCOMING_SLOTS = 800;
 const CAPACITY_MESSAGE = `Enter a whole number from 1 to ${MAX_CAPACITY}.`;
-const DAY_MS = 86_400_000;
 
 export const daySchema = z.iso.date('Enter a valid date.').regex(/^2/, 'Enter a valid date.');
 
@@ -30,7 +31,7 @@ export const scheduleSchema = slotInputSchema
   .safeExtend({ repeat: repeatSchema.nullable().default(null) })
   .superRefine(({ start, repeat }, context) => {
     if (!repeat) return;
-    const days = (Date.parse(repeat.until) - Date.parse(start.slice(0, 10))) / DAY_MS;
+    const days = daysBetween(start.slice(0, 10), repeat.until);
     const path = ['repeat', 'until'];
     if (days < 0) context.addIssue({ code: 'custom', path, message: 'Choose a day after the first date.' });
     if (days > MAX_REPEAT_DAYS) context.addIssue({ code: 'custom', path, message: 'Repeat for at most a year.' });
@@ -52,3 +53,18 @@ export const slotSchema = z.object({
   seriesId: idSchema.nullable(),
 });
 export type Slot = z.infer<typeof slotSchema>;
+
+/** A slot in a list of a whole shop's. */
+export const departureSchema = slotSchema.extend({ title: z.string(), kind: offeringKindSchema });
+export type Departure = z.infer<typeof departureSchema>;
+
+const MAX_RANGE_DAYS = 62;
+
+/** Both days are included, by the shop's clock. */
+export const dayRangeSchema = z
+  .object({ from: daySchema, to: daySchema })
+  .refine(({ from, to }) => daysBetween(from, to) < MAX_RANGE_DAYS, {
+    path: ['to'],
+    error: `Ask for at most ${MAX_RANGE_DAYS} days.`,
+  });
+export type DayRange = z.infer<typeof dayRangeSchema>;

@@ -1,23 +1,17 @@
-import { countries, type TCountryCode } from 'countries-list';
+import currencyNumbers from 'countries-list/minimal/currencies.numeric.min.json' with { type: 'json' };
 import { z } from 'zod';
+import { COUNTRY_NAMES, sitePlace } from '../sites/site.ts';
 
-/** ISO 3166 codes. */
-export const COUNTRY_CODES: readonly string[] = Object.keys(countries);
-export const countrySchema = z.string().refine((code) => COUNTRY_CODES.includes(code), 'Choose a country.');
+/** An ISO 3166 code. */
+export const countrySchema = z.string().refine((code) => Object.hasOwn(COUNTRY_NAMES, code), 'Choose a country.');
 
-export function countryName(code: string): string {
-  return countries[code as TCountryCode]?.name ?? code;
+/** An ISO 4217 code that exists. */
+export const shopCurrencySchema = z.string().refine((code) => Object.hasOwn(currencyNumbers, code), 'Choose a currency.');
+
+/** "Tulamben, Indonesia". */
+export function shopPlace({ location, country }: { location: string; country: string }): string {
+  return sitePlace({ region: location, country });
 }
-
-/** The currency that a shop in this country most likely charges in. */
-export function homeCurrency(countryCode: string): string | undefined {
-  return countries[countryCode as TCountryCode]?.currency[0];
-}
-
-/** The first two of each country, which leaves out most accounting units. */
-export const CURRENCY_CODES: readonly string[] = [
-  ...new Set(Object.values(countries).flatMap(({ currency }) => currency.slice(0, 2))),
-].sort();
 
 function isTimeZone(name: string): boolean {
   // Intl takes an offset such as +02:00 too, which would not follow daylight saving.

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { emailSchema } from '../accounts/index.ts';
 import { idSchema, nameSchema, textSchema, tokenSchema } from '../common/index.ts';
 import { readingsSchema } from '../sites/conditions.ts';
-import { CURRENCY_CODES, countrySchema, timeZoneSchema } from './locale.ts';
+import { countrySchema, shopCurrencySchema, timeZoneSchema } from './locale.ts';
 
 /** The live hint that tells a shop's people, past and present, that the shop or its team has changed. */
 export const OPERATOR_TOPIC = 'operators';
@@ -28,7 +28,7 @@ export const operatorInputSchema = z.object({
   /** The town or island, as divers would search for it. */
   location: nameSchema.trim().min(1, 'Enter your town or island.'),
   country: countrySchema,
-  currency: z.string().refine((code) => CURRENCY_CODES.includes(code), 'Choose a currency.'),
+  currency: shopCurrencySchema,
   timeZone: timeZoneSchema,
   email: nameSchema
     .trim()

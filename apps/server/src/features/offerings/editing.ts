@@ -42,7 +42,7 @@ async function checkedValues(tx: Tx, owner: OperatorViewer, input: OfferingInput
     photoIds: [...new Set(input.photoIds)],
     cancellationPolicy: JSON.stringify(input.cancellationPolicy),
     extras: JSON.stringify(input.extras),
-    searchText: wordKey(site ? `${input.title} ${site.name} ${sitePlace(site)}` : input.title),
+    searchText: wordKey(site ? `${input.title} ${site.name} ${site.locality ?? ''} ${sitePlace(site)}` : input.title),
   };
 }
 

@@ -1,7 +1,7 @@
 import { searchWords, wordKey } from '@scuba-social/core/common';
 import { AppError } from '@scuba-social/core/errors';
 import type { Offering, OfferingSearch } from '@scuba-social/core/offerings';
-import { countryName } from '@scuba-social/core/operators';
+import { shopPlace } from '@scuba-social/core/operators';
 import { sitePlace } from '@scuba-social/core/sites';
 import { type Expression, expressionBuilder, type RawBuilder, type SqlBool, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
@@ -63,7 +63,7 @@ export async function fetchOfferings(
       jsonObjectFrom(
         eb
           .selectFrom('sites')
-          .select(['sites.id', 'sites.name', 'region', 'locality', 'sites.country'])
+          .select(['sites.id', 'sites.name', 'region', 'sites.country'])
           .whereRef('sites.id', '=', 'offerings.siteId'),
       ).as('site'),
     ])
@@ -73,7 +73,7 @@ export async function fetchOfferings(
     nextCursor,
     items: items.map(({ site, location, country, nextStartAt, ...offering }) => ({
       ...offering,
-      place: `${location}, ${countryName(country)}`,
+      place: shopPlace({ location, country }),
       site: site && { id: site.id, name: site.name, place: sitePlace(site) },
       nextStartAt: nextStartAt?.toISOString() ?? null,
     })),

@@ -3,7 +3,7 @@ import {
   offeringInputSchema,
   offeringSchema,
   offeringStatusSchema,
-  scheduleSchema,
+  scheduleSchema, dayRangeSchema, departureSchema, slotInputSchema
 } from '@scuba-social/core/offerings';
 import { z } from 'zod';
 import type { Api } from '../../access/index.ts';
@@ -11,9 +11,12 @@ import { pageQuerySchema, pageSchema, type Services, transact } from '../../infr
 import { operatorMember, operatorOwner, operatorParams } from '../operators/index.ts';
 import { createOffering, deleteDraft, setOfferingStatus, updateOffering } from './editing.ts';
 import { listShopOfferings, requireOffering } from './queries.ts';
-import { addSlots } from './scheduling.ts';
+import { addSlots, changeSlot, removeSlots } from './scheduling.ts';
+import { listDepartures } from './slot-queries.ts';
 
 const OFFERINGS = '/operators/:operatorId/offerings';
+const SLOTS = '/operators/:operatorId/slots';
+const slotRoute = { access: operatorOwner, params: operatorParams.extend({ slotId: idSchema }) };
 const offeringRoute = { access: operatorOwner, params: operatorParams.extend({ offeringId: idSchema }) };
 
 export function addShopRoutes(api: Api, services: Services): void {
@@ -82,5 +85,34 @@ export function addShopRoutes(api: Api, services: Services): void {
       status: 201,
     },
     async ({ params, body }) => ({ ids: await transact(db, (tx) => addSlots(tx, services, params, body)) }),
+  );
+
+  api.get(
+    SLOTS,
+    {
+      summary: 'The shop’s departures on some days',
+      access: operatorMember,
+      params: operatorParams,
+      query: dayRangeSchema,
+      response: z.array(departureSchema),
+    },
+    ({ params, query }) => listDepartures(db, params.operatorId, query, clock.now()),
+  );
+
+  api.put(
+    `${SLOTS}/:slotId`,
+    { summary: 'Change a date’s times or capacity', ...slotRoute, body: slotInputSchema },
+    ({ params, body }) => transact(db, (tx) => changeSlot(tx, services, params, body)),
+  );
+
+  api.delete(
+    `${SLOTS}/:slotId`,
+    {
+      summary: 'Remove a date that nobody has booked, or all such dates of its series from there on',
+      ...slotRoute,
+      query: z.object({ scope: z.enum(['one', 'following']).default('one') }),
+      response: z.object({ removed: z.int(), kept: z.int().describe('Dates of the series that have bookings') }),
+    },
+    ({ params, query }) => transact(db, (tx) => removeSlots(tx, services, params, query.scope)),
   );
 }

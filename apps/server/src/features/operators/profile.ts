@@ -1,7 +1,7 @@
 import { PROFILE_TOPIC } from '@scuba-social/core/accounts';
 import { newId, wordKey } from '@scuba-social/core/common';
 import { AppError } from '@scuba-social/core/errors';
-import { countryName, type OperatorInput } from '@scuba-social/core/operators';
+import { shopPlace, type OperatorInput } from '@scuba-social/core/operators';
 import type { Services, Tx } from '../../infra/index.ts';
 import { requirePhotos } from '../../media/index.ts';
 import { hintMembers, type OperatorViewer } from './members.ts';
@@ -12,7 +12,7 @@ type Ports = Pick<Services, 'clock' | 'live'>;
 const toRow = (input: OperatorInput): OperatorInput & { searchText: string } => ({
   ...input,
   photoIds: [...new Set(input.photoIds)],
-  searchText: wordKey(`${input.name} ${input.location} ${countryName(input.country)}`),
+  searchText: wordKey(`${input.name} ${shopPlace(input)}`),
 });
 
 export function lockOperator(tx: Tx, id: string): Promise<OperatorRow> {

@@ -28,7 +28,7 @@ export async function showcasedSites(db: Db, operatorId: string): Promise<Showca
   const sites = await db
     .selectFrom('operatorSites')
     .innerJoin('sites', 'sites.id', 'siteId')
-    .select(['id', 'name', 'region', 'locality', 'country'])
+    .select(['id', 'name', 'region', 'country'])
     .where('operatorId', '=', operatorId)
     .orderBy('name')
     .execute();

@@ -1,0 +1,35 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Store from 'lucide-react-native/icons/store';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Users from 'lucide-react-native/icons/users';
+import type { ScreenName, ScreenParams } from '../../../navigation/params.ts';
+import type { IconGlyph } from '../../../ui/index.ts';
+
+/** The screens that open with only an `operatorId`. */
+type ShopScreenName = {
+  [Name in ScreenName]: { operatorId: string } extends ScreenParams[Name] ? Name : never;
+}[ScreenName];
+
+export const SECTION_GROUPS = ['Day to day', 'Money and growth', 'Your shop'] as const;
+
+export interface BusinessSection {
+  group: (typeof SECTION_GROUPS)[number];
+  screen: ShopScreenName;
+  icon: IconGlyph;
+  title: string;
+  subtitle: string;
+  ownerOnly?: true;
+}
+
+/** The links on the Business tab. Hiding one from staff is a courtesy: its routes' access rules do the refusing. */
+// biome-ignore format: one line for each, so that additions merge
+export const SECTIONS: BusinessSection[] = [
+  { group: 'Day to day', screen: 'BookingManager', icon: Ticket, title: 'Bookings', subtitle: 'Who is coming, and what they owe' },
+  { group: 'Day to day', screen: 'ShopOfferings', icon: CalendarRange, title: 'Offerings', subtitle: 'Trips, courses, rentals and their dates' },
+  { group: 'Money and growth', screen: 'PayoutAccount', icon: Landmark, title: 'Payout account', subtitle: 'Where your takings go', ownerOnly: true },
+  { group: 'Your shop', screen: 'ShowcasedSites', icon: MapPin, title: 'Showcased sites', subtitle: 'Where you dive, and today’s conditions' },
+  { group: 'Your shop', screen: 'Staff', icon: Users, title: 'Staff', subtitle: 'Who works here' },
+  { group: 'Your shop', screen: 'BusinessProfile', icon: Store, title: 'Business profile', subtitle: 'Name, photos, contact and currency', ownerOnly: true },
+];
