@@ -4,7 +4,7 @@ import { bookings } from './features/bookings/index.ts';
 import { certifications } from './features/certifications/index.ts';
 import { logbook } from './features/logbook/index.ts';
 import { notifications } from './features/notifications/index.ts';
-import { offerings } from './features/offerings/index.ts';
+import { offeringReviews, offerings } from './features/offerings/index.ts';
 import { operators } from './features/operators/index.ts';
 import { payments } from './features/payments/index.ts';
 import { people } from './features/people/index.ts';
@@ -21,7 +21,7 @@ export const features: Feature[] = [
   people,
   places,
   logbook,
-  reviewsOf([siteReviews]),
+  reviewsOf([siteReviews, offeringReviews]),
   sites,
   payments,
   operators,

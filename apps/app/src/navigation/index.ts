@@ -3,3 +3,4 @@ export { defineRoutes } from './define-routes.ts';
 export type { Destination, ScreenName } from './params.ts';
 export { useLeaveGuard } from './use-leave-guard.ts';
 export { type Navigator, useNavigator, useParams, useSetParams } from './use-navigator.ts';
+export { wantScreen } from './wanted-screen.ts';

@@ -1,6 +1,8 @@
 import { accountRoutes } from '../features/accounts/index.ts';
+import { businessRoutes } from '../features/business/routes.ts';
 import { computerRoutes } from '../features/computers/index.ts';
 import { logbookRoutes } from '../features/logbook/index.ts';
+import { offeringRoutes } from '../features/offerings/routes.ts';
 import { siteRoutes } from '../features/sites/routes.ts';
 import { transferRoutes } from '../features/transfer/index.ts';
 import type { Route } from '../navigation/define-routes.ts';
@@ -13,6 +15,8 @@ export const routes: Route[] = [
   siteRoutes,
   transferRoutes,
   computerRoutes,
+  offeringRoutes,
   accountRoutes,
+  businessRoutes,
   notFoundRoute,
 ].flat();

@@ -7,6 +7,8 @@ const STYLES = {
   date: DATE,
   longDate: { ...DATE, weekday: 'long', month: 'long' },
   dayMonth: { day: 'numeric', month: 'short' },
+  weekday: { weekday: 'short' },
+  weekdayDate: { weekday: 'short', day: 'numeric', month: 'short' },
   month: { month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
   time: TIME,

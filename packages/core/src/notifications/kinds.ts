@@ -24,6 +24,7 @@ const kinds = {
   payment: { group: 'Bookings', label: 'Payments and refunds' },
 
   shop_booking: { group: 'Business', label: 'Bookings and payments at your shop' },
+  staff: { group: 'Business', label: 'Invitations and changes to a shop’s staff' },
 
   moderation: { group: 'Account', label: 'Decisions by moderators', required: true },
 } satisfies Record<string, KindRules>;

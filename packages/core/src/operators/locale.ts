@@ -6,7 +6,9 @@ import { COUNTRY_NAMES, sitePlace } from '../sites/site.ts';
 export const countrySchema = z.string().refine((code) => Object.hasOwn(COUNTRY_NAMES, code), 'Choose a country.');
 
 /** An ISO 4217 code that exists. */
-export const shopCurrencySchema = z.string().refine((code) => Object.hasOwn(currencyNumbers, code), 'Choose a currency.');
+export const shopCurrencySchema = z
+  .string()
+  .refine((code) => Object.hasOwn(currencyNumbers, code), 'Choose a currency.');
 
 /** "Tulamben, Indonesia". */
 export function shopPlace({ location, country }: { location: string; country: string }): string {

@@ -1,16 +1,14 @@
 import { z } from 'zod';
 import { emailSchema } from '../accounts/index.ts';
 import { idSchema, tokenSchema } from '../common/index.ts';
+import { personSchema } from '../people/index.ts';
 import { memberRoleSchema } from './operator.ts';
 
 export const INVITATION_LIFE_DAYS = 7;
 
 export const inviteInputSchema = z.object({ email: emailSchema });
 
-export const memberSchema = z.object({
-  userId: idSchema,
-  displayName: z.string(),
-  avatarPhotoId: z.string().nullable(),
+export const memberSchema = personSchema.extend({
   role: memberRoleSchema,
   joinedAt: z.iso.datetime(),
 });

@@ -1,6 +1,12 @@
 import { OFFERING_TOPIC } from '@scuba-social/core/offerings';
 import { type Invitation, type Membership, OPERATOR_TOPIC, type Operator } from '@scuba-social/core/operators';
-import { type UseMutationResult, type UseQueryResult, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { api, dataOf } from '../../api/index.ts';
 import { errorMessage, toast } from '../../ui/index.ts';
 
@@ -29,7 +35,8 @@ export function useShop(operatorId: string): UseQueryResult<Operator> {
 /** Shows one's own change without counting on the live hint, which can be lost. */
 export function useRefreshShop(): () => Promise<void> {
   const queries = useQueryClient();
-  return () => queries.invalidateQueries({ predicate: ({ meta }) => TOPICS.some((topic) => meta?.live?.includes(topic)) });
+  return () =>
+    queries.invalidateQueries({ predicate: ({ meta }) => TOPICS.some((topic) => meta?.live?.includes(topic)) });
 }
 
 /** A change made by one press. A failure is shown as a toast. */

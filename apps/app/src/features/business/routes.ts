@@ -2,9 +2,7 @@ import Store from 'lucide-react-native/icons/store';
 import { defineRoutes } from '../../navigation/index.ts';
 import { useSession } from '../../session/index.ts';
 
-interface ShopParams {
-  operatorId: string;
-}
+type ShopParams = { operatorId: string };
 
 declare module '../../navigation/params.ts' {
   interface ScreenParams {

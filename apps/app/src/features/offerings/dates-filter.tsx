@@ -71,7 +71,12 @@ export function DatesFilter(props: DatesFilterProps): ReactNode {
   const { from, to } = props.value;
   return (
     <>
-      <Chip icon={CalendarDays} label={describeDays(props.value)} selected={Boolean(from ?? to)} onPress={() => setOpen(true)} />
+      <Chip
+        icon={CalendarDays}
+        label={describeDays(props.value)}
+        selected={Boolean(from ?? to)}
+        onPress={() => setOpen(true)}
+      />
       {open && <DatesSheet {...props} onClose={() => setOpen(false)} />}
     </>
   );

@@ -44,7 +44,10 @@ const CLOSED_NOTICES = {
 };
 
 /** A date that fills up after it was picked is not swapped for another behind the diver's back. */
-function chosenSlot(slots: readonly Slot[], { slotId, from = '' }: { slotId?: string; from?: string }): Slot | undefined {
+function chosenSlot(
+  slots: readonly Slot[],
+  { slotId, from = '' }: { slotId?: string; from?: string },
+): Slot | undefined {
   const open = slots.filter(({ seatsLeft }) => seatsLeft > 0);
   if (slotId) return open.find(({ id }) => id === slotId);
   return open.find(({ startAt, timeZone }) => dayIn(new Date(startAt), timeZone) >= from);
@@ -86,7 +89,7 @@ function Dates({ offering, slot: chosen }: Choice): ReactNode {
 }
 
 function BookingBar({ offering, slot }: Choice): ReactNode {
-  const { navigate } = useNavigator();
+  const { openPath } = useNavigator();
   return (
     <Row gap="lg">
       <Column grow>
@@ -107,7 +110,7 @@ function BookingBar({ offering, slot }: Choice): ReactNode {
         variant="primary"
         disabled={!slot}
         style={{ minWidth: 132 }}
-        onPress={() => slot && navigate('Book', { offeringId: offering.id, slotId: slot.id })}
+        onPress={() => slot && openPath(`/offerings/${offering.id}/book?slotId=${slot.id}`)}
       />
     </Row>
   );

@@ -21,7 +21,9 @@ export function OfferingShelf({ title, search, emptyText }: OfferingShelfProps):
   const query = useOfferingSearch(search, SHOWN);
   const offerings = query.data?.pages[0]?.items ?? [];
   if (offerings.length === 0 && !emptyText) return null;
-  const seeAll = offerings.length > 2 && <Button compact variant="ghost" label="See all" {...link('Offerings', search)} />;
+  const seeAll = offerings.length > 2 && (
+    <Button compact variant="ghost" label="See all" {...link('Offerings', search)} />
+  );
   return (
     <Section title={title} action={seeAll}>
       <QueryView query={query} skeleton={<Skeleton height={260} />}>

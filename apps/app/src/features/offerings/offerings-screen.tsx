@@ -51,7 +51,12 @@ export function OfferingsScreen(): ReactNode {
   return (
     <Screen title="Trips and courses" width="wide" scroll={false}>
       <Column gap="xs" style={{ paddingHorizontal: space.lg }}>
-        <SearchField label="Search by place, site or shop" value={typed} onChange={type} maxLength={LIMITS.nameLength} />
+        <SearchField
+          label="Search by place, site or shop"
+          value={typed}
+          onChange={type}
+          maxLength={LIMITS.nameLength}
+        />
         <Row wrap style={{ columnGap: space.sm }}>
           <DatesFilter value={search} onChange={setParams} />
           {KIND_OPTIONS.map(({ value, label }) => (
@@ -62,7 +67,9 @@ export function OfferingsScreen(): ReactNode {
               onPress={() => setParams({ kind: search.kind === value ? undefined : value })}
             />
           ))}
-          {search.siteId && <Chip label={first?.site?.name ?? 'One site'} onRemove={() => setParams({ siteId: undefined })} />}
+          {search.siteId && (
+            <Chip label={first?.site?.name ?? 'One site'} onRemove={() => setParams({ siteId: undefined })} />
+          )}
           {search.operatorId && (
             <Chip label={first?.operatorName ?? 'One shop'} onRemove={() => setParams({ operatorId: undefined })} />
           )}

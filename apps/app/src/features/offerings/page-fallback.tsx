@@ -6,7 +6,7 @@ import { useNavigator } from '../../navigation/index.ts';
 import { Button, EmptyState, QueryView, Screen } from '../../ui/index.ts';
 
 /** The page of an offering or a shop until it has loaded, and when there is none. */
-export function PageFallback({ title, query }: { title: string; query: UseQueryResult }): ReactNode {
+export function PageFallback({ title, query }: { title: string; query: UseQueryResult<unknown, unknown> }): ReactNode {
   const { link } = useNavigator();
   const isGone = query.error instanceof AppError && ['not_found', 'invalid_input'].includes(query.error.code);
   return (

@@ -37,17 +37,30 @@ function ShopPage({ shop }: { shop: PublicOperator }): ReactNode {
   const { id, ownerId, photoIds, description, sites } = shop;
   const { link } = useNavigator();
   const cover = (
-    <OfferingCover offering={{ id, photoOwnerId: ownerId, photoIds }} style={{ height: 200, borderRadius: radius.card }} />
+    <OfferingCover
+      offering={{ id, photoOwnerId: ownerId, photoIds }}
+      style={{ height: 200, borderRadius: radius.card }}
+    />
   );
   return (
     <Screen title={shop.name} subtitle={shopPlace(shop)} hero={cover}>
       {description !== '' && <Text>{description}</Text>}
-      <OfferingShelf title="Trips, courses and rentals" search={{ operatorId: id }} emptyText="Nothing is open for booking just now." />
+      <OfferingShelf
+        title="Trips, courses and rentals"
+        search={{ operatorId: id }}
+        emptyText="Nothing is open for booking just now."
+      />
       {sites.length > 0 && (
         <Section title="Where we dive">
           <ListGroup>
             {sites.map((site) => (
-              <ListRow key={site.id} icon={MapPin} title={site.name} subtitle={site.place} {...link('Site', { id: site.id })} />
+              <ListRow
+                key={site.id}
+                icon={MapPin}
+                title={site.name}
+                subtitle={site.place}
+                {...link('Site', { id: site.id })}
+              />
             ))}
           </ListGroup>
         </Section>

@@ -5,7 +5,10 @@ import { describeSlot } from './wording.ts';
 
 const FEW_SEATS = 2;
 
-function SeatMeter({ slot: { booked, capacity, seatsLeft }, audience }: Pick<SlotRowProps, 'slot' | 'audience'>): ReactNode {
+function SeatMeter({
+  slot: { booked, capacity, seatsLeft },
+  audience,
+}: Pick<SlotRowProps, 'slot' | 'audience'>): ReactNode {
   const forDiver = seatsLeft === 0 ? 'Full' : `${counted(seatsLeft, 'seat')} left`;
   const scarce = seatsLeft <= FEW_SEATS && booked > 0;
   return (

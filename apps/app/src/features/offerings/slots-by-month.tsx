@@ -45,7 +45,11 @@ export function SlotsByMonth({ slots, openOn, role, renderSlot }: SlotsByMonthPr
       {shown.length < inMonth.length && (
         <>
           <Divider />
-          <Button variant="ghost" label={`Show ${inMonth.length - shown.length} more`} onPress={() => setExpanded(true)} />
+          <Button
+            variant="ghost"
+            label={`Show ${inMonth.length - shown.length} more`}
+            onPress={() => setExpanded(true)}
+          />
         </>
       )}
     </Card>

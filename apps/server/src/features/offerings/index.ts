@@ -5,6 +5,7 @@ import { addShopRoutes } from './shop-routes.ts';
 import { migrations } from './tables.ts';
 
 export { fetchOfferings, matchesSearch } from './queries.ts';
+export { offeringReviews } from './reviews.ts';
 export { fetchSlots } from './slot-queries.ts';
 
 export const offerings: Feature = {

@@ -1,6 +1,13 @@
 import { newId } from '@scuba-social/core/common';
 import { AppError } from '@scuba-social/core/errors';
-import { expandSchedule, MAX_UPCOMING_SLOTS, type Period, type Schedule, periodIn, type SlotInput } from '@scuba-social/core/offerings';
+import {
+  expandSchedule,
+  MAX_UPCOMING_SLOTS,
+  type Period,
+  periodIn,
+  type Schedule,
+  type SlotInput,
+} from '@scuba-social/core/offerings';
 import type { Clock, Services, Tx } from '../../infra/index.ts';
 import { countTakenSeats, lockSlot, slotHasBookings } from '../bookings/index.ts';
 import { requireOperator } from '../operators/index.ts';
@@ -130,7 +137,8 @@ export async function removeSlots(
 
   let removed = 0;
   for (const { id } of slots) if (await removeIfEmpty(tx, clock, id)) removed += 1;
-  if (removed === 0 && slots.length > 0) throw new AppError('conflict', 'Seats are taken. Cancel those bookings first.');
+  if (removed === 0 && slots.length > 0)
+    throw new AppError('conflict', 'Seats are taken. Cancel those bookings first.');
   await hintOffering(tx, live, offering);
   return { removed, kept: slots.length - removed };
 }

@@ -1,9 +1,12 @@
 import { idSchema } from '@scuba-social/core/common';
 import {
+  dayRangeSchema,
+  departureSchema,
   offeringInputSchema,
   offeringSchema,
   offeringStatusSchema,
-  scheduleSchema, dayRangeSchema, departureSchema, slotInputSchema
+  scheduleSchema,
+  slotInputSchema,
 } from '@scuba-social/core/offerings';
 import { z } from 'zod';
 import type { Api } from '../../access/index.ts';

@@ -42,7 +42,12 @@ export async function requireSlot(db: Db, viewer: Viewer | null, id: string, now
 }
 
 /** Those that start on these days, cancelled ones included. A draft's dates are only plans, and are left out. */
-export async function listDepartures(db: Db, operatorId: string, { from, to }: DayRange, now: Date): Promise<Departure[]> {
+export async function listDepartures(
+  db: Db,
+  operatorId: string,
+  { from, to }: DayRange,
+  now: Date,
+): Promise<Departure[]> {
   const { timeZone } = await requireOperator(db, operatorId);
   const midnight = (day: string): Date => instantIn(`${day}T00:00:00`, timeZone);
   const which = eb.and([

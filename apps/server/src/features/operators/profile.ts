@@ -1,7 +1,7 @@
 import { PROFILE_TOPIC } from '@scuba-social/core/accounts';
 import { newId, wordKey } from '@scuba-social/core/common';
 import { AppError } from '@scuba-social/core/errors';
-import { shopPlace, type OperatorInput } from '@scuba-social/core/operators';
+import { type OperatorInput, shopPlace } from '@scuba-social/core/operators';
 import type { Services, Tx } from '../../infra/index.ts';
 import { requirePhotos } from '../../media/index.ts';
 import { hintMembers, type OperatorViewer } from './members.ts';

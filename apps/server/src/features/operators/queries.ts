@@ -2,7 +2,7 @@ import { AppError } from '@scuba-social/core/errors';
 import type { Operator, PublicOperator, ShowcasedSite } from '@scuba-social/core/operators';
 import { sitePlace } from '@scuba-social/core/sites';
 import { type Expression, type Selectable, type SqlBool, sql } from 'kysely';
-import type { Viewer } from '../../access/index.ts';
+import { isSuspended, type Viewer } from '../../access/index.ts';
 import type { Database, Db } from '../../infra/index.ts';
 import type { PhotoParent, PhotoRef } from '../../media/index.ts';
 import { memberIds, type OperatorViewer } from './members.ts';
@@ -10,7 +10,8 @@ import { memberIds, type OperatorViewer } from './members.ts';
 export type OperatorRow = Selectable<Database['operators']>;
 
 /** For a query over `operators`: shops that the public may see. */
-export const isOpen: Expression<SqlBool> = sql`(operators.owner_id is not null and not operators.hidden)`;
+export const isOpen: Expression<SqlBool> = sql`(operators.owner_id is not null and not operators.hidden
+  and not ${isSuspended(sql.ref('operators.ownerId'))})`;
 
 /** For a query over `operators`: shops where the viewer works. */
 export function employs(viewer: Viewer | null): Expression<SqlBool> {

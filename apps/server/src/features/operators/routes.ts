@@ -7,7 +7,7 @@ import {
   publicOperatorSchema,
 } from '@scuba-social/core/operators';
 import { z } from 'zod';
-import { type Api, anyoneOrSignedIn, signedIn } from '../../access/index.ts';
+import { type Api, anyoneOrSignedIn, notSuspended } from '../../access/index.ts';
 import { type Services, transact } from '../../infra/index.ts';
 import { operatorMember, operatorOwner, operatorParams } from './members.ts';
 import { setUpPayouts } from './payout-account.ts';
@@ -22,7 +22,7 @@ export function addOperatorRoutes(api: Api, services: Services): void {
 
   api.post(
     '/operators',
-    { summary: 'Open a shop', access: signedIn, body: operatorInputSchema, response: operatorSchema, status: 201 },
+    { summary: 'Open a shop', access: notSuspended, body: operatorInputSchema, response: operatorSchema, status: 201 },
     ({ viewer, body }) =>
       transact(db, async (tx) => {
         const operatorId = await createOperator(tx, services, viewer.userId, body);

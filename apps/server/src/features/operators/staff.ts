@@ -13,15 +13,7 @@ import {
 import { type Expression, type SqlBool, sql } from 'kysely';
 import { DAY_S, type Db, type Live, type Services, secondsFromNow, type Tx } from '../../infra/index.ts';
 import { hintMembers } from './members.ts';
-
-declare module '../../infra/events.ts' {
-  interface DomainEvents {
-    /** Only where the invitee has an account. */
-    'staff.invited': { operatorId: string; userId: string };
-    'staff.joined': { operatorId: string; userId: string };
-    'staff.removed': { operatorId: string; userId: string };
-  }
-}
+import { requireOperator } from './queries.ts';
 
 type Ports = Pick<Services, 'clock' | 'live' | 'events'>;
 type Invitee = { email: string } | { userId: string };
@@ -32,7 +24,7 @@ export async function listMembers(db: Db, operatorId: string): Promise<Member[]>
   const members = await db
     .selectFrom('operatorMembers')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['userId', 'displayName', 'avatarPhotoId', 'role', 'joinedAt'])
+    .select(['users.id', 'displayName', 'avatarPhotoId', 'role', 'joinedAt'])
     .where('operatorId', '=', operatorId)
     .orderBy('role')
     .orderBy('displayName')
@@ -78,7 +70,17 @@ export async function inviteStaff(
     .execute();
   if (user) {
     live.hint(tx, [user.id], { topic: OPERATOR_TOPIC, id: operatorId });
-    await events.emit(tx, 'staff.invited', { operatorId, userId: user.id });
+    const { name, ownerId } = await requireOperator(tx, operatorId);
+    await events.emit(tx, 'notification.requested', {
+      kind: 'staff',
+      to: [user.id],
+      actorId: ownerId ?? undefined,
+      title: `${name} has invited you to join its staff`,
+      path: `/staff-invitation?id=${id}`,
+      about: [id],
+      key: operatorId,
+      renew: true,
+    });
   }
   return { id, token };
 }
@@ -123,7 +125,7 @@ export async function requireInvitation(db: Db, userId: string, key: InvitationK
 /** Deleting it first lets only one of two people who hold the same link answer it. */
 export async function useUpInvitation(
   tx: Tx,
-  { clock, live }: Ports,
+  { clock, live, events }: Ports,
   userId: string,
   key: InvitationKey,
 ): Promise<Invitation> {
@@ -131,6 +133,7 @@ export async function useUpInvitation(
   const deleted = await tx.deleteFrom('operatorInvitations').where('id', '=', invitation.id).executeTakeFirst();
   if (!deleted.numDeletedRows) throw invitationGone();
   await hintMembers(tx, live, invitation.operatorId);
+  await events.emit(tx, 'notification.withdrawn', { about: invitation.id });
   return invitation;
 }
 
@@ -151,7 +154,20 @@ export async function acceptInvitation(tx: Tx, ports: Ports, userId: string, key
   // Rolling back keeps the link good, for when an owner tries it before passing it on.
   if (!joined) throw new AppError('conflict', `You are already on the team at ${operatorName}.`);
   hintPerson(tx, ports.live, operatorId, userId);
-  await ports.events.emit(tx, 'staff.joined', { operatorId, userId });
+  const { ownerId } = await requireOperator(tx, operatorId);
+  const { displayName } = await tx
+    .selectFrom('users')
+    .select('displayName')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  // With no actor, so that the owner hears of it whoever has blocked whom.
+  await ports.events.emit(tx, 'notification.requested', {
+    kind: 'staff',
+    to: ownerId ? [ownerId] : [],
+    title: `${displayName} has joined ${operatorName}`,
+    path: `/business/${operatorId}/staff`,
+    about: [invitation.id],
+  });
   return invitation;
 }
 
@@ -169,5 +185,6 @@ export async function removeStaff(tx: Tx, { live, events }: Ports, operatorId: s
   await tx.deleteFrom('operatorInvitations').where('operatorId', '=', operatorId).where(addressedTo(userId)).execute();
   hintPerson(tx, live, operatorId, userId);
   await hintMembers(tx, live, operatorId);
-  await events.emit(tx, 'staff.removed', { operatorId, userId });
+  // Those name the shop's customers.
+  await events.emit(tx, 'notification.withdrawn', { about: operatorId, userIds: [userId] });
 }

@@ -1,13 +1,24 @@
 import Settings from 'lucide-react-native/icons/settings';
+import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useNavigator } from '../../../navigation/index.ts';
+import { useMe } from '../../../session/index.ts';
 import { ListGroup, ListRow } from '../../../ui/index.ts';
 
 /** One row for each screen that stands under the Profile tab. */
 export function ProfileLinks(): ReactNode {
   const { link } = useNavigator();
+  const { role } = useMe();
   return (
     <ListGroup>
+      {role !== 'operator_owner' && (
+        <ListRow
+          icon={Store}
+          title="Run a dive shop"
+          subtitle="Sell trips, courses and rentals"
+          {...link('OperatorSetup')}
+        />
+      )}
       <ListRow icon={Settings} title="Settings" subtitle="Units, privacy and your account" {...link('Settings')} />
     </ListGroup>
   );

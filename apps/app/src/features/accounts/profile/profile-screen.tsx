@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useNavigator } from '../../../navigation/index.ts';
 import { useMe } from '../../../session/index.ts';
 import { Button, Chip, Column, formatInstant, Icon, Row, Screen, Section, Text, useTheme } from '../../../ui/index.ts';
+import { InvitationNotices } from '../../business/index.ts';
 import { MyAvatar } from './my-avatar.tsx';
 import { ProfileLinks } from './profile-links.tsx';
 import { StaleProfileNotice, UnconfirmedEmailNotice } from './profile-notices.tsx';
@@ -77,6 +78,7 @@ export function ProfileScreen(): ReactNode {
     >
       <StaleProfileNotice />
       <UnconfirmedEmailNotice />
+      <InvitationNotices />
       <Section title="Diving style">
         {style.length === 0 ? (
           <Text color="muted">Reefs, wrecks or caves? Edit your profile to say what you love.</Text>

@@ -19,6 +19,7 @@ export function SignInScreen(): ReactNode {
         <Button label="Create an account" {...navigator.link('SignUp')} />
         <Button label="Continue with phone" icon={Smartphone} {...navigator.link('PhoneSignIn')} />
         <Button label="Browse dive sites" variant="ghost" {...navigator.link('Sites')} />
+        <Button label="Find trips and courses" variant="ghost" {...navigator.link('Offerings')} />
       </Column>
     </WelcomeFrame>
   );

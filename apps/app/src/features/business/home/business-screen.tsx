@@ -34,7 +34,11 @@ function SectionLinks({ shop }: { shop: Operator }): ReactNode {
         {allowed
           .filter(({ group }) => group === name)
           .map(({ screen, icon, title, subtitle }) => (
-            <ListRow key={screen} {...{ icon, title, subtitle }} {...link(...([screen, { operatorId: shop.id }] as Destination))} />
+            <ListRow
+              key={screen}
+              {...{ icon, title, subtitle }}
+              {...link(...([screen, { operatorId: shop.id }] as Destination))}
+            />
           ))}
       </ListGroup>
     </Section>

@@ -28,7 +28,13 @@ export function SetupSteps({ shop }: { shop: Operator }): ReactNode {
           <ListRow
             key={screen}
             title={title}
-            leading={<Icon icon={done ? CircleCheck : Circle} color={done ? 'success' : 'outline'} label={done ? 'Done' : 'To do'} />}
+            leading={
+              <Icon
+                icon={done ? CircleCheck : Circle}
+                color={done ? 'success' : 'outline'}
+                label={done ? 'Done' : 'To do'}
+              />
+            }
             {...link(screen, { operatorId: shop.id })}
           />
         ))}

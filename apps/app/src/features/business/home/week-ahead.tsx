@@ -32,7 +32,9 @@ export function WeekFigures({ shop }: { shop: Operator }): ReactNode {
       <Row gap="xxl" wrap>
         <Figure size="large" label="Departures" value={departures?.length ?? '–'} />
         <Figure size="large" label="Seats taken" value={departures ? booked : '–'} />
-        {capacity > 0 && <Figure size="large" label="Occupancy" value={Math.round((100 * booked) / capacity)} unit="%" />}
+        {capacity > 0 && (
+          <Figure size="large" label="Occupancy" value={Math.round((100 * booked) / capacity)} unit="%" />
+        )}
       </Row>
     </>
   );
@@ -61,7 +63,9 @@ export function NextDepartures({ shop }: { shop: Operator }): ReactNode {
             <ListGroup>{departures.slice(0, SHOWN).map(row)}</ListGroup>
           ) : (
             <Card>
-              <Text color="muted">Nothing leaves in the next 7 days. The dates of published offerings appear here.</Text>
+              <Text color="muted">
+                Nothing leaves in the next 7 days. The dates of published offerings appear here.
+              </Text>
             </Card>
           )
         }

@@ -40,7 +40,10 @@ interface ManagedProps {
 
 const OFFERING_PATH = '/api/operators/{operatorId}/offerings/{offeringId}';
 
-const pathOf = ({ id, operatorId }: Offering): { operatorId: string; offeringId: string } => ({ operatorId, offeringId: id });
+const pathOf = ({ id, operatorId }: Offering): { operatorId: string; offeringId: string } => ({
+  operatorId,
+  offeringId: id,
+});
 
 function setStatus(offering: Offering, status: 'published' | 'archived'): Promise<unknown> {
   return api.PUT(`${OFFERING_PATH}/status`, { params: { path: pathOf(offering) }, body: { status } });
@@ -50,7 +53,8 @@ function OwnerActions({ offering }: { offering: Offering }): ReactNode {
   const navigator = useNavigator();
   const archive = useShopAction(async () => {
     const message = 'It takes no new bookings. Those already made stand, and you can publish it again.';
-    if (await confirm({ title: 'Archive this offering?', message, confirmLabel: 'Archive' })) await setStatus(offering, 'archived');
+    if (await confirm({ title: 'Archive this offering?', message, confirmLabel: 'Archive' }))
+      await setStatus(offering, 'archived');
   });
   const deleteDraft = useShopAction(async () => {
     if (!(await confirm({ title: 'Delete this draft?', confirmLabel: 'Delete draft', destructive: true }))) return;
@@ -93,7 +97,10 @@ function Dates({ shop, offering }: ManagedProps): ReactNode {
     <SlotRow slot={slot} audience="shop" onPress={isOwner ? () => setEditedId(slot.id) : undefined} />
   );
   return (
-    <Section title="Dates" action={isOwner && <Button compact label="Add dates" icon={Plus} onPress={() => setAdding(true)} />}>
+    <Section
+      title="Dates"
+      action={isOwner && <Button compact label="Add dates" icon={Plus} onPress={() => setAdding(true)} />}
+    >
       <QueryView query={query}>
         {(slots) =>
           slots.length > 0 ? (
@@ -127,7 +134,11 @@ function ManagedOffering({ shop, offering }: ManagedProps): ReactNode {
       }
       hero={
         <Row gap="lg">
-          <OfferingCover offering={offering} size="small" style={{ width: 104, height: 104, borderRadius: radius.card }} />
+          <OfferingCover
+            offering={offering}
+            size="small"
+            style={{ width: 104, height: 104, borderRadius: radius.card }}
+          />
           <Column grow gap="sm" align="flex-start">
             <StatusBadge status={status} />
             <Figure value={describePrice(offering)} label={`Per person, ${depositPct}% deposit`} />
@@ -145,7 +156,9 @@ export function ManagedOfferingScreen(): ReactNode {
   const { operatorId, offeringId } = useParams('ManagedOffering');
   return (
     <ShopGate operatorId={operatorId} title="Offering">
-      {(shop) => <OfferingGate id={offeringId}>{(offering) => <ManagedOffering shop={shop} offering={offering} />}</OfferingGate>}
+      {(shop) => (
+        <OfferingGate id={offeringId}>{(offering) => <ManagedOffering shop={shop} offering={offering} />}</OfferingGate>
+      )}
     </ShopGate>
   );
 }

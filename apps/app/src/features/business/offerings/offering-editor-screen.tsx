@@ -23,7 +23,10 @@ function OfferingEditor({ shop, offering }: { shop: Operator; offering?: Offerin
     await photos.uploadHeld(body.photoIds);
     const { id: offeringId } = await dataOf(
       offering
-        ? api.PUT('/api/operators/{operatorId}/offerings/{offeringId}', { params: { path: { operatorId, offeringId: offering.id } }, body })
+        ? api.PUT('/api/operators/{operatorId}/offerings/{offeringId}', {
+            params: { path: { operatorId, offeringId: offering.id } },
+            body,
+          })
         : api.POST('/api/operators/{operatorId}/offerings', { params: { path: { operatorId } }, body }),
     );
     await refresh();
@@ -53,7 +56,9 @@ export function OfferingEditorScreen(): ReactNode {
     <ShopGate operatorId={operatorId} title="Offering" ownerOnly>
       {(shop) =>
         offeringId ? (
-          <OfferingGate id={offeringId}>{(offering) => <OfferingEditor shop={shop} offering={offering} />}</OfferingGate>
+          <OfferingGate id={offeringId}>
+            {(offering) => <OfferingEditor shop={shop} offering={offering} />}
+          </OfferingGate>
         ) : (
           <OfferingEditor shop={shop} />
         )

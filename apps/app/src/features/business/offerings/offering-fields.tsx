@@ -42,9 +42,26 @@ function PolicyFields({ form: { control } }: Pick<FieldsProps, 'form'>): ReactNo
   const summary = policy && describePolicy(policy);
   const { errors } = useFormState({ control });
   return (
-    <Disclosure title="Cancellation policy" summary={summary} icon={Undo} forceOpen={Boolean(errors.cancellationPolicy)}>
-      <FormNumberField integer control={control} name="cancellationPolicy.freeUntilHours" label="Full refund until" unit="hours before" />
-      <FormNumberField integer control={control} name="cancellationPolicy.lateRefundPct" label="Refund after that" unit="%" />
+    <Disclosure
+      title="Cancellation policy"
+      summary={summary}
+      icon={Undo}
+      forceOpen={Boolean(errors.cancellationPolicy)}
+    >
+      <FormNumberField
+        integer
+        control={control}
+        name="cancellationPolicy.freeUntilHours"
+        label="Full refund until"
+        unit="hours before"
+      />
+      <FormNumberField
+        integer
+        control={control}
+        name="cancellationPolicy.lateRefundPct"
+        label="Refund after that"
+        unit="%"
+      />
       {summary && <Text variant="small" color="muted">{`Divers will read: ${summary}`}</Text>}
     </Disclosure>
   );
@@ -60,7 +77,12 @@ function ExtraFields({ form: { control }, currency }: FieldsProps): ReactNode {
         <Row key={key} gap="sm" align="flex-start">
           <FormTextField grow control={control} name={`extras.${index}.name`} label={`Extra ${index + 1}`} />
           <Column style={{ width: 124 }}>
-            <FormNumberField control={control} name={`extras.${index}.priceMinor`} label={`Price ${index + 1}`} unit={currency} />
+            <FormNumberField
+              control={control}
+              name={`extras.${index}.priceMinor`}
+              label={`Price ${index + 1}`}
+              unit={currency}
+            />
           </Column>
           <Column style={{ marginTop: 28 }}>
             <IconButton icon={Trash} color="muted" label={`Remove extra ${index + 1}`} onPress={() => remove(index)} />
@@ -68,7 +90,12 @@ function ExtraFields({ form: { control }, currency }: FieldsProps): ReactNode {
         </Row>
       ))}
       {fields.length < MAX_EXTRAS && (
-        <Button compact label="Add an extra" icon={Plus} onPress={() => append({ id: newId(), name: '', priceMinor: '' })} />
+        <Button
+          compact
+          label="Add an extra"
+          icon={Plus}
+          onPress={() => append({ id: newId(), name: '', priceMinor: '' })}
+        />
       )}
     </Disclosure>
   );
@@ -89,17 +116,38 @@ export function OfferingFields({ form, currency }: FieldsProps): ReactNode {
       <FormTextField control={control} name="title" label="Title" placeholder="Two-tank morning boat" />
       <Row gap="md">
         <FormNumberField grow control={control} name="priceMinor" label="Price per person" unit={currency} />
-        <FormNumberField grow integer control={control} name="depositPct" label="Deposit" unit="%" hint="At 0%, divers book without paying." />
+        <FormNumberField
+          grow
+          integer
+          control={control}
+          name="depositPct"
+          label="Deposit"
+          unit="%"
+          hint="At 0%, divers book without paying."
+        />
       </Row>
-      <FormTextField control={control} name="description" label="Description" hint="What is included, where to meet, what to bring." multiline />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description"
+        hint="What is included, where to meet, what to bring."
+        multiline
+      />
       <Field label="Photos">
         <Controller
           control={control}
           name="photoIds"
-          render={({ field: { value, onChange } }) => <PhotosField value={value} onChange={onChange} limit={MAX_OFFERING_PHOTOS} />}
+          render={({ field: { value, onChange } }) => (
+            <PhotosField value={value} onChange={onChange} limit={MAX_OFFERING_PHOTOS} />
+          )}
         />
       </Field>
-      <SitePicker label="Site" hint="Optional. The offering also appears on that site’s page." value={{ siteId, siteName }} onChange={chooseSite} />
+      <SitePicker
+        label="Site"
+        hint="Optional. The offering also appears on that site’s page."
+        value={{ siteId, siteName }}
+        onChange={chooseSite}
+      />
       <FormSelect control={control} name="minCertLevel" label="Minimum certification" options={TIER_OPTIONS} />
       <PolicyFields form={form} />
       <ExtraFields form={form} currency={currency} />

@@ -16,7 +16,13 @@ function OfferingRow({ offering }: { offering: Offering }): ReactNode {
   const next = nextStartAt ? `Next: ${formatInstant(nextStartAt, 'weekdayDate', timeZone)}` : 'No upcoming dates';
   return (
     <ListRow
-      leading={<OfferingCover offering={offering} size="small" style={{ width: 64, height: 64, borderRadius: radius.control }} />}
+      leading={
+        <OfferingCover
+          offering={offering}
+          size="small"
+          style={{ width: 64, height: 64, borderRadius: radius.control }}
+        />
+      }
       title={offering.title}
       subtitle={`${OFFERING_KIND_LABELS[kind]} · ${describePrice(offering)}\n${next}`}
       trailing={<StatusBadge status={offering.status} />}
@@ -35,7 +41,17 @@ function ShopOfferings({ shop }: { shop: Operator }): ReactNode {
     <Screen
       title="Offerings"
       scroll={false}
-      actions={isOwner && <Button compact label="New offering" icon={Plus} variant="primary" {...link('OfferingEditor', { operatorId: shop.id })} />}
+      actions={
+        isOwner && (
+          <Button
+            compact
+            label="New offering"
+            icon={Plus}
+            variant="primary"
+            {...link('OfferingEditor', { operatorId: shop.id })}
+          />
+        )
+      }
     >
       <PagedList
         query={useShopOfferings(shop.id)}

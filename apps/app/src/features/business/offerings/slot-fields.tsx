@@ -46,7 +46,12 @@ export function SlotFields({ form: { control }, booked = 0 }: { form: SlotForm; 
     <>
       <Row gap="md">
         <DateField grow label="First day" value={startDay} onChange={moveTo} error={start.fieldState.error?.message} />
-        <TimeField grow label="Starts at" value={startTime} onChange={(time) => start.field.onChange(`${startDay}T${time}`)} />
+        <TimeField
+          grow
+          label="Starts at"
+          value={startTime}
+          onChange={(time) => start.field.onChange(`${startDay}T${time}`)}
+        />
       </Row>
       <Row gap="md">
         <DateField
@@ -59,19 +64,34 @@ export function SlotFields({ form: { control }, booked = 0 }: { form: SlotForm; 
         />
         <TimeField grow label="Ends at" value={endTime} onChange={(time) => end.field.onChange(`${endDay}T${time}`)} />
       </Row>
-      <FormNumberField integer control={control} name="capacity" label="Seats" hint={booked > 0 ? `${booked} already taken.` : undefined} />
+      <FormNumberField
+        integer
+        control={control}
+        name="capacity"
+        label="Seats"
+        hint={booked > 0 ? `${booked} already taken.` : undefined}
+      />
     </>
   );
 }
 
-export function RepeatFields({ form: { control, getValues, setValue }, timeZone }: { form: SlotForm; timeZone: string }): ReactNode {
+export function RepeatFields({
+  form: { control, getValues, setValue },
+  timeZone,
+}: {
+  form: SlotForm;
+  timeZone: string;
+}): ReactNode {
   const typed = useWatch({ control });
   const schedule = typedScheduleSchema.safeParse(typed).data;
 
   function setRepeats(repeats: boolean): void {
     const [day] = halvesOf(getValues('start'));
     if (isDay(day)) {
-      setValue('repeat', { weekdays: [String(weekdayOf(`${day}T00:00:00`))], until: shiftDay(day, DEFAULT_REPEAT_DAYS) });
+      setValue('repeat', {
+        weekdays: [String(weekdayOf(`${day}T00:00:00`))],
+        until: shiftDay(day, DEFAULT_REPEAT_DAYS),
+      });
     }
     setValue('repeats', repeats);
   }

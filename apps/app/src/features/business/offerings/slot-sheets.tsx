@@ -18,13 +18,20 @@ export function AddDatesSheet({ offering, last, onClose }: SlotSheetProps & { la
   const form = useSlotForm(nextSlot(last, timeZone));
   const { submit, busy, failure } = useSubmit(form, async (body) => {
     const params = { path: { operatorId, offeringId } };
-    const { ids } = await dataOf(api.POST('/api/operators/{operatorId}/offerings/{offeringId}/slots', { params, body }));
+    const { ids } = await dataOf(
+      api.POST('/api/operators/{operatorId}/offerings/{offeringId}/slots', { params, body }),
+    );
     await refresh();
     onClose();
     toast(`Added ${counted(ids.length, 'date')}.`);
   });
   return (
-    <Sheet visible title="Add dates" onClose={onClose} footer={<Button label="Add" variant="primary" loading={busy} onPress={submit} />}>
+    <Sheet
+      visible
+      title="Add dates"
+      onClose={onClose}
+      footer={<Button label="Add" variant="primary" loading={busy} onPress={submit} />}
+    >
       <SlotFields form={form} />
       <RepeatFields form={form} timeZone={timeZone} />
       {failure}
@@ -54,12 +61,25 @@ export function EditDateSheet({ offering, slot, onClose }: SlotSheetProps & { sl
   });
 
   return (
-    <Sheet visible title={days} onClose={onClose} footer={<Button label="Save" variant="primary" loading={busy} onPress={submit} />}>
+    <Sheet
+      visible
+      title={days}
+      onClose={onClose}
+      footer={<Button label="Save" variant="primary" loading={busy} onPress={submit} />}
+    >
       <SlotFields form={form} booked={slot.booked} />
       {failure}
       <Column>
-        {slot.booked === 0 && <Button variant="dangerGhost" label="Remove this date" onPress={() => remove.mutate('one')} />}
-        {slot.seriesId && <Button variant="dangerGhost" label="Remove this and later repeats" onPress={() => remove.mutate('following')} />}
+        {slot.booked === 0 && (
+          <Button variant="dangerGhost" label="Remove this date" onPress={() => remove.mutate('one')} />
+        )}
+        {slot.seriesId && (
+          <Button
+            variant="dangerGhost"
+            label="Remove this and later repeats"
+            onPress={() => remove.mutate('following')}
+          />
+        )}
       </Column>
     </Sheet>
   );

@@ -6,7 +6,11 @@ export function useShopOfferings(operatorId: string): UseInfiniteQueryResult<Inf
   return useInfiniteQuery({
     queryKey: ['shop', operatorId, 'offerings'],
     queryFn: ({ pageParam: cursor }) =>
-      dataOf(api.GET('/api/operators/{operatorId}/offerings', { params: { path: { operatorId }, query: { cursor, limit: 100 } } })),
+      dataOf(
+        api.GET('/api/operators/{operatorId}/offerings', {
+          params: { path: { operatorId }, query: { cursor, limit: 100 } },
+        }),
+      ),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     meta: { live: [OFFERING_TOPIC] },

@@ -15,13 +15,15 @@ const STATUSES: Record<PayoutStatus, { label: string; tone: Tone; explanation: s
   none: {
     label: 'Not set up',
     tone: 'neutral',
-    explanation: 'Divers pay through our payment provider, which pays you. You need an account there before you can publish. Your bank details go to the provider, and never reach us.',
+    explanation:
+      'Divers pay through our payment provider, which pays you. You need an account there before you can publish. Your bank details go to the provider, and never reach us.',
     action: 'Set up payouts',
   },
   pending: {
     label: 'Pending',
     tone: 'warning',
-    explanation: 'The payment provider needs more details, or is still checking them. Until then your offerings cannot be booked.',
+    explanation:
+      'The payment provider needs more details, or is still checking them. Until then your offerings cannot be booked.',
     action: 'Continue with the provider',
   },
   active: { label: 'Active', tone: 'success', explanation: 'You can publish offerings and take payments.' },
@@ -30,7 +32,7 @@ const STATUSES: Record<PayoutStatus, { label: string; tone: Tone; explanation: s
 function PayoutAccount({ shop }: { shop: Operator }): ReactNode {
   const { label, tone, explanation, action } = STATUSES[shop.payoutStatus];
   const refresh = useRefreshShop();
-  const isTest = $api.useQuery('get', '/api/settings').data?.checkout === 'test_card';
+  const isTest = $api.useQuery('get', '/api/payments/checkout').data?.style === 'test_card';
   const ask = (): Promise<{ onboardingUrl: string | null }> =>
     dataOf(api.POST('/api/operators/{operatorId}/payout-account', { params: { path: { operatorId: shop.id } } }));
 

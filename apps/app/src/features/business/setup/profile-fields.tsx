@@ -59,7 +59,9 @@ export function ProfileFields({ form, locked }: ProfileFieldsProps): ReactNode {
         <Controller
           control={control}
           name="photoIds"
-          render={({ field: { value, onChange } }) => <PhotosField value={value} onChange={onChange} limit={MAX_OPERATOR_PHOTOS} />}
+          render={({ field: { value, onChange } }) => (
+            <PhotosField value={value} onChange={onChange} limit={MAX_OPERATOR_PHOTOS} />
+          )}
         />
       </Field>
       <Disclosure

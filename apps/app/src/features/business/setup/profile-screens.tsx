@@ -23,7 +23,10 @@ function ProfileEditor({ shop }: { shop?: Operator }): ReactNode {
   const navigator = useNavigator();
   const { photos } = useAccount();
   const refresh = useRefreshShop();
-  const form = useForm<OperatorInput>({ resolver: zodResolver(operatorInputSchema), defaultValues: shop ?? blankProfile() });
+  const form = useForm<OperatorInput>({
+    resolver: zodResolver(operatorInputSchema),
+    defaultValues: shop ?? blankProfile(),
+  });
   const allowLeaving = useLeaveGuard(form.formState.isDirty, () => photos.release(form.getValues('photoIds')));
 
   const { submit, busy, failure } = useSubmit(form, async (body) => {

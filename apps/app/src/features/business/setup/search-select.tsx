@@ -29,7 +29,11 @@ export function SearchSelect({ options, value, onChange, ...field }: SearchSelec
 
   return (
     <>
-      <PickerField {...field} text={options.find((option) => option.value === value)?.label ?? value} onPress={() => setOpen(true)} />
+      <PickerField
+        {...field}
+        text={options.find((option) => option.value === value)?.label ?? value}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <SearchSheet title={label} label="Search" onClose={() => setOpen(false)}>
           {matches}

@@ -56,7 +56,14 @@ export function ConditionsSheet({ operatorId, site, onClose }: ConditionsSheetPr
       footer={<Button label="Post conditions" variant="primary" loading={busy} onPress={submit} />}
     >
       <Row gap="md">
-        <FormNumberField grow signed control={control} name="waterTempC" label="Water temperature" unit={temperature.symbol} />
+        <FormNumberField
+          grow
+          signed
+          control={control}
+          name="waterTempC"
+          label="Water temperature"
+          unit={temperature.symbol}
+        />
         <FormNumberField grow control={control} name="visibilityM" label="Visibility" unit={distance.symbol} />
       </Row>
       <FormSegmentedControl control={control} name="current" label="Current" options={CURRENT_OPTIONS} />

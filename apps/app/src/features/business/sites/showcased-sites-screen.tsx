@@ -20,7 +20,9 @@ function ShowcasedSites({ shop }: { shop: Operator }): ReactNode {
   const [reportingOn, setReportingOn] = useState<ShowcasedSite | null>(null);
   const isOwner = shop.role === 'owner';
 
-  const add = useShopAction((siteId: string) => api.PUT(SITE_PATH, { params: { path: { operatorId: shop.id, siteId } } }));
+  const add = useShopAction((siteId: string) =>
+    api.PUT(SITE_PATH, { params: { path: { operatorId: shop.id, siteId } } }),
+  );
   const remove = useShopAction(async ({ id: siteId, name }: ShowcasedSite) => {
     await api.DELETE(SITE_PATH, { params: { path: { operatorId: shop.id, siteId } } });
     toast(`Removed ${name}.`, { action: { label: 'Undo', onPress: () => add.mutate(siteId) } });
@@ -28,7 +30,12 @@ function ShowcasedSites({ shop }: { shop: Operator }): ReactNode {
 
   const actionsOn = (site: ShowcasedSite): ReactNode => (
     <Row>
-      <Button compact label="Conditions" accessibilityLabel={`Post conditions at ${site.name}`} onPress={() => setReportingOn(site)} />
+      <Button
+        compact
+        label="Conditions"
+        accessibilityLabel={`Post conditions at ${site.name}`}
+        onPress={() => setReportingOn(site)}
+      />
       <Menu
         label={site.name}
         items={[
@@ -42,7 +49,9 @@ function ShowcasedSites({ shop }: { shop: Operator }): ReactNode {
   return (
     <Screen
       title="Showcased sites"
-      actions={isOwner && <Button compact label="Add site" icon={Plus} variant="primary" onPress={() => setAdding(true)} />}
+      actions={
+        isOwner && <Button compact label="Add site" icon={Plus} variant="primary" onPress={() => setAdding(true)} />
+      }
     >
       {shop.sites.length === 0 ? (
         <EmptyState title={isOwner ? 'Where do you dive?' : 'The owner has added no sites'} message={PURPOSE} />

@@ -15,7 +15,8 @@ interface Sent {
 }
 
 function SentInvitation({ email, url, mailed }: Sent): ReactNode {
-  const copy = async (): Promise<void> => toast((await setStringAsync(url)) ? 'Link copied.' : 'Select the link to copy it.');
+  const copy = async (): Promise<void> =>
+    toast((await setStringAsync(url)) ? 'Link copied.' : 'Select the link to copy it.');
   return (
     <>
       <Banner
@@ -49,7 +50,14 @@ export function InviteSheet({ operatorId, onClose }: { operatorId: string; onClo
       visible
       title="Invite to the staff"
       onClose={onClose}
-      footer={<Button label={sent ? 'Done' : 'Send invitation'} variant="primary" loading={busy} onPress={sent ? onClose : submit} />}
+      footer={
+        <Button
+          label={sent ? 'Done' : 'Send invitation'}
+          variant="primary"
+          loading={busy}
+          onPress={sent ? onClose : submit}
+        />
+      }
     >
       {sent ? (
         <SentInvitation {...sent} />

@@ -25,8 +25,17 @@ function Offer({ invitation, body }: { invitation: Invitation; body: InvitationK
       title={`Join ${operatorName}?`}
       message="You will handle its bookings, check-ins, rentals and customer messages. The shop does not see your log."
     >
-      <Button label="Join the team" variant="primary" loading={accept.isPending} onPress={() => accept.mutate(undefined, { onSuccess: showShop })} />
-      <Button label="Decline" loading={decline.isPending} onPress={() => decline.mutate(undefined, { onSuccess: navigator.goBack })} />
+      <Button
+        label="Join the team"
+        variant="primary"
+        loading={accept.isPending}
+        onPress={() => accept.mutate(undefined, { onSuccess: showShop })}
+      />
+      <Button
+        label="Decline"
+        loading={decline.isPending}
+        onPress={() => decline.mutate(undefined, { onSuccess: navigator.goBack })}
+      />
     </EmptyState>
   );
 }

@@ -2,30 +2,57 @@ import { MEMBER_ROLE_LABELS, type Member, type Operator } from '@scuba-social/co
 import Mail from 'lucide-react-native/icons/mail';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
-import { $api, api, mediaSource } from '../../../api/index.ts';
+import { $api, api } from '../../../api/index.ts';
 import { useNavigator, useParams } from '../../../navigation/index.ts';
 import { refreshSessionInBackground } from '../../../session/index.ts';
-import { Avatar, Button, confirm, formatInstant, ListGroup, ListRow, QueryView, Screen, Section, Text } from '../../../ui/index.ts';
+import {
+  Button,
+  confirm,
+  formatInstant,
+  ListGroup,
+  ListRow,
+  QueryView,
+  Screen,
+  Section,
+  Text,
+} from '../../../ui/index.ts';
+import { PersonAvatar } from '../../people/index.ts';
 import { SHOP_QUERY, useShopAction } from '../queries.ts';
 import { ShopGate } from '../shop-gate.tsx';
 import { InviteSheet } from './invite-sheet.tsx';
 
 function MemberRow({ shop, member }: { shop: Operator; member: Member }): ReactNode {
-  const { userId, displayName, avatarPhotoId, role, joinedAt } = member;
+  const { id: userId, displayName, role, joinedAt } = member;
   const remove = useShopAction(async () => {
     const message = 'They lose access to bookings and customer messages at once.';
-    if (!(await confirm({ title: `Remove ${displayName}?`, message, confirmLabel: 'Remove from staff', destructive: true }))) return;
-    await api.DELETE('/api/operators/{operatorId}/members/{userId}', { params: { path: { operatorId: shop.id, userId } } });
+    if (
+      !(await confirm({
+        title: `Remove ${displayName}?`,
+        message,
+        confirmLabel: 'Remove from staff',
+        destructive: true,
+      }))
+    )
+      return;
+    await api.DELETE('/api/operators/{operatorId}/members/{userId}', {
+      params: { path: { operatorId: shop.id, userId } },
+    });
   });
   return (
     <ListRow
-      leading={<Avatar name={displayName} source={avatarPhotoId && mediaSource(userId, avatarPhotoId)} />}
+      leading={<PersonAvatar person={member} size={44} />}
       title={displayName}
       subtitle={`${MEMBER_ROLE_LABELS[role]} since ${formatInstant(joinedAt, 'monthYear')}`}
       trailing={
         shop.role === 'owner' &&
         role === 'staff' && (
-          <Button compact variant="dangerGhost" label="Remove" accessibilityLabel={`Remove ${displayName}`} onPress={() => remove.mutate()} />
+          <Button
+            compact
+            variant="dangerGhost"
+            label="Remove"
+            accessibilityLabel={`Remove ${displayName}`}
+            onPress={() => remove.mutate()}
+          />
         )
       }
     />
@@ -33,7 +60,12 @@ function MemberRow({ shop, member }: { shop: Operator; member: Member }): ReactN
 }
 
 function SentInvitations({ operatorId }: { operatorId: string }): ReactNode {
-  const { data } = $api.useQuery('get', '/api/operators/{operatorId}/invitations', { params: { path: { operatorId } } }, SHOP_QUERY);
+  const { data } = $api.useQuery(
+    'get',
+    '/api/operators/{operatorId}/invitations',
+    { params: { path: { operatorId } } },
+    SHOP_QUERY,
+  );
   const withdraw = useShopAction((id: string) =>
     api.DELETE('/api/operators/{operatorId}/invitations/{id}', { params: { path: { operatorId, id } } }),
   );
@@ -48,7 +80,13 @@ function SentInvitations({ operatorId }: { operatorId: string }): ReactNode {
             title={invitee}
             subtitle={`Can answer until ${formatInstant(expiresAt, 'dayMonth')}`}
             trailing={
-              <Button compact variant="ghost" label="Withdraw" accessibilityLabel={`Withdraw ${invitee}`} onPress={() => withdraw.mutate(id)} />
+              <Button
+                compact
+                variant="ghost"
+                label="Withdraw"
+                accessibilityLabel={`Withdraw ${invitee}`}
+                onPress={() => withdraw.mutate(id)}
+              />
             }
           />
         ))}
@@ -72,21 +110,29 @@ function LeaveButton({ shop }: { shop: Operator }): ReactNode {
 function Team({ shop }: { shop: Operator }): ReactNode {
   const [inviting, setInviting] = useState(false);
   const operatorId = shop.id;
-  const members = $api.useQuery('get', '/api/operators/{operatorId}/members', { params: { path: { operatorId } } }, SHOP_QUERY);
+  const members = $api.useQuery(
+    'get',
+    '/api/operators/{operatorId}/members',
+    { params: { path: { operatorId } } },
+    SHOP_QUERY,
+  );
   const isOwner = shop.role === 'owner';
   return (
     <Screen
       title="Staff"
-      actions={isOwner && <Button compact label="Invite" icon={UserPlus} variant="primary" onPress={() => setInviting(true)} />}
+      actions={
+        isOwner && <Button compact label="Invite" icon={UserPlus} variant="primary" onPress={() => setInviting(true)} />
+      }
     >
       <Text color="muted">
-        Staff handle bookings, check-ins, rentals and customer messages. Only the owner sees revenue, payouts and marketing.
+        Staff handle bookings, check-ins, rentals and customer messages. Only the owner sees revenue, payouts and
+        marketing.
       </Text>
       <QueryView query={members}>
         {(team) => (
           <ListGroup>
             {team.map((member) => (
-              <MemberRow key={member.userId} shop={shop} member={member} />
+              <MemberRow key={member.id} shop={shop} member={member} />
             ))}
           </ListGroup>
         )}

@@ -17,6 +17,7 @@ import {
   Skeleton,
   Text,
 } from '../../../ui/index.ts';
+import { OfferingShelf } from '../../offerings/index.ts';
 import { PhotoStrip } from '../../photos/index.ts';
 import { ReviewsSection } from '../../reviews/index.ts';
 import { type KnownSite, useSiteIndex } from '../directory/lists.ts';
@@ -76,6 +77,7 @@ function SitePage({ site, query }: { site: KnownSite; query: ReturnType<typeof u
           action={{ label: 'Retry', onPress: () => query.refetch() }}
         />
       )}
+      {!isOwn(site) && <OfferingShelf title="Dive it with a shop" search={{ siteId: id }} />}
       <MarineLifeSection site={site} detail={detail} />
       {detail && <TemperatureSection months={detail.monthlyTemperatures} />}
       {detail && detail.photos.length > 0 && (
