@@ -101,7 +101,10 @@ test('only someone who attended can review, and the rating shows signed out', as
   await expect(review(diver)).rejects.toThrow('after you have attended');
   await expect(review(shop.owner)).rejects.toThrow('own people');
 
-  await shop.owner.CHECKIN;
+  await shop.owner.post(`${managerPath}/attendance`, {
+    participantIds: [booking.participants[0].id],
+    attendance: 'checked_in',
+  });
   await review(diver);
 
   expect(await server.signedOut.get(`/api/offerings/${offering.id}`)).toMatchObject({ ratingAvg: 4, reviewCount: 1 });
