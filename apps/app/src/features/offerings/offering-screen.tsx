@@ -110,7 +110,7 @@ function BookingBar({ offering, slot }: Choice): ReactNode {
         variant="primary"
         disabled={!slot}
         style={{ minWidth: 132 }}
-        onPress={() => slot && openPath(`/offerings/${offering.id}/book?slotId=${slot.id}`)}
+        onPress={() => slot && openPath(`/offerings/${offering.id}/book/${slot.id}`)}
       />
     </Row>
   );
