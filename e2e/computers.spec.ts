@@ -72,6 +72,10 @@ test('journey: download my computer', async ({ signUp, openAs }) => {
   await press(page, /Download new dives/);
   await expect(page.getByText('Downloaded 1 dive.')).toBeVisible();
   await expect(page.getByRole('checkbox')).toHaveCount(2);
+
+  await page.goto('/settings');
+  await press(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toContainText(/\b2 /);
 });
 
 test('a download that is cancelled, and then loses its link, ends with every dive once', async ({ signUp, openAs }) => {

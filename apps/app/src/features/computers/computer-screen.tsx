@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { Column, Divider, QueryView, Screen } from '../../ui/index.ts';
+import { Column, Divider, LongList, QueryView, Screen } from '../../ui/index.ts';
 import { FirstComputer } from './components/first-computer.tsx';
 import { ImportFooter } from './components/import-footer.tsx';
 import { InboxHeading } from './components/inbox-heading.tsx';
@@ -62,7 +61,7 @@ export function ComputerScreen(): ReactNode {
     >
       <QueryView query={contents}>
         {({ computers }) => (
-          <FlashList
+          <LongList
             data={dives}
             extraData={selection}
             keyExtractor={({ id }) => String(id)}
