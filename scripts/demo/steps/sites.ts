@@ -16,7 +16,7 @@ const FAVOURITES: Partial<Record<CastName, string[]>> = {
 // biome-ignore format: one review a line
 const REVIEWS: [site: string, author: CastName, rating: number, text: string, photo?: Subject][] = [
   ['manta-point-nusa', 'wayan', 5, 'Leave Sanur early and you have the rock to yourself. Five mantas in a train this time.', 'manta'],
-  ['manta-point-nusa', 'tess', 5, 'Stay low and still and they come right over you. Bring a hood: it was 23 degrees.', 'manta'],
+  ['manta-point-nusa', 'tess', 5, 'Stay low and still and they come right over you. Bring a hood, as it can turn cold.', 'manta'],
   ['manta-point-nusa', 'remy', 4, 'Wonderful animals, heavy surge. Take something for seasickness before the boat leaves.'],
   ['thistlegorm', 'bruno', 5, 'Worth the four o’clock start. Outside on the first dive, motorcycles on the second.', 'diver'],
   ['thistlegorm', 'tarek', 4, 'Best from a liveaboard, after the day boats have gone. Note which line is yours.'],

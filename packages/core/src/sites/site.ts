@@ -96,5 +96,5 @@ export const COUNTRY_NAMES: Readonly<Record<string, string>> = countryNames;
 /** "Komodo, Indonesia", or as much of it as is known. */
 export function sitePlace({ region, country }: Pick<Site, 'region' | 'country'>): string {
   const countryName = country === null ? undefined : COUNTRY_NAMES[country];
-  return [region, region === countryName ? undefined : countryName].filter(Boolean).join(', ');
+  return [region, countryName && !region?.endsWith(countryName) && countryName].filter(Boolean).join(', ');
 }

@@ -2,20 +2,8 @@ import { CONDITIONS_MAX_AGE_DAYS, type Conditions, type Readings } from '@scuba-
 import { displayValue, type Quantity, unitOf } from '@scuba-social/core/units';
 import type { ReactNode } from 'react';
 import { useUnits } from '../../../session/index.ts';
-import {
-  BarChart,
-  Card,
-  Column,
-  counted,
-  Figure,
-  formatAge,
-  formatWallClock,
-  Row,
-  Section,
-  Text,
-} from '../../../ui/index.ts';
+import { Card, Column, Figure, formatAge, Row, Section, Text } from '../../../ui/index.ts';
 import { CURRENT_LABELS } from '../wording.ts';
-import type { SiteDetail } from './site-detail.ts';
 
 const SOURCE_LABELS = { report: 'Report', dive: 'Logged dive', operator: 'Operator' } as const;
 
@@ -55,30 +43,6 @@ export function ConditionsSection({ conditions }: { conditions: Conditions }): R
       ) : (
         <Readouts conditions={conditions} />
       )}
-    </Section>
-  );
-}
-
-export function TemperatureSection({ months }: { months: SiteDetail['monthlyTemperatures'] }): ReactNode {
-  const units = useUnits();
-  if (months.length === 0) return null;
-  const { symbol } = unitOf('temperature', units);
-  const data = months.map(({ month, waterTempC }) => ({
-    label: formatWallClock(`2000-${String(month).padStart(2, '0')}`, 'month'),
-    value: Math.round(displayValue('temperature', waterTempC, units)),
-  }));
-  const diveCount = months.reduce((sum, month) => sum + month.diveCount, 0);
-  return (
-    <Section title="Water temperature by month">
-      <Card gap="sm">
-        <BarChart
-          label={`Average water temperature by month, in ${symbol}`}
-          data={data}
-          height={140}
-          formatValue={(value) => `${value}°`}
-        />
-        <Text variant="caption" color="muted">{`Average in ${symbol}, from ${counted(diveCount, 'public dive')}`}</Text>
-      </Card>
     </Section>
   );
 }

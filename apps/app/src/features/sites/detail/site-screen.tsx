@@ -22,13 +22,14 @@ import { PhotoStrip } from '../../photos/index.ts';
 import { ReviewsSection } from '../../reviews/index.ts';
 import { type KnownSite, useSiteIndex } from '../directory/lists.ts';
 import { refreshSites } from '../directory/my-sites.ts';
-import { ConditionsSection, TemperatureSection } from './conditions-section.tsx';
+import { ConditionsSection } from './conditions-section.tsx';
 import { LocationSection } from './location-section.tsx';
 import { MarineLifeSection } from './marine-life-section.tsx';
 import { MyDivesSection } from './my-dives-section.tsx';
 import { isOwn, SiteActions, SuggestionNotice } from './site-actions.tsx';
 import { useSiteDetail } from './site-detail.ts';
 import { SiteHero } from './site-hero.tsx';
+import { TemperatureSection } from './temperature-section.tsx';
 
 function About({ site }: { site: KnownSite }): ReactNode {
   const navigator = useNavigator();

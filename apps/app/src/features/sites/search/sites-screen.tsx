@@ -189,7 +189,7 @@ export function SitesScreen(): ReactNode {
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
   fill: { flex: 1 },
-  sidePane: { width: 460, maxWidth: '55%', borderRightWidth: 1, borderColor: colors.line },
+  sidePane: { width: 490, maxWidth: '55%', borderRightWidth: 1, borderColor: colors.line },
   search: { paddingHorizontal: space.lg },
   sharedMap: { height: '36%' },
   listHeader: { paddingHorizontal: space.lg, paddingTop: space.md },
