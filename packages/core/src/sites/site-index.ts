@@ -1,4 +1,4 @@
-import { distanceKm, EARTH_RADIUS_KM } from '../common/index.ts';
+import { distanceKm, EARTH_RADIUS_KM, type Position } from '../common/index.ts';
 import { wordKey } from '../common/name-search.ts';
 import { judgeSite, type SiteFilters } from './filters.ts';
 import { type Site, sitePlace } from './site.ts';
@@ -40,12 +40,14 @@ const compareText = (a: string, b: string): number => (a < b ? -1 : Number(a > b
 
 /**
  * The one site search, run by devices and by the server. A search with a radius or a text looks only at the sites in
- * that band of latitude or with that word, so its cost follows the answer and not the size of the directory.
+ * the box around it or with that word, so its cost follows the answer and not the size of the directory.
  */
 export class SiteIndex<S extends Site = Site> {
   readonly sites: readonly S[];
   readonly #byId: Map<string, S>;
   readonly #byLat: Entry<S>[];
+  /** Of `#byLat`, packed so that a band can be scanned without visiting its sites. */
+  readonly #lngs: Float64Array;
   #byWord: [word: string, entries: Entry<S>[]][] | undefined;
 
   constructor(sites: readonly S[]) {
@@ -60,6 +62,7 @@ export class SiteIndex<S extends Site = Site> {
     );
     for (const [order, entry] of entries.entries()) entry.order = order;
     this.#byLat = entries.sort((a, b) => a.site.lat - b.site.lat);
+    this.#lngs = Float64Array.from(this.#byLat, ({ site }) => site.lng);
   }
 
   find(id: string): S | undefined {
@@ -93,16 +96,23 @@ export class SiteIndex<S extends Site = Site> {
   }
 
   #candidates({ near, radiusKm }: SiteFilters, words: string[]): Iterable<Entry<S>> {
-    if (near && radiusKm !== undefined) {
-      const degrees = radiusKm / KM_PER_DEGREE;
-      return this.#byLat.slice(
-        lowerBound(this.#byLat, ({ site }) => site.lat < near.lat - degrees),
-        lowerBound(this.#byLat, ({ site }) => site.lat <= near.lat + degrees),
-      );
-    }
+    if (near && radiusKm !== undefined) return this.#inBoxAround(near, radiusKm / KM_PER_DEGREE);
     const size = (lists: Entry<S>[][]): number => lists.reduce((sum, list) => sum + list.length, 0);
     const [rarest] = words.map((word) => this.#withPrefix(word.trim())).sort((a, b) => size(a) - size(b));
     return rarest ? new Set(rarest.flat()) : this.#byLat;
+  }
+
+  #inBoxAround({ lat, lng }: Position, degrees: number): Entry<S>[] {
+    const start = lowerBound(this.#byLat, ({ site }) => site.lat < lat - degrees);
+    const end = lowerBound(this.#byLat, ({ site }) => site.lat <= lat + degrees);
+    // Degrees of longitude are shortest at the box's poleward edge, and a box that reaches a pole spans them all.
+    const poleward = Math.min(90, Math.abs(lat) + degrees);
+    const across = degrees / Math.cos((poleward * Math.PI) / 180);
+    const lngs = this.#lngs.subarray(start, end);
+    return this.#byLat.slice(start, end).filter((_, at) => {
+      const apart = Math.abs((lngs[at] as number) - lng);
+      return Math.min(apart, 360 - apart) <= across;
+    });
   }
 
   #withPrefix(prefix: string): Entry<S>[][] {
