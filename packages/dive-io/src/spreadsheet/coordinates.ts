@@ -1,7 +1,7 @@
 import { parseNumber } from './measures.ts';
 
 const SEXAGESIMAL =
-  /^([nsew])? ?(-)?(\d[\d.,]*) ?°? ?(?:(\d[\d.,]*) ?['’′]? ?)?(?:(\d[\d.,]*) ?(?:"|”|''|′′)? ?)?([nsew])?$/;
+  /^([nsew])? ?(-)?(\d{1,3}(?:[.,]\d+)?(?!\d)) ?°? ?(?:(\d{1,3}(?:[.,]\d+)?(?!\d)) ?['’′]? ?)?(?:(\d{1,3}(?:[.,]\d+)?(?!\d)) ?(?:"|”|''|′′)? ?)?([nsew])?$/;
 
 /** Degrees of `-8.27`, `8.27 S` or `8°16'12"S`. */
 export function parseCoordinate(plain: string): number | undefined {

@@ -26,7 +26,7 @@ export function DoneStep({ outcome, onStartAgain }: { outcome: ImportOutcome; on
   const hero = (
     <Column gap="xs">
       <Text variant="display" heading={2}>
-        {counts.filter(Boolean).join(', ') || `${counted(draftCount, 'draft')} added`}
+        {counts.filter(Boolean).join(',\n') || `${counted(draftCount, 'draft')} added`}
       </Text>
       <Text color="muted">Saved on this device, and synced whenever you have a signal. New dives are private.</Text>
     </Column>
@@ -46,7 +46,7 @@ export function DoneStep({ outcome, onStartAgain }: { outcome: ImportOutcome; on
           <ListRow
             icon={TriangleAlert}
             title={`Review ${counted(draftCount, 'draft')}`}
-            subtitle="They count once you have checked them"
+            subtitle="Drafts count once they are checked"
             {...navigator.link('Drafts')}
           />
         )}

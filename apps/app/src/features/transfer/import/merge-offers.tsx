@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useUnits } from '../../../session/index.ts';
 import { Button, CheckboxRow, Section, Text } from '../../../ui/index.ts';
-import { siteLabel, startLabel } from '../../logbook/index.ts';
+import { siteLabel } from '../../logbook/index.ts';
 import { sourceOf, summaryOf } from '../wording.ts';
 import type { MergeOffer } from './plan.ts';
 import { ShortList } from './short-list.tsx';
@@ -35,7 +35,7 @@ export function MergeOffers({ offers, keepApart, onChange }: MergeOffersProps): 
           <CheckboxRow
             key={dive.id}
             inset
-            label={`Merge with ${siteLabel(overlaps.siteName ? overlaps : dive)}, ${startLabel(overlaps)}`}
+            label={`Merge with ${siteLabel(overlaps.siteName ? overlaps : dive)}`}
             hint={[overlaps, dive].map((record) => `${sourceOf(record)}: ${summaryOf(record, units)}`).join('\n')}
             value={!keepApart.has(dive.id)}
             onChange={(merge) =>

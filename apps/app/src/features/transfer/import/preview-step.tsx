@@ -61,6 +61,7 @@ export function PreviewStep({ results, plan, task, onMap, onSave, onCancel }: Pr
   }
 
   const isEmpty = plan.incoming.length === 0;
+  const failedCount = results.filter(({ status }) => status === 'failed').length;
   const offeredCount = isEmpty || plan.divesBeforeLog === divesBeforeLog ? null : plan.divesBeforeLog;
   const save = (): void =>
     onSave({
@@ -90,6 +91,9 @@ export function PreviewStep({ results, plan, task, onMap, onSave, onCancel }: Pr
   return (
     <Screen title="What we found" subtitle={spanOf(fresh)} onBack={onCancel} hero={hero} footer={footer}>
       {task.failure && <Banner tone="danger" title="Nothing was imported" message={task.failure} />}
+      {failedCount > 0 && !isEmpty && (
+        <Banner tone="warning" message={`${counted(failedCount, 'file')} will not be imported. The reason is below.`} />
+      )}
       {isEmpty && plan.duplicateCount > 0 && (
         <Banner tone="success" message="Your log already has every one of these dives." />
       )}
