@@ -31,3 +31,8 @@ test('gas numbers that start again are those of the loop, and pressures go by tr
   expect(mixesOf(dive)).toEqual(['50/0', 'Oxygen 100/0', 'Diluent 21/0', 'Diluent 10/70']);
   expect([dive.tanks[1]?.volumeL, dive.samples[0]?.pressuresBar]).toEqual([3, [null, 150, 200, null]]);
 });
+
+test('a tank of 12 litres may be stored in tenths or in millilitres', () => {
+  const dive = read([120, 12_000].map((stored, number) => record(6, 7, 0, [21, 0, ...le(stored), 0, 0, 0, number])));
+  expect(dive.tanks.map(({ volumeL }) => volumeL)).toEqual([12, 12]);
+});

@@ -26,6 +26,7 @@ const FIRST_LOOP_GAS = 10;
 const DILUENT_BYTES = 3;
 const CONTENT = 4;
 const BAR_PER_UNIT = 2;
+const ONE_LITRE_ML = 1000;
 const MAX_STEP_BACK_S = 5;
 
 interface DiveRecord {
@@ -88,10 +89,15 @@ function readTanks(records: ByteView[]): Tank[] {
     return {
       id,
       gas: makeGas(record.u8(TANK.oxygen), record.u8(TANK.helium), LOOP_GAS_USES[gasNumber]),
-      volumeL: record.u16(TANK.volume) / 10,
+      volumeL: toLitres(record.u16(TANK.volume)),
       transmitter: record.u8(TANK.transmitter),
     };
   });
+}
+
+/** Stored in tenths of a litre, but in millilitres by a Liberty with the older header. No cylinder is in both ranges. */
+function toLitres(stored: number): number {
+  return stored >= ONE_LITRE_ML ? stored / ONE_LITRE_ML : stored / 10;
 }
 
 function findEventGas({ kind, view }: DiveRecord): Gas | undefined {
