@@ -12,7 +12,7 @@ import { places } from './features/places/index.ts';
 import { reviewsOf } from './features/reviews/index.ts';
 import { siteReviews, sites } from './features/sites/index.ts';
 import { telemetry } from './features/telemetry/index.ts';
-import { bookingWorkflows } from './workflows/booking/index.ts';
+import { bookingNotices, bookingWorkflows } from './workflows/booking/index.ts';
 
 // biome-ignore format: one line for each, so that additions merge
 export const features: Feature[] = [
@@ -29,5 +29,6 @@ export const features: Feature[] = [
   certifications,
   bookings,
   bookingWorkflows,
+  bookingNotices,
   telemetry,
 ];

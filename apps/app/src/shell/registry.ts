@@ -1,4 +1,5 @@
 import { accountRoutes } from '../features/accounts/index.ts';
+import { bookingRoutes } from '../features/bookings/routes.ts';
 import { businessRoutes } from '../features/business/routes.ts';
 import { computerRoutes } from '../features/computers/index.ts';
 import { logbookRoutes } from '../features/logbook/index.ts';
@@ -15,6 +16,7 @@ export const routes: Route[] = [
   siteRoutes,
   transferRoutes,
   computerRoutes,
+  bookingRoutes,
   offeringRoutes,
   accountRoutes,
   businessRoutes,

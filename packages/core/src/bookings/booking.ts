@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, LIMITS, textSchema } from '../common/index.ts';
 import { paymentSchema, refundSchema, testCardLast4Schema } from '../money/index.ts';
-import { attendanceSchema, certStatusSchema, partySchema, rentalSizesSchema } from './participant.ts';
+import { attendanceSchema, certStatusSchema, linkedCardSchema, partySchema, rentalSizesSchema } from './participant.ts';
 import { bookingPaymentKindSchema, bookingTermsSchema, paymentOptionSchema, pricedExtraSchema } from './pricing.ts';
 import { bookingStatusSchema, seatStateSchema, standingSchema } from './status.ts';
 
@@ -42,7 +42,7 @@ export const participantSchema = z.object({
   details: z
     .object({
       certId: idSchema.nullable(),
-      card: z.object({ agency: z.string(), level: z.string(), verifyStatus: z.string() }).nullable(),
+      card: linkedCardSchema.nullable(),
       certConfirmation: z.object({ by: z.string().nullable(), at: instant }).nullable(),
       rentalSizes: rentalSizesSchema,
       extras: z.array(pricedExtraSchema),

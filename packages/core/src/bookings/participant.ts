@@ -37,6 +37,15 @@ export const partySchema = z
   .max(LIMITS.bookingPeople, `A booking holds at most ${LIMITS.bookingPeople} people.`)
   .refine((party) => party.filter((person) => person.isMe).length <= 1, 'You can take only one seat yourself.');
 
+export const linkedCardSchema = z.object({ agency: z.string(), level: z.string(), verifyStatus: z.string() });
+
+/** What a diver's own seat starts from. The highest card comes first. */
+export const seatDefaultsSchema = z.object({
+  cards: z.array(linkedCardSchema.extend({ id: idSchema, tier: z.int().nullable() })),
+  rentalSizes: rentalSizesSchema,
+});
+export type SeatDefaults = z.infer<typeof seatDefaultsSchema>;
+
 export const attendanceSchema = z.enum(['expected', 'checked_in', 'no_show']);
 export type Attendance = z.infer<typeof attendanceSchema>;
 

@@ -89,7 +89,7 @@ function Dates({ offering, slot: chosen }: Choice): ReactNode {
 }
 
 function BookingBar({ offering, slot }: Choice): ReactNode {
-  const { openPath } = useNavigator();
+  const { navigate } = useNavigator();
   return (
     <Row gap="lg">
       <Column grow>
@@ -110,7 +110,7 @@ function BookingBar({ offering, slot }: Choice): ReactNode {
         variant="primary"
         disabled={!slot}
         style={{ minWidth: 132 }}
-        onPress={() => slot && openPath(`/offerings/${offering.id}/book/${slot.id}`)}
+        onPress={() => slot && navigate('Book', { offeringId: offering.id, slotId: slot.id })}
       />
     </Row>
   );

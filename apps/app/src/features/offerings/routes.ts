@@ -12,7 +12,7 @@ declare module '../../navigation/params.ts' {
 export const offeringRoutes = defineRoutes({
   load: () => import('./screens.ts'),
   screens: {
-    Offerings: { path: 'offerings', access: 'anyone' },
+    Offerings: { path: 'offerings', access: 'anyone', parent: 'Bookings' },
     Offering: { path: 'offerings/:id', access: 'anyone', parent: 'Offerings' },
     Shop: { path: 'shops/:id', access: 'anyone' },
   },

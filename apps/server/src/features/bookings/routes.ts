@@ -2,7 +2,7 @@ import {
   bookingFiltersSchema,
   myBookingSchema,
   participantDetailsSchema,
-  rentalSizesSchema,
+  seatDefaultsSchema,
 } from '@scuba-social/core/bookings';
 import { idSchema } from '@scuba-social/core/common';
 import { AppError } from '@scuba-social/core/errors';
@@ -13,6 +13,7 @@ import { answerClaim } from './claims.ts';
 import { listMyBookings } from './lists.ts';
 import { openBooking, recordChange, requireSeats } from './open-booking.ts';
 import { idsOf, isLive, isTheirs } from './read-seats.ts';
+import { readSeatDefaults } from './seat-defaults.ts';
 import { readMyBookings, requireMyBooking } from './views.ts';
 import { changeDetails } from './write-seats.ts';
 
@@ -36,16 +37,9 @@ export function diverRoutes(api: Api, services: Services): void {
   );
 
   api.get(
-    '/bookings/last-details',
-    {
-      summary: 'The card and rental sizes of my latest seat, to start the next booking from',
-      access: signedIn,
-      response: z.object({ certId: idSchema.nullable(), rentalSizes: rentalSizesSchema }),
-    },
-    async ({ viewer }) => {
-      const seats = db.selectFrom('participants').select(['certId', 'rentalSizes']).where('userId', '=', viewer.userId);
-      return (await seats.orderBy('id', 'desc').limit(1).executeTakeFirst()) ?? { certId: null, rentalSizes: {} };
-    },
+    '/bookings/defaults',
+    { summary: 'My cards, and the rental sizes of my latest seat', access: signedIn, response: seatDefaultsSchema },
+    ({ viewer }) => readSeatDefaults(db, viewer.userId),
   );
 
   api.get(

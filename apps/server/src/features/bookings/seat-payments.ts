@@ -1,5 +1,4 @@
 import { type Db, insertMany, type Tx } from '../../infra/index.ts';
-import type { Seat } from './read-seats.ts';
 
 /** The purpose that bookings give their payments. The reference is the booking's id. */
 export const BOOKING_PURPOSE = 'booking';
@@ -11,7 +10,12 @@ export interface SeatPart {
 }
 
 /** Notes which seats a payment is for, with `amounts` in the order of `seats`. */
-export async function planPayment(tx: Tx, paymentId: string, seats: readonly Seat[], amounts: number[]): Promise<void> {
+export async function planPayment(
+  tx: Tx,
+  paymentId: string,
+  seats: readonly { id: string }[],
+  amounts: number[],
+): Promise<void> {
   const parts = seats.map((seat, index) => ({ paymentId, participantId: seat.id, amountMinor: amounts[index] }));
   await insertMany(tx, 'seatPayments', parts).execute();
 }

@@ -13,6 +13,12 @@ export function providerOf(providers: Providers, payment: PaymentRow): PaymentPr
   return requireProvider(provider, 'The service that took this payment');
 }
 
+/** For `catch`: a provider's refusal is an answer, and any other error is none. */
+export function keepRefusal(error: unknown): AppError {
+  if (error instanceof AppError) return error;
+  throw error;
+}
+
 export async function requirePayment(db: Db, paymentId: string): Promise<PaymentRow> {
   const payment = await db.selectFrom('payments').selectAll().where('id', '=', paymentId).executeTakeFirst();
   if (!payment) throw new AppError('not_found');

@@ -4,7 +4,7 @@ import { shareOf } from '@scuba-social/core/money';
 import { type Db, type Outcome, type Services, type Tx, transact } from '../../infra/index.ts';
 import { type Books, postEntry } from '../../ledger/index.ts';
 import { settleRefundJob } from './jobs.ts';
-import { lockPayment, providerOf, requirePayment } from './queries.ts';
+import { keepRefusal, lockPayment, providerOf, requirePayment } from './queries.ts';
 import type { PaymentRow, RefundReason, RefundRow } from './tables.ts';
 
 const keyOf = ({ id, attempt }: RefundRow): string => `${id}:${attempt}`;
@@ -78,11 +78,8 @@ async function askProvider({ db, providers }: Services, payment: PaymentRow, ref
       currency: payment.currency,
       fromPayoutAccount: payment.payoutAccountId !== null,
     })
-    .catch((error: unknown) => {
-      if (error instanceof AppError) return null;
-      throw error;
-    });
-  if (!created) return { status: 'failed' };
+    .catch(keepRefusal);
+  if (created instanceof AppError) return { status: 'failed' };
   await db
     .updateTable('refunds')
     .set(created)

@@ -1,10 +1,10 @@
 import { AppError } from '@scuba-social/core/errors';
 import { type Outcome, type PaymentProvider, type Services, type Tx, transact } from '../../infra/index.ts';
 import { postEntry } from '../../ledger/index.ts';
-import { lockPayment, providerOf, requirePayment } from './queries.ts';
+import { keepRefusal, lockPayment, providerOf, requirePayment } from './queries.ts';
 import type { PaymentRow } from './tables.ts';
 
-/** A success is final. A failure is not: money that arrives after we gave up on it is still recorded. */
+/** A success is final. A failure is not: if the money arrives after all, it is recorded. */
 function changes(payment: PaymentRow, { status }: Outcome): boolean {
   return status !== 'processing' && status !== payment.status && payment.status !== 'succeeded';
 }
@@ -35,32 +35,25 @@ export async function recordOutcome(
 }
 
 /** The request is made from the row alone, so any server can repeat it, and the provider sees one payment. */
-async function submit({ db }: Services, provider: PaymentProvider, payment: PaymentRow): Promise<Outcome> {
+async function submit({ db }: Services, provider: PaymentProvider, payment: PaymentRow): Promise<string> {
   const { id: paymentId, amountMinor, currency, description, payoutAccountId, feeMinor, createdAt } = payment;
-  try {
-    const created = await provider.createPayment({
-      ...{ paymentId, amountMinor, currency, description, payoutAccountId, feeMinor, createdAt },
-      returnUrl: payment.returnUrl ?? '',
-      testCardLast4: payment.testCardLast4 ?? undefined,
-    });
-    await db.updateTable('payments').set(created).where('id', '=', paymentId).execute();
-    return { status: 'processing' };
-  } catch (error) {
-    if (error instanceof AppError) return { status: 'failed', failure: error.message };
-    throw error;
-  }
+  const created = await provider.createPayment({
+    ...{ paymentId, amountMinor, currency, description, payoutAccountId, feeMinor, createdAt },
+    returnUrl: payment.returnUrl ?? '',
+    testCardLast4: payment.testCardLast4 ?? undefined,
+  });
+  await db.updateTable('payments').set(created).where('id', '=', paymentId).execute();
+  return created.providerRef;
 }
 
+/** Only the provider ends a payment. One whose first request went unanswered may exist there, so it is sent again. */
 async function askProvider(services: Services, payment: PaymentRow): Promise<Outcome> {
   const provider = providerOf(services.providers, payment);
-  const isOverdue = payment.expiresAt <= services.clock.now();
-  if (payment.providerRef) {
-    if (isOverdue && payment.status === 'processing') await provider.cancelPayment(payment.providerRef);
-    return provider.getStatus(payment.providerRef);
-  }
-  if (!isOverdue && payment.status === 'processing') return submit(services, provider, payment);
-  // Nobody was ever given this checkout's address, so nobody can pay it.
-  return { status: 'failed', failure: 'The payment service did not answer. Nothing was charged.' };
+  const providerRef = payment.providerRef ?? (await submit(services, provider, payment).catch(keepRefusal));
+  if (providerRef instanceof AppError) return { status: 'failed', failure: providerRef.message };
+  if (payment.expiresAt <= services.clock.now()) await provider.cancelPayment(providerRef);
+  else if (!payment.providerRef) return { status: 'processing' };
+  return provider.getStatus(providerRef);
 }
 
 /**
@@ -69,7 +62,7 @@ async function askProvider(services: Services, payment: PaymentRow): Promise<Out
  */
 export async function settlePayment(services: Services, paymentId: string): Promise<void> {
   const payment = await requirePayment(services.db, paymentId);
-  if (payment.status === 'succeeded') return;
+  if (payment.status === 'succeeded' || (payment.status === 'failed' && !payment.providerRef)) return;
   const outcome = await askProvider(services, payment);
   if (changes(payment, outcome)) await transact(services.db, (tx) => recordOutcome(tx, services, payment, outcome));
 }

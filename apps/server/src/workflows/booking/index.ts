@@ -1,4 +1,5 @@
 import type { Feature } from '../../feature.ts';
+import { noticeListeners } from './notices.ts';
 import { cancellationRoutes, checkoutRoutes, groupRoutes } from './routes.ts';
 import { settlementListeners } from './settle.ts';
 
@@ -16,3 +17,5 @@ export const bookingWorkflows: Feature = {
   },
   listeners: settlementListeners,
 };
+
+export const bookingNotices: Feature = { listeners: noticeListeners };

@@ -77,7 +77,7 @@ async function startPayment(
   const { charge, payoutAccountId } = await chargeFor(tx, booking, { ...due, payerId: userId });
   if (!payoutAccountId) throw new AppError('conflict', 'This operator cannot take card payments at the moment.');
   const expiresAt = (await readSeats(tx, [bookingId])).find((seat) => seat.id === held[0]?.id)?.heldUntil ?? undefined;
-  const checkout = { payoutAccountId, expiresAt, testCardLast4, returnPath: `/bookings/${bookingId}` };
+  const checkout = { payoutAccountId, expiresAt, testCardLast4, returnPath: `/bookings/${bookingId}/confirmation` };
   const payment = await openCardPayment(tx, services, { ...charge, ...checkout });
   await planPayment(tx, payment.id, seats, amountsDue(kind, seats, booking.terms.depositPct));
   await recordChange(tx, services, booking);

@@ -2,11 +2,11 @@ import { TEST_PAYMENTS_NOTICE } from '@scuba-social/core/money';
 import type { Operator, PayoutStatus } from '@scuba-social/core/operators';
 import { COUNTRY_NAMES } from '@scuba-social/core/sites';
 import { useMutation } from '@tanstack/react-query';
-import { openBrowserAsync } from 'expo-web-browser';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { $api, api, dataOf } from '../../../api/index.ts';
 import { useParams } from '../../../navigation/index.ts';
+import { openHostedPage } from '../../../platform/hosted-page/index.ts';
 import { Badge, Banner, Button, errorMessage, ListGroup, ListRow, Screen, Text, type Tone } from '../../../ui/index.ts';
 import { useRefreshShop } from '../queries.ts';
 import { ShopGate } from '../shop-gate.tsx';
@@ -40,9 +40,10 @@ function PayoutAccount({ shop }: { shop: Operator }): ReactNode {
   const setUp = useMutation({
     async mutationFn() {
       const { onboardingUrl } = await ask();
-      // A browser would block a new window this long after the press.
-      if (onboardingUrl && Platform.OS === 'web') window.location.assign(onboardingUrl);
-      else if (onboardingUrl) await openBrowserAsync(onboardingUrl).then(ask);
+      if (!onboardingUrl) return;
+      await openHostedPage(onboardingUrl);
+      // A phone's browser sheet has closed by now, while a web page is only starting to leave.
+      if (Platform.OS !== 'web') await ask();
     },
     onSettled: () => refresh(),
   });

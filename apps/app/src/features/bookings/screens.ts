@@ -1,0 +1,9 @@
+export { BookScreen } from './checkout/book-screen.tsx';
+export { BookingConfirmationScreen } from './checkout/confirmation-screen.tsx';
+export { JoinGroupScreen } from './checkout/join-screen.tsx';
+export { PayScreen } from './checkout/pay-screen.tsx';
+export { ManagedBookingScreen } from './manager/managed-booking-screen.tsx';
+export { BookingManagerScreen } from './manager/manager-screen.tsx';
+export { BookingScreen } from './mine/booking-screen.tsx';
+export { BookingsScreen } from './mine/bookings-screen.tsx';
+export { ReceiptScreen } from './mine/receipt-screen.tsx';

@@ -1,0 +1,1 @@
+export { openHostedPage } from './open';
