@@ -1,0 +1,39 @@
+import type { Comment, CommentParentRef } from '@scuba-social/core/comments';
+import { type AliasableExpression, type Expression, type SqlBool, sql } from 'kysely';
+import { type Viewer, visibleTo } from '../../access/index.ts';
+import { type Db, fetchPage, type Page, type PageQuery } from '../../infra/index.ts';
+
+const byVisibleAuthor = (viewer: Viewer): Expression<SqlBool> =>
+  visibleTo(viewer, { ownerId: sql.ref('comments.authorId'), visibility: sql.lit('community') });
+
+/** The number of comments that the viewer would find there, as a column of the parent's own query. */
+export function commentCountOf(viewer: Viewer, parentId: Expression<unknown>): AliasableExpression<number> {
+  return sql`(select count(*) from comments
+    where comments.parent_id = ${parentId} and not comments.hidden and ${byVisibleAuthor(viewer)})`;
+}
+
+export async function listComments(
+  db: Db,
+  viewer: Viewer,
+  { parentType, parentId }: CommentParentRef,
+  page: PageQuery,
+): Promise<Page<Comment>> {
+  const query = db
+    .selectFrom('comments')
+    .innerJoin('users', 'users.id', 'comments.authorId')
+    .selectAll('comments')
+    .select(['users.displayName as authorName', 'users.avatarPhotoId as authorAvatarId'])
+    .where('parentType', '=', parentType)
+    .where('parentId', '=', parentId)
+    .where((eb) => eb.or([eb('comments.hidden', '=', false), eb('authorId', '=', viewer.userId)]))
+    .where(byVisibleAuthor(viewer));
+  const { items, nextCursor } = await fetchPage(query, 'comments.id', page);
+  return {
+    nextCursor,
+    items: items.map(({ parentOwnerId, createdAt, ...comment }) => ({
+      ...comment,
+      mayDelete: [comment.authorId, parentOwnerId].includes(viewer.userId),
+      createdAt: createdAt.toISOString(),
+    })),
+  };
+}
