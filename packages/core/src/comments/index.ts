@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, textSchema } from '../common/index.ts';
+import { personSchema } from '../people/index.ts';
 
 /** Its hints carry the parent's id. */
 export const COMMENTS_TOPIC = 'comments';
@@ -14,8 +15,7 @@ export const commentSchema = z.object({
   id: idSchema,
   ...commentParentSchema.shape,
   authorId: idSchema,
-  authorName: z.string(),
-  authorAvatarId: z.string().nullable(),
+  author: personSchema,
   text: z.string(),
   hidden: z.boolean().describe('By a moderator. Only its author still sees it.'),
   mayDelete: z.boolean().describe('You wrote it, or what it is under'),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../common/index.ts';
+import { personSchema } from '../people/index.ts';
 import { KIND_NAMES } from './kinds.ts';
 
 export const NOTIFICATIONS_TOPIC = 'notifications';
@@ -10,7 +11,7 @@ export const notificationSchema = z.object({
   id: idSchema,
   kind: notificationKindSchema,
   refId: z.string().nullable().describe('The record that it is about'),
-  actor: z.object({ id: idSchema, displayName: z.string(), avatarPhotoId: z.string().nullable() }).nullable(),
+  actor: personSchema.nullable(),
   title: z.string(),
   body: z.string(),
   path: z.string().describe('The screen that a tap opens'),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, latSchema, lngSchema, textSchema, tokenSchema } from '../common/index.ts';
+import { personSchema } from '../people/index.ts';
 import { type Readings, readingsSchema } from '../sites/conditions.ts';
 
 export const REPORTS_TOPIC = 'reports';
@@ -42,8 +43,7 @@ export type ReportInput = z.output<typeof reportInputSchema>;
 export const reportSchema = z.object({
   id: idSchema,
   authorId: idSchema,
-  authorName: z.string(),
-  authorAvatarId: z.string().nullable(),
+  author: personSchema,
   type: reportTypeSchema,
   severity: severitySchema,
   siteId: idSchema.nullable(),

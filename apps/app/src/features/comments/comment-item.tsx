@@ -2,9 +2,8 @@ import type { Comment } from '@scuba-social/core/comments';
 import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { api, mediaSource } from '../../api/index.ts';
+import { api } from '../../api/index.ts';
 import {
-  Avatar,
   Badge,
   Column,
   confirm,
@@ -12,10 +11,13 @@ import {
   formatAge,
   Menu,
   type MenuItem,
-  Row,
+  space,
   Text,
   toast,
 } from '../../ui/index.ts';
+import { PersonRow } from '../people/index.ts';
+
+const AVATAR_SIZE = 32;
 
 interface CommentItemProps {
   comment: Comment;
@@ -23,7 +25,7 @@ interface CommentItemProps {
 }
 
 export function CommentItem({ comment, onDeleted }: CommentItemProps): ReactNode {
-  const { id, authorId, authorName, authorAvatarId, text, hidden, mayDelete, createdAt } = comment;
+  const { id, author, text, hidden, mayDelete, createdAt } = comment;
   const deletion = useMutation({
     mutationFn: () => api.DELETE('/api/comments/{id}', { params: { path: { id } } }).then(onDeleted),
     onError: (error) => toast(errorMessage(error), { tone: 'danger' }),
@@ -36,19 +38,14 @@ export function CommentItem({ comment, onDeleted }: CommentItemProps): ReactNode
   const actions: MenuItem[] = [];
   if (mayDelete) actions.push({ label: 'Delete comment', icon: Trash, destructive: true, onPress: remove });
   return (
-    <Row role="article" gap="md" align="flex-start">
-      <Avatar name={authorName} source={authorAvatarId && mediaSource(authorId, authorAvatarId)} size={36} />
-      <Column grow>
-        <Row gap="sm" align="baseline" wrap>
-          <Text variant="label">{authorName}</Text>
-          <Text variant="caption" color="muted">
-            {formatAge(createdAt)}
-          </Text>
-        </Row>
+    <Column role="article">
+      <PersonRow person={author} detail={formatAge(createdAt)} avatarSize={AVATAR_SIZE}>
+        {actions.length > 0 && <Menu label={`Comment by ${author.displayName}`} items={actions} />}
+      </PersonRow>
+      <Column gap="xs" style={{ paddingLeft: AVATAR_SIZE + space.md }}>
         <Text selectable>{text}</Text>
         {hidden && <Badge label="Hidden by a moderator" tone="warning" />}
       </Column>
-      {actions.length > 0 && <Menu label={`Comment by ${authorName}`} items={actions} />}
-    </Row>
+    </Column>
   );
 }

@@ -1,4 +1,5 @@
 import { COMMENTS_TOPIC, type Comment, type CommentParentRef } from '@scuba-social/core/comments';
+import { PEOPLE_TOPIC } from '@scuba-social/core/people';
 import { type InfiniteData, type UseInfiniteQueryResult, useInfiniteQuery } from '@tanstack/react-query';
 import { useLiveHint } from '../../account/index.ts';
 import { api, dataOf } from '../../api/index.ts';
@@ -12,8 +13,8 @@ export function useComments(parent: CommentParentRef): UseInfiniteQueryResult<In
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     staleTime: 0,
-    // No topic: it is fetched again when the socket reopens, and below for hints that name this parent.
-    meta: { live: [] },
+    // Hints about comments are taken below, so that only those for this parent cause a fetch.
+    meta: { live: [PEOPLE_TOPIC] },
   });
   useLiveHint(COMMENTS_TOPIC, ({ id }) => {
     if (id === parent.parentId) void query.refetch();

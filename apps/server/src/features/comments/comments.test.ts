@@ -29,8 +29,8 @@ test('tells the owner of a comment, and earlier commenters of the reply', async 
   await ana.post(path, { text: 'At 18 m' });
 
   expect((await cleo.get(path)).items).toMatchObject([
-    { authorName: 'Ana', text: 'At 18 m', mayDelete: false },
-    { authorName: 'Ben', text: 'How deep?' },
+    { author: { displayName: 'Ana' }, text: 'At 18 m', mayDelete: false },
+    { author: { displayName: 'Ben' }, text: 'How deep?' },
   ]);
   expect(await countFor(cleo)).toBe(2);
   expect(await inbox(ana)).toMatchObject([{ title: 'Ben commented on your report', path: `/reports/${id}` }]);

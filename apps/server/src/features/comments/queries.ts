@@ -1,10 +1,10 @@
 import type { Comment, CommentParentRef } from '@scuba-social/core/comments';
 import { type AliasableExpression, type Expression, type SqlBool, sql } from 'kysely';
-import { type Viewer, visibleTo } from '../../access/index.ts';
+import { seesPerson, type Viewer } from '../../access/index.ts';
 import { type Db, fetchPage, type Page, type PageQuery } from '../../infra/index.ts';
+import { personOf } from '../people/index.ts';
 
-const byVisibleAuthor = (viewer: Viewer): Expression<SqlBool> =>
-  visibleTo(viewer, { ownerId: sql.ref('comments.authorId'), visibility: sql.lit('community') });
+const byVisibleAuthor = (viewer: Viewer): Expression<SqlBool> => seesPerson(viewer, sql.ref('comments.authorId'));
 
 /** The number of comments that the viewer would find there, as a column of the parent's own query. */
 export function commentCountOf(viewer: Viewer, parentId: Expression<unknown>): AliasableExpression<number> {
@@ -20,9 +20,8 @@ export async function listComments(
 ): Promise<Page<Comment>> {
   const query = db
     .selectFrom('comments')
-    .innerJoin('users', 'users.id', 'comments.authorId')
     .selectAll('comments')
-    .select(['users.displayName as authorName', 'users.avatarPhotoId as authorAvatarId'])
+    .select(personOf(sql.ref('comments.authorId')).as('author'))
     .where('parentType', '=', parentType)
     .where('parentId', '=', parentId)
     .where((eb) => eb.or([eb('comments.hidden', '=', false), eb('authorId', '=', viewer.userId)]))

@@ -1,7 +1,7 @@
 import { commentInputSchema, commentParentSchema, commentSchema } from '@scuba-social/core/comments';
 import { idSchema } from '@scuba-social/core/common';
 import { z } from 'zod';
-import { type Api, signedIn } from '../../access/index.ts';
+import { type Api, notSuspended, signedIn } from '../../access/index.ts';
 import { HOUR_S, pageQuerySchema, pageSchema, type RateLimit, type Services } from '../../infra/index.ts';
 import { type CommentParent, requireParent } from './parent.ts';
 import { listComments } from './queries.ts';
@@ -36,7 +36,7 @@ export function addCommentRoutes(api: Api, services: Services, parents: CommentP
     PATH,
     {
       summary: 'Add a comment',
-      access: signedIn,
+      access: notSuspended,
       params: commentParentSchema,
       body: commentInputSchema,
       response: z.object({ id: idSchema }),

@@ -3,6 +3,7 @@ import { newId } from '@scuba-social/core/common';
 import { AppError } from '@scuba-social/core/errors';
 import type { Viewer } from '../../access/index.ts';
 import { type Services, type Tx, transact } from '../../infra/index.ts';
+import { requirePerson } from '../people/index.ts';
 import { type CommentParent, type ParentFacts, parentKind, requireParent } from './parent.ts';
 
 type NewComment = CommentParentRef & { id: string; authorId: string; text: string };
@@ -15,11 +16,7 @@ async function hintReaders(tx: Tx, { live }: Services, parents: CommentParent[],
 /** The parent's owner hears of every comment, and those who have commented hear of the owner's replies. */
 async function announce(tx: Tx, { events }: Services, comment: NewComment, parent: ParentFacts): Promise<void> {
   const { id, parentType, parentId, authorId, text } = comment;
-  const { displayName } = await tx
-    .selectFrom('users')
-    .select('displayName')
-    .where('id', '=', authorId)
-    .executeTakeFirstOrThrow();
+  const { displayName } = await requirePerson(tx, { userId: authorId }, authorId);
   const news = { kind: 'comment', actorId: authorId, body: text, path: parent.path, about: [id, parentId] } as const;
   if (authorId !== parent.ownerId) {
     const title = `${displayName} commented on your ${parentType}`;

@@ -11,6 +11,7 @@ import {
   type PageQuery,
   secondsFromNow,
 } from '../../infra/index.ts';
+import { personOf } from '../people/index.ts';
 
 const KEPT_DAYS = 180;
 
@@ -34,27 +35,14 @@ export function hintInboxes(db: Db, live: Live, rows: { userId: string }[]): voi
 export async function listInbox(db: Db, userId: string, page: PageQuery): Promise<Page<InboxEntry>> {
   const query = db
     .selectFrom('notifications')
-    .leftJoin('users', 'users.id', 'notifications.actorId')
     .selectAll('notifications')
-    .select(['users.displayName', 'users.avatarPhotoId'])
+    .select(personOf(sql.ref('notifications.actorId')).as('actor'))
     .where('notifications.userId', '=', userId)
     .where(mayBeShown('notifications'));
   const { items, nextCursor } = await fetchPage(query, 'notifications.id', page);
   return {
     nextCursor,
-    items: items.map(
-      ({ id, kind, about, actorId, displayName, avatarPhotoId, title, body, path, read, createdAt }) => ({
-        id,
-        kind,
-        refId: about[0] ?? null,
-        actor: actorId !== null && displayName !== null ? { id: actorId, displayName, avatarPhotoId } : null,
-        title,
-        body,
-        path,
-        read,
-        createdAt: createdAt.toISOString(),
-      }),
-    ),
+    items: items.map((row) => ({ ...row, refId: row.about[0] ?? null, createdAt: row.createdAt.toISOString() })),
   };
 }
 

@@ -3,7 +3,7 @@ import { AppError } from '@scuba-social/core/errors';
 import { DANGER_SHOWN_DAYS, isVerified, type Report, reportTypeSchema } from '@scuba-social/core/reports';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import { z } from 'zod';
-import { type Viewer, visibleTo } from '../../access/index.ts';
+import { seesPerson, type Viewer } from '../../access/index.ts';
 import {
   type Clock,
   DAY_S,
@@ -16,17 +16,15 @@ import {
 } from '../../infra/index.ts';
 import type { PhotoParent, PhotoRef } from '../../media/index.ts';
 import { type CommentParent, commentCountOf } from '../comments/index.ts';
+import { personOf } from '../people/index.ts';
 import { isNear } from './near.ts';
 
 export const reportPath = (id: string): string => `/reports/${id}`;
 export const reportGone = (): AppError => new AppError('not_found', 'This report is no longer there.');
 
-const shows = (viewer: Viewer | null, userColumn: string): Expression<SqlBool> =>
-  visibleTo(viewer, { ownerId: sql.ref(userColumn), visibility: sql.lit('public') });
-
 export function readableBy(viewer: Viewer | null): Expression<SqlBool> {
   return sql`(not reports.hidden or reports.author_id = ${viewer?.userId ?? null})
-    and ${shows(viewer, 'reports.authorId')}`;
+    and ${seesPerson(viewer, sql.ref('reports.authorId'))}`;
 }
 
 async function fetchReports(
@@ -36,19 +34,17 @@ async function fetchReports(
   page: PageQuery,
 ): Promise<Page<Report>> {
   const verifications = sql`from report_verifications verification where verification.report_id = reports.id`;
+  const seenVerifier = seesPerson(viewer, sql.ref('verification.userId'));
   // Subqueries and no joins, so that they run only for the rows of the page.
   const query = db
     .selectFrom('reports')
     .selectAll('reports')
     .select([
-      sql<string>`(select display_name from users where users.id = reports.author_id)`.as('authorName'),
-      sql<string | null>`(select avatar_photo_id from users where users.id = reports.author_id)`.as('authorAvatarId'),
+      personOf(sql.ref('reports.authorId')).as('author'),
       sql<string | null>`(select name from sites where sites.id = reports.site_id)`.as('siteName'),
       // The count names nobody, so a report is verified for everyone or for no one.
       sql<number>`(select count(*) ${verifications})`.as('verifyCount'),
-      sql<string[]>`array(select user_id::text ${verifications} and ${shows(viewer, 'verification.userId')})`.as(
-        'verifierIds',
-      ),
+      sql<string[]>`array(select user_id::text ${verifications} and ${seenVerifier})`.as('verifierIds'),
       commentCountOf(viewer, sql.ref('reports.id')).as('commentCount'),
     ])
     .where((eb) => eb.and([readableBy(viewer), ...conditions]));

@@ -1,7 +1,7 @@
 import { idSchema } from '@scuba-social/core/common';
 import { reportInputSchema, reportSchema } from '@scuba-social/core/reports';
 import { z } from 'zod';
-import { type Api, signedIn } from '../../access/index.ts';
+import { type Api, notSuspended, signedIn } from '../../access/index.ts';
 import { HOUR_S, pageSchema, type RateLimit, type Services } from '../../infra/index.ts';
 import { reportSearchSchema, reportsAtSite, requireReport, searchReports } from './queries.ts';
 import { deleteReport, editReport, fileReport, setResolved } from './service.ts';
@@ -18,6 +18,7 @@ export function routes(api: Api, services: Services): void {
   const { db, clock, limiter } = services;
   const byId = { access: signedIn, params: z.object({ id: idSchema }) };
   const oneReport = { ...byId, response: reportSchema };
+  const change = { ...oneReport, access: notSuspended };
 
   api.get(
     '/reports',
@@ -42,7 +43,7 @@ export function routes(api: Api, services: Services): void {
 
   api.post(
     '/reports',
-    { summary: 'File a report', access: signedIn, body: reportInputSchema, response: reportSchema },
+    { summary: 'File a report', access: notSuspended, body: reportInputSchema, response: reportSchema },
     async ({ viewer, body }) => {
       await limiter.consume(REPORTS_PER_USER, viewer.userId);
       return requireReport(db, viewer, await fileReport(services, viewer, body));
@@ -55,7 +56,7 @@ export function routes(api: Api, services: Services): void {
 
   api.put(
     '/reports/:id',
-    { summary: 'Edit your report', ...oneReport, body: reportInputSchema },
+    { summary: 'Edit your report', ...change, body: reportInputSchema },
     async ({ viewer, params, body }) => {
       await editReport(services, viewer, params.id, body);
       return requireReport(db, viewer, params.id);
@@ -68,7 +69,7 @@ export function routes(api: Api, services: Services): void {
 
   api.put(
     '/reports/:id/resolved',
-    { summary: 'Mark your report resolved, or reopen it', ...oneReport, body: z.object({ resolved: z.boolean() }) },
+    { summary: 'Mark your report resolved, or reopen it', ...change, body: z.object({ resolved: z.boolean() }) },
     async ({ viewer, params, body }) => {
       await setResolved(services, viewer, params.id, body.resolved);
       return requireReport(db, viewer, params.id);
@@ -77,7 +78,7 @@ export function routes(api: Api, services: Services): void {
 
   api.put(
     '/reports/:id/verification',
-    { summary: 'Verify a report', ...oneReport, query: z.object({ revision: z.coerce.number().int().optional() }) },
+    { summary: 'Verify a report', ...change, query: z.object({ revision: z.coerce.number().int().optional() }) },
     async ({ viewer, params, query }) => {
       await verifyReport(services, viewer, params.id, query.revision);
       return requireReport(db, viewer, params.id);
