@@ -2,6 +2,7 @@ import type { Feature } from './feature.ts';
 import { accounts } from './features/accounts/index.ts';
 import { bookings } from './features/bookings/index.ts';
 import { certifications } from './features/certifications/index.ts';
+import { commentsOn } from './features/comments/index.ts';
 import { logbook } from './features/logbook/index.ts';
 import { notifications } from './features/notifications/index.ts';
 import { offeringReviews, offerings } from './features/offerings/index.ts';
@@ -9,6 +10,7 @@ import { operators } from './features/operators/index.ts';
 import { payments } from './features/payments/index.ts';
 import { people } from './features/people/index.ts';
 import { places } from './features/places/index.ts';
+import { reportComments, reports } from './features/reports/index.ts';
 import { reviewsOf } from './features/reviews/index.ts';
 import { siteReviews, sites } from './features/sites/index.ts';
 import { telemetry } from './features/telemetry/index.ts';
@@ -23,6 +25,8 @@ export const features: Feature[] = [
   logbook,
   reviewsOf([siteReviews, offeringReviews]),
   sites,
+  reports,
+  commentsOn([reportComments]),
   payments,
   operators,
   offerings,
