@@ -142,6 +142,23 @@ test('dives get their site from the guide, by position or by name, and appear on
   await screenshots(page, 'dive-map');
 });
 
+test('Back from a site returns to the same place in the list', async ({ page }) => {
+  await page.goto('/sites?q=indonesia');
+  const site = found(page).getByRole('link', { name: /^Manta Sandy/ });
+  await found(page).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 200);
+    await expect(site).toBeAttached({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+
+  await site.scrollIntoViewIfNeeded();
+  await site.click();
+  await expect(page.getByRole('heading', { name: 'Marine life' })).toBeVisible();
+  await page.goBack();
+
+  await expect(site).toBeInViewport();
+});
+
 test.describe('with map tiles that fail', () => {
   test.use({ serverEnv: { MAP_STYLE_URL: 'http://127.0.0.1/tiles/style.json' }, serviceWorkers: 'block' });
 

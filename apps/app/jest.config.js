@@ -11,6 +11,8 @@ const TRANSFORMED = [
   'gifted-charts-core',
   'image-dimensions',
   'nanoid',
+  'supercluster',
+  'kdbush',
   'uuid',
   '@exodus',
   'saxen',
