@@ -1,4 +1,4 @@
-import type { Api } from './access/index.ts';
+import type { Api, Flaggable, ModeratorQueues, PersonalData } from './access/index.ts';
 import type { Listeners, Migrations, Services, Worker } from './infra/index.ts';
 import type { PhotoParent } from './media/photo-parent.ts';
 
@@ -12,6 +12,9 @@ export interface Feature {
   workers?(services: Services): Worker[];
   listeners?(services: Services): Listeners;
   photoParents?: PhotoParent[];
+  flaggables?: Flaggable[];
+  moderatorQueues?: ModeratorQueues;
+  personalData?: PersonalData;
   /** Names of switches that `FLAGS_OFF` can turn off. */
   flags?: string[];
 }

@@ -4,6 +4,7 @@ import { bookings } from './features/bookings/index.ts';
 import { certifications } from './features/certifications/index.ts';
 import { commentsOn } from './features/comments/index.ts';
 import { logbook } from './features/logbook/index.ts';
+import { messages } from './features/messages/index.ts';
 import { notifications } from './features/notifications/index.ts';
 import { offeringReviews, offerings } from './features/offerings/index.ts';
 import { operators } from './features/operators/index.ts';
@@ -33,6 +34,7 @@ export const features: Feature[] = [
   certifications,
   bookings,
   bookingWorkflows,
+  messages,
   bookingNotices,
   telemetry,
 ];
