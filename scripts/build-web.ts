@@ -1,16 +1,17 @@
-import { copyFile, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { copyFile, cp, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
-import { APP_FOLDER, runExpo } from './support/expo.ts';
+import { ASSETS, bundleWeb } from './bundle-web.ts';
+import { APP_FOLDER } from './support/expo.ts';
 import { ROOT } from './support/install.js';
 
 type SideFile = { bundle: string } | { copy: string };
 
 /**
- * Workers and WebAssembly, which Metro cannot bundle. Each is served at `/dist/NAME`, and is either bundled as a module
+ * Workers and WebAssembly, which are loaded by address. Each is served at `/dist/NAME`, and is either bundled as a module
  * or copied from a path under the repository's root.
  */
 const SIDE_FILES: Record<string, SideFile> = {
@@ -42,9 +43,8 @@ async function writeServiceWorker(folder: string): Promise<void> {
     swDest: join(folder, 'sw.js'),
     globDirectory: folder,
     globPatterns: ['**/*'],
-    globIgnores: ['metadata.json'],
     maximumFileSizeToCacheInBytes: MAX_CACHED_FILE_BYTES,
-    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+    dontCacheBustURLsMatching: new RegExp(`^${ASSETS}/`),
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(api|media)\//],
     clientsClaim: true,
@@ -72,7 +72,11 @@ export async function buildWeb(): Promise<void> {
   const target = join(ROOT, 'dist/web');
   const draft = join(APP_FOLDER, 'dist/web');
   await buildSideFiles();
-  await runExpo(['export', '--platform', 'web', '--output-dir', draft]);
+  await rm(draft, { recursive: true, force: true });
+  await cp(join(APP_FOLDER, 'public'), draft, { recursive: true });
+  const tags = await bundleWeb(draft);
+  const page = join(draft, 'index.html');
+  await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${tags}\n</head>`));
   await writeServiceWorker(draft);
   await precompress(draft);
   await rm(target, { recursive: true, force: true });

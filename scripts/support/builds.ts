@@ -14,8 +14,8 @@ const TARGETS = {
     build: async (): Promise<void> => (await import('../build-cli.ts')).buildCli(outputFolder('cli')),
   },
   web: {
-    title: 'the web app (a few minutes the first time)',
-    inputs: ['apps/app', 'scripts/build-web.ts', 'scripts/support/expo.ts'],
+    title: 'the web app',
+    inputs: ['apps/app', 'scripts/build-web.ts', 'scripts/bundle-web.ts'],
     build: async (): Promise<void> => void (await (await import('../build-web.ts')).buildWeb()),
   },
 };

@@ -1,5 +1,5 @@
 import { mePatchSchema, newSessionSchema } from '@scuba-social/core/accounts';
-import { z } from 'zod';
+import * as z from 'zod';
 import { secureStorage } from '../platform/secure-storage/index.ts';
 
 const KEY = 'scuba.session';

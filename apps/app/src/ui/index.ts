@@ -10,7 +10,17 @@ export type { ChartPoint } from './charts/chart-props.ts';
 export { BarChart, LineChart } from './charts/charts.tsx';
 export { counted } from './counts.ts';
 export { type DateStyle, formatAge, formatInstant, formatWallClock, wallClockOf } from './dates.ts';
-export * from './forms/bound-fields.tsx';
+export {
+  FormCheckboxRow,
+  FormChipGroup,
+  FormDateField,
+  FormNumberField,
+  FormSegmentedControl,
+  FormSelect,
+  FormSwitchRow,
+  FormTextField,
+  FormTimeField,
+} from './forms/bound-fields.tsx';
 export { ChipGroup, type Option, RadioList, SegmentedControl } from './forms/choices.tsx';
 export { DateField, TimeField } from './forms/clock-fields.tsx';
 export { Field, FieldNote, type FieldProps } from './forms/field.tsx';

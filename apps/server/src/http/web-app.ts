@@ -7,8 +7,8 @@ import type { FastifyInstance } from 'fastify';
 import { anyone } from '../access/index.ts';
 import { StartupError } from '../infra/index.ts';
 
-/** Metro puts a hash of the content in the name of each bundle and asset. */
-const HASHED = /[.-][0-9a-f]{32}[.@]/;
+/** The build puts a hash of the content in the name of each file here. */
+const HASHED = /^assets\//;
 /** An unknown API route, or a path that leaves the folder. */
 const NOT_OURS = /^(api|media)(\/|$)|(^|\/)\.\.(\/|$)|^\/|[\0\\]/;
 /** A missing file must not be answered with the app's page. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const PASSWORD_LENGTH = { min: 8, max: 128 } as const;
 const EMAIL_LENGTH = 254;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { positionSchema } from '../common/index.ts';
 
 export const MIN_PLACE_QUERY = 2;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, LIMITS, textSchema } from '../common/index.ts';
 import { paymentSchema, refundSchema, testCardLast4Schema } from '../money/index.ts';
 import { attendanceSchema, certStatusSchema, linkedCardSchema, partySchema, rentalSizesSchema } from './participant.ts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, LIMITS, nameSchema, textSchema } from '../common/index.ts';
 
 export const RENTAL_GEAR = ['bcd', 'wetsuit', 'fins'] as const;

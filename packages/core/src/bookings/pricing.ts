@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { AppError } from '../errors/index.ts';
 import { percentOf, splitAmount, sumMinor } from '../money/index.ts';
 import { offeringKindSchema } from '../offerings/offering.ts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { sumMinor } from '../money/index.ts';
 import type { Attendance } from './participant.ts';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** What agencies' levels have in common, from the lowest. A tier is an index into this list. */
 export const TIERS = [

@@ -1,6 +1,6 @@
 import { nanoid } from 'nanoid';
 import { v7 } from 'uuid';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Ids of records. Those made by one process sort in the order they were made, so they serve as page cursors. */
 export const newId = (): string => v7();

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { LIMITS } from './limits.ts';
 
 /** PostgreSQL stores neither NUL nor half of a surrogate pair. */

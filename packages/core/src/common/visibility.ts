@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** From the narrowest audience to the widest. */
 export const VISIBILITIES = ['private', 'friends', 'community', 'public'] as const;

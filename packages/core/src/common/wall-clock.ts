@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** What a clock on the wall showed, `YYYY-MM-DDTHH:MM:SS`. It is no instant: never hand it to `new Date`. */
 export type WallClock = string;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Every failure that the API reports, with its HTTP status and the wording used when the thrower gives none. */
 export const ERRORS = {

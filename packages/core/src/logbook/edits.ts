@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { z } from 'zod';
+import * as z from 'zod';
 import { narrowerVisibility } from '../common/index.ts';
 import {
   buddySchema,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema } from '../common/index.ts';
 import { unitsSchema } from '../units/index.ts';
 import { diveSchema } from './dive.ts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const photoSizeSchema = z.enum(['small', 'medium', 'full']);
 export type PhotoSize = z.infer<typeof photoSizeSchema>;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Large enough for a liveaboard priced in rupiah, and small enough that any sum we make stays exact. */
 export const MAX_AMOUNT_MINOR = 100_000_000_000;

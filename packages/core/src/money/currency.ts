@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** An ISO 4217 code, in capitals. */
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/, 'Choose a currency.');

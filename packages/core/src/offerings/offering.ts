@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { cancellationPolicySchema } from '../bookings/cancellation-policy.ts';
 import { tierSchema } from '../certifications/tiers.ts';
 import { idSchema, textSchema, tokenSchema } from '../common/index.ts';

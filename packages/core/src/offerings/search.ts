@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, nameSchema } from '../common/index.ts';
 import { offeringKindSchema } from './offering.ts';
 import { daySchema } from './slot.ts';

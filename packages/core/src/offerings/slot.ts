@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, wallClockSchema } from '../common/index.ts';
 import { offeringKindSchema } from './offering.ts';
 import { daysBetween } from './schedule.ts';

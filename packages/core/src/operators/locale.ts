@@ -1,5 +1,5 @@
 import currencyNumbers from 'countries-list/minimal/currencies.numeric.min.json' with { type: 'json' };
-import { z } from 'zod';
+import * as z from 'zod';
 import { COUNTRY_NAMES, sitePlace } from '../sites/site.ts';
 
 /** An ISO 3166 code. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { emailSchema } from '../accounts/index.ts';
 import { idSchema, nameSchema, textSchema, tokenSchema } from '../common/index.ts';
 import { readingsSchema } from '../sites/conditions.ts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema } from '../common/index.ts';
 
 /** Counted over a rolling 24 hours, withdrawn ones included. */

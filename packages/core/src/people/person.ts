@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema } from '../common/index.ts';
 
 /** Someone as they are named wherever they appear: an author, a friend, a sender. */

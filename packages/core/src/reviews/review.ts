@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { textSchema, tokenSchema } from '../common/index.ts';
 
 export const reviewTargetTypeSchema = z.enum(['site', 'offering']);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const CURRENTS = ['none', 'light', 'moderate', 'strong'] as const;
 export const currentSchema = z.enum(CURRENTS);

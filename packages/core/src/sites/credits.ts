@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The line that a source of data asks to be shown. */
 export const creditSchema = z.object({ text: z.string(), url: z.string().nullable() });

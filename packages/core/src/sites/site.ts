@@ -1,5 +1,5 @@
 import countryNames from 'countries-list/minimal/countries.en.min.json' with { type: 'json' };
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, nameSchema, positionSchema, textSchema } from '../common/index.ts';
 
 export const DIFFICULTIES = ['easy', 'moderate', 'hard'] as const;

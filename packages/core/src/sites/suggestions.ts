@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { z } from 'zod';
+import * as z from 'zod';
 import { textSchema } from '../common/index.ts';
 import { DEPTH_ORDER_MESSAGE, depthsInOrder, type SiteFields, siteFieldsSchema, siteSchema } from './site.ts';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { nameSchema } from '../common/index.ts';
 
 /** `canonicalName` identifies a species, in sightings and at sites too, because not every one has a GBIF key. */

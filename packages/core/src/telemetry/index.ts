@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { nameSchema, textSchema } from '../common/index.ts';
 
 export const TELEMETRY_LIMITS = { entries: 20, properties: 20, messageLength: 1000, stackLength: 8000 } as const;

@@ -1,6 +1,6 @@
 import { LIMITS } from '@scuba-social/core/common';
 import { diveSchema, MAX_TANKS } from '@scuba-social/core/logbook';
-import { z } from 'zod';
+import * as z from 'zod';
 
 // An archive is a zip file:
 //   scuba-social-archive.json   the manifest

@@ -1,7 +1,7 @@
 import { LIMITS } from '@scuba-social/core/common';
 import { AppError } from '@scuba-social/core/errors';
 import { strFromU8 } from 'fflate';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import {
   ARCHIVE_VERSION,
   type ArchiveEntry,

@@ -1,5 +1,5 @@
 import { boundsOf, centreOf } from '@scuba-social/core/sites';
-import { z } from 'zod';
+import * as z from 'zod';
 import { findSiteColumn, readSiteCells } from './named-fields.ts';
 import { addOsmSite } from './osm.ts';
 import type { DirectoryReading } from './reading.ts';

@@ -1,5 +1,5 @@
 import { CREDITS } from '@scuba-social/core/sites';
-import { z } from 'zod';
+import * as z from 'zod';
 import { unreadable } from '../formats/reading/log.ts';
 import { readNames } from '../spreadsheet/lists.ts';
 import type { DirectoryReading } from './reading.ts';

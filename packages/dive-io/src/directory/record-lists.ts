@@ -1,7 +1,7 @@
 import { nameSchema } from '@scuba-social/core/common';
 import { CREDITS, type Credit } from '@scuba-social/core/sites';
 import { speciesSchema } from '@scuba-social/core/species';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireShape } from '../formats/reading/json.ts';
 import type { DirectoryReading } from './reading.ts';
 import { readCountry } from './values.ts';

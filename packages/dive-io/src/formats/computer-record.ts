@@ -1,5 +1,5 @@
 import type { ImportedDive } from '@scuba-social/core/logbook';
-import { z } from 'zod';
+import * as z from 'zod';
 import { completeDive } from './reading/complete.ts';
 import type { Entry } from './reading/entry.ts';
 import { jsonNumber, requireShape } from './reading/json.ts';

@@ -1,6 +1,6 @@
 import type { Position } from '@scuba-social/core/common';
 import type { ImportedDive, Tank } from '@scuba-social/core/logbook';
-import { z } from 'zod';
+import * as z from 'zod';
 import { completeDive } from './reading/complete.ts';
 import type { Entry } from './reading/entry.ts';
 import { jsonNumber, requireShape } from './reading/json.ts';

@@ -7,7 +7,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { Controller, type Resolver, useFieldArray, useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 import { api, dataOf } from '../../../api/index.ts';
 import { useLeaveGuard, useNavigator, useParams } from '../../../navigation/index.ts';
 import { useMe } from '../../../session/index.ts';

@@ -4,7 +4,7 @@ import { parseTypedAmount, plainAmount } from '@scuba-social/core/money';
 import { type Offering, type OfferingInput, offeringInputSchema } from '@scuba-social/core/offerings';
 import { parseTypedNumber } from '@scuba-social/core/units';
 import { type UseFormReturn, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const NO_TIER = 'none';
 

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { dayIn, type Schedule, type Slot, scheduleSchema, shiftDay, wallClockIn } from '@scuba-social/core/offerings';
 import { parseTypedNumber } from '@scuba-social/core/units';
 import { type UseFormReturn, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export interface TypedSchedule {
   /** `YYYY-MM-DDTHH:MM`, with either half blank until it is picked. */

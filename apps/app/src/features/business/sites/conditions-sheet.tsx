@@ -4,7 +4,7 @@ import { CURRENTS, type Current, type Readings } from '@scuba-social/core/sites'
 import { parseTypedNumber, type Unit, unitOf } from '@scuba-social/core/units';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 import { api } from '../../../api/index.ts';
 import { useUnits } from '../../../session/index.ts';
 import { Button, FormNumberField, FormSegmentedControl, Row, Sheet, toast, useSubmit } from '../../../ui/index.ts';

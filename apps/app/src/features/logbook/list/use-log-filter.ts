@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 import { useParams, useSetParams } from '../../../navigation/index.ts';
 import type { LogFilter } from '../store/dive-queries.ts';
 

@@ -1,7 +1,7 @@
 import { type Position, positionSchema } from '@scuba-social/core/common';
 import { type Site, type SiteInput, siteInputSchema } from '@scuba-social/core/sites';
 import { displayValue, parseTypedNumber, type Units, unitOf } from '@scuba-social/core/units';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Stands for null in a field that offers choices. */
 export const UNKNOWN = 'unknown';
