@@ -162,6 +162,7 @@ describe('cells', () => {
     ['Einstieg;T° eau', '10:30;18', { startAt: '2024-03-15T10:30:00', waterTempC: 18 }],
     ['Entry', 'Boat', { durationS: null, problems: [] }],
     ['Water temp', '24-26', { waterTempC: 24 }],
+    ['Gas', 'Air.', { tanks: [{ o2Pct: 21 }] }],
     ['Gas', 'Nitrox (32)', { tanks: [{ o2Pct: 32 }] }],
     ['Gas', 'Trimix 18/45', { tanks: [{ o2Pct: 18, hePct: 45 }] }],
     ['Gas', 'Nitrox', { tanks: [], notes: 'Gas: Nitrox', problems: [] }],

@@ -19,7 +19,8 @@ export function parsePercent(plain: string): number | undefined {
 }
 
 /** `Air`, `EAN32`, `Nitrox (32)`, `Trimix 18/45` or a percentage. A bare "Nitrox" names no mix. */
-export function parseMix(plain: string): Mix | undefined {
+export function parseMix(cell: string): Mix | undefined {
+  const plain = cell.replace(/\.$/, '');
   if (AIR.test(plain)) return { o2Pct: 21, hePct: null };
   if (OXYGEN.test(plain)) return { o2Pct: 100, hePct: null };
   const [, oxygen = '', helium] = BLEND.exec(plain) ?? [];
