@@ -5,11 +5,11 @@ import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../testing/index.ts';
 
-const BUNDLE = `/js/entry-${'0f'.repeat(16)}.js`;
+const BUNDLE = '/assets/app-ZW6NRZOA.js';
 const folder = await mkdtemp(join(tmpdir(), 'scuba-web-'));
 // A checkout may itself lie in a hidden folder.
 const webDir = join(folder, '.web');
-await mkdir(join(webDir, 'js'), { recursive: true });
+await mkdir(join(webDir, 'assets'), { recursive: true });
 for (const [path, content] of Object.entries({
   '../outside.txt': 'outside',
   'index.html': 'page',
@@ -27,7 +27,7 @@ afterAll(async () => {
 });
 const get = (path, headers = {}) => server.signedOut.request('GET', path, undefined, headers);
 
-test.each(['/', '/log/dives/12', '/reset?token=a.b', '/js'])('answers %s with the page', async (path) => {
+test.each(['/', '/log/dives/12', '/reset?token=a.b', '/assets'])('answers %s with the page', async (path) => {
   const { body, headers } = await get(path);
   expect(String(body)).toBe('page');
   expect(headers.get('cache-control')).toBe('no-cache');
