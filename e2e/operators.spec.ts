@@ -78,7 +78,11 @@ test('journey: an owner sets up a shop and publishes a weekly trip', async ({ pa
   ]);
 });
 
-test('staff join by link, see none of the owner’s sections, and are shut out when removed', async ({ server, signUp, openAs }) => {
+test('staff join by link, see none of the owner’s sections, and are shut out when removed', async ({
+  server,
+  signUp,
+  openAs,
+}) => {
   const { shop, slot } = await publishTrip(server, { startsInHours: 30 });
   await shop.owner.put(`${shop.path}/sites/${starterSiteId('liberty')}`);
   const sam = await signUp({ displayName: 'Sam' });
@@ -114,7 +118,11 @@ test('staff join by link, see none of the owner’s sections, and are shut out w
   await expect(businessTab(staff)).toHaveCount(0);
 });
 
-test('an owner who also works elsewhere switches shop, and cannot cut seats that are taken', async ({ server, signUp, openAs }) => {
+test('an owner who also works elsewhere switches shop, and cannot cut seats that are taken', async ({
+  server,
+  signUp,
+  openAs,
+}) => {
   const { shop, slot } = await publishTrip(server, { startsInHours: 30 });
   await holdSeats(await signUp(), slot, 4);
   await (await openShop(server, { name: 'Reef Runners' })).hire(shop.owner);
@@ -135,17 +143,35 @@ test('an owner who also works elsewhere switches shop, and cannot cut seats that
   await expect(page.getByRole('heading', { name: 'Reef Runners' })).toBeVisible();
 });
 
-test('a visitor finds a trip by place, kind, date and site, and is asked to sign in to book', async ({ page, server, signUp }) => {
+test('a visitor finds a trip by place, kind, date and site, and is asked to sign in to book', async ({
+  page,
+  server,
+  signUp,
+}) => {
   const siteId = starterSiteId('liberty');
-  const shop = await openShop(server, { name: 'Wreck Rats', location: 'Tulamben', country: 'ID', currency: 'JPY', timeZone: 'Asia/Makassar' });
-  const wreck = await publishTrip(server, { shop, siteId, title: 'Dawn wreck', priceMinor: 10_000, capacity: 1, startsInHours: 48 });
+  const shop = await openShop(server, {
+    name: 'Wreck Rats',
+    location: 'Tulamben',
+    country: 'ID',
+    currency: 'JPY',
+    timeZone: 'Asia/Makassar',
+  });
+  const wreck = await publishTrip(server, {
+    shop,
+    siteId,
+    title: 'Dawn wreck',
+    priceMinor: 10_000,
+    capacity: 1,
+    startsInHours: 48,
+  });
   await holdSeats(await signUp(), wreck.slot);
   await wreck.addSlot({ startsInHours: 72 });
   await publishTrip(server, { shop, title: 'First bubbles', kind: 'course', startsInHours: 400 });
   await publishTrip(server, { title: 'Keys reef' });
   const expectCards = (...titles: string[]) =>
-    expect(page.getByRole('link').filter({ hasText: 'Next:' })).toContainText(titles).then(() =>
-      expect(page.getByRole('link').filter({ hasText: 'Next:' })).toHaveCount(titles.length));
+    expect(page.getByRole('link').filter({ hasText: 'Next:' }))
+      .toContainText(titles)
+      .then(() => expect(page.getByRole('link').filter({ hasText: 'Next:' })).toHaveCount(titles.length));
 
   await page.goto('/offerings');
   await expectCards('Keys reef', 'First bubbles', 'Dawn wreck');

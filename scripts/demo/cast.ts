@@ -36,8 +36,8 @@ function character(
 export const CAST = {
   marina: character('Marina Manta', 'lisbon', 'advanced', ['reef', 'big_animals', 'photography'], 'manta', 'Diver'),
   finn: character('Finn Goby', 'cascais', 'beginner', ['reef'], 'butterflyfish', 'New diver'),
-  olivia: character('Olívia Octopus', 'sesimbra', 'pro', ['wreck', 'reef', 'conservation'], 'diver'),
-  sam: character('Sam Seahorse', 'sesimbra', 'pro', ['macro', 'night', 'reef'], 'school'),
+  olivia: character('Olívia Octopus', 'sesimbra', 'pro', ['wreck', 'reef', 'conservation'], 'diver', 'Shop owner'),
+  sam: character('Sam Seahorse', 'sesimbra', 'pro', ['macro', 'night', 'reef'], 'school', 'Shop staff'),
   morgan: character('Morgan Moray', 'oban', 'advanced', ['cold_water', 'wreck'], 'shark'),
   tarek: character('Tarek Trevally', 'dahab', 'pro', ['deep', 'technical', 'drift'], 'school'),
   wayan: character('Wayan Wrasse', 'denpasar', 'pro', ['drift', 'macro', 'big_animals'], 'turtle'),

@@ -57,7 +57,8 @@ export const SHOPS: DemoShop[] = [
       {
         kind: 'trip',
         title: 'Liberty wreck at sunrise',
-        description: 'Two shore dives before the day trips arrive, with breakfast between them. Tanks and weights are included.',
+        description:
+          'Two shore dives before the day trips arrive, with breakfast between them. Tanks and weights are included.',
         priceMinor: 135_000_000,
         minCertLevel: 1,
         site: 'liberty',
@@ -67,7 +68,8 @@ export const SHOPS: DemoShop[] = [
       {
         kind: 'trip',
         title: 'Mantas of Nusa Penida',
-        description: 'By speedboat to Manta Point, then a drift at Crystal Bay. Expect swell and cold water. Lunch is included.',
+        description:
+          'By speedboat to Manta Point, then a drift at Crystal Bay. Expect swell and cold water. Lunch is included.',
         priceMinor: 240_000_000,
         depositPct: 30,
         minCertLevel: 2,
@@ -133,7 +135,8 @@ export const SHOPS: DemoShop[] = [
       {
         kind: 'trip',
         title: 'Two-tank boat to Garajau',
-        description: 'Two guided dives in the marine reserve, with tea on the boat between them. Meet at the slipway 30 minutes early.',
+        description:
+          'Two guided dives in the marine reserve, with tea on the boat between them. Meet at the slipway 30 minutes early.',
         priceMinor: 9_500,
         minCertLevel: 1,
         site: 'garajau',

@@ -1,11 +1,13 @@
 import type { SeedStep } from '../world.ts';
 import { seedAccounts } from './accounts.ts';
 import { seedLogbook } from './logbook.ts';
+import { seedShops } from './shops.ts';
 import { seedSites } from './sites.ts';
 
 /** One step for each feature, run in this order. */
 export const SEED_STEPS: Record<string, SeedStep> = {
   accounts: seedAccounts,
   sites: seedSites,
+  shops: seedShops,
   logbook: seedLogbook,
 };

@@ -49,7 +49,10 @@ async function addOffering(world: World, shop: DemoShop, operatorId: string, dem
       repeat: { weekdays, until: shiftDay(first, DAYS_OPEN + DAYS_AHEAD) },
     },
   });
-  await owner.api.PUT('/api/operators/{operatorId}/offerings/{offeringId}/status', { params, body: { status: 'published' } });
+  await owner.api.PUT('/api/operators/{operatorId}/offerings/{offeringId}/status', {
+    params,
+    body: { status: 'published' },
+  });
 }
 
 async function openShop(world: World, shop: DemoShop): Promise<void> {
@@ -62,7 +65,10 @@ async function openShop(world: World, shop: DemoShop): Promise<void> {
   await owner.api.POST('/api/operators/{operatorId}/payout-account', { params });
 
   for (const name of shop.staff) {
-    const invitation = owner.api.POST('/api/operators/{operatorId}/invitations', { params, body: { email: emailOf(name) } });
+    const invitation = owner.api.POST('/api/operators/{operatorId}/invitations', {
+      params,
+      body: { email: emailOf(name) },
+    });
     await people[name].api.POST('/api/invitations/accept', { body: { id: (await dataOf(invitation)).id } });
   }
   for (const offering of shop.offerings) await addOffering(world, shop, operatorId, offering);
