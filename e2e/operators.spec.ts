@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { dayIn, shiftDay } from '@scuba-social/core/offerings';
 import { starterSiteId } from '@scuba-social/core/starter-sites';
 import { publishTrip } from '../apps/server/src/features/offerings/testing/index.ts';
 import { openShop } from '../apps/server/src/features/operators/testing/index.ts';
@@ -58,6 +57,7 @@ test('journey: an owner sets up a shop and publishes a weekly trip', async ({ pa
   await press(page, 'Add dates');
   await page.getByRole('switch', { name: 'Repeat weekly' }).click();
   await expect(text(page, /^13 dates/)).toBeVisible();
+  const firstDay = await field(page, 'First day').inputValue();
   await check(page, 'add-dates');
   await press(page, 'Add');
   await expect(text(page, 'Added 13 dates.')).toBeVisible();
@@ -72,9 +72,8 @@ test('journey: an owner sets up a shop and publishes a weekly trip', async ({ pa
   await press(page, 'Publish');
   await expect(text(page, /^Published$/)).toBeVisible();
 
-  const tomorrow = shiftDay(dayIn(server.clock.now(), 'America/Kralendijk'), 1);
   expect((await server.signedOut.get('/api/offerings?q=bonaire')).items).toMatchObject([
-    { priceMinor: 9550, extras: [{ priceMinor: 1200 }], nextStartAt: `${tomorrow}T13:00:00.000Z` },
+    { priceMinor: 9550, extras: [{ priceMinor: 1200 }], nextStartAt: `${firstDay}T13:00:00.000Z` },
   ]);
 });
 
@@ -143,7 +142,7 @@ test('an owner who also works elsewhere switches shop, and cannot cut seats that
   await expect(page.getByRole('heading', { name: 'Reef Runners' })).toBeVisible();
 });
 
-test('a visitor finds a trip by place, kind, date and site, and is asked to sign in to book', async ({
+test('a visitor finds a trip by place, kind, date and site, and comes back to it after signing up', async ({
   page,
   server,
   signUp,
@@ -165,13 +164,11 @@ test('a visitor finds a trip by place, kind, date and site, and is asked to sign
     startsInHours: 48,
   });
   await holdSeats(await signUp(), wreck.slot);
-  await wreck.addSlot({ startsInHours: 72 });
+  const free = await wreck.addSlot({ startsInHours: 72 });
   await publishTrip(server, { shop, title: 'First bubbles', kind: 'course', startsInHours: 400 });
   await publishTrip(server, { title: 'Keys reef' });
-  const expectCards = (...titles: string[]) =>
-    expect(page.getByRole('link').filter({ hasText: 'Next:' }))
-      .toContainText(titles)
-      .then(() => expect(page.getByRole('link').filter({ hasText: 'Next:' })).toHaveCount(titles.length));
+  const cards = page.getByRole('link').filter({ hasText: 'Next:' });
+  const expectCards = (...titles: string[]) => expect(cards).toHaveText(titles.map((title) => new RegExp(title)));
 
   await page.goto('/offerings');
   await expectCards('Keys reef', 'First bubbles', 'Dawn wreck');
@@ -197,5 +194,12 @@ test('a visitor finds a trip by place, kind, date and site, and is asked to sign
   await check(page, 'shop');
   await press(page, 'Back');
   await press(page, 'Book');
-  await expect(page.getByRole('heading', { name: 'Sign in', exact: true })).toBeVisible();
+  await press(page, 'Create an account');
+  await expect(page.getByRole('heading', { name: 'Create an account' })).toBeVisible();
+  await field(page, 'E-mail').fill('ana@example.com');
+  await field(page, 'Password').fill('a long safety stop');
+  await press(page, 'Create account');
+  await field(page, 'Display name').fill('Ana');
+  await press(page, 'Start my log');
+  await expect(page).toHaveURL(new RegExp(`/offerings/${wreck.offering.id}/book.*${free.id}`));
 });

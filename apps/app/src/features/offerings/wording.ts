@@ -9,6 +9,8 @@ import {
 } from '@scuba-social/core/offerings';
 import { formatInstant } from '../../ui/index.ts';
 
+const OUTING_MS = 12 * 3_600_000;
+
 export const KIND_OPTIONS = OFFERING_KINDS.map((value) => ({ value, label: OFFERING_KIND_LABELS[value] }));
 
 export function describePrice({ priceMinor, currency }: Pick<Offering, 'priceMinor' | 'currency'>): string {
@@ -20,6 +22,8 @@ export function describeSlot({ startAt, endAt, timeZone }: Slot): { days: string
   const day = (instant: string): string => formatInstant(instant, 'weekdayDate', timeZone);
   const time = (instant: string): string => formatInstant(instant, 'time', timeZone);
   const dayCount = daysBetween(dayIn(new Date(startAt), timeZone), dayIn(new Date(endAt), timeZone)) + 1;
-  if (dayCount === 1) return { days: day(startAt), hours: `${time(startAt)} – ${time(endAt)}` };
+  // A night dive that ends after midnight is not a two-day trip.
+  const isOneOuting = dayCount === 1 || Date.parse(endAt) - Date.parse(startAt) < OUTING_MS;
+  if (isOneOuting) return { days: day(startAt), hours: `${time(startAt)} – ${time(endAt)}` };
   return { days: `${day(startAt)} – ${day(endAt)}`, hours: `${dayCount} days, from ${time(startAt)}` };
 }

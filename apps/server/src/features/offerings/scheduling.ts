@@ -8,7 +8,7 @@ import {
   type Schedule,
   type SlotInput,
 } from '@scuba-social/core/offerings';
-import type { Clock, Services, Tx } from '../../infra/index.ts';
+import { type Clock, MINUTE_S, type Services, type Tx } from '../../infra/index.ts';
 import { countTakenSeats, lockSlot, slotHasBookings } from '../bookings/index.ts';
 import { requireOperator } from '../operators/index.ts';
 import { hintOffering, lockOffering, type OwnOffering } from './editing.ts';
@@ -87,14 +87,16 @@ export async function changeSlot(tx: Tx, { clock, live }: Ports, ref: SlotRef, i
   }
   const period = periodIn(input, (await requireOperator(tx, ref.operatorId)).timeZone);
   requireBookable(period, now);
-  if (period.startAt.getTime() !== slot.startAt.getTime()) {
+  // The app types times to the minute, whatever seconds the slot was made with.
+  const moves = Math.abs(period.startAt.getTime() - slot.startAt.getTime()) >= MINUTE_S * 1000;
+  if (moves) {
     // A lapsed hold counts too: it can still be paid, for the time that its diver saw.
     if (await slotHasBookings(tx, slot.id)) throw refuse('start', 'This date has bookings, so its start cannot move.');
     if ((await takenStarts(tx, offering.id, now)).has(period.startAt.getTime())) throw refuse('start', START_TAKEN);
   }
   await tx
     .updateTable('slots')
-    .set({ ...period, capacity: input.capacity })
+    .set({ startAt: moves ? period.startAt : slot.startAt, endAt: period.endAt, capacity: input.capacity })
     .where('id', '=', slot.id)
     .execute();
   await hintOffering(tx, live, offering);

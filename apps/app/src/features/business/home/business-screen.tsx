@@ -59,8 +59,8 @@ function ShopSwitcher({ shop, memberships }: { shop: Operator; memberships: Memb
 
 function Home({ shop, memberships }: { shop: Operator; memberships: Membership[] }): ReactNode {
   const { link } = useNavigator();
-  const Columns = useIsWide() ? Row : Column;
-  const isRow = Columns === Row;
+  const wide = useIsWide();
+  const Columns = wide ? Row : Column;
   return (
     <Screen
       title={shop.name}
@@ -76,11 +76,11 @@ function Home({ shop, memberships }: { shop: Operator; memberships: Membership[]
     >
       <InvitationNotices />
       <Columns gap="xl" align="stretch">
-        <Column grow={isRow} gap="xl">
+        <Column grow={wide} gap="xl">
           {shop.role === 'owner' && <SetupSteps shop={shop} />}
           <NextDepartures shop={shop} />
         </Column>
-        <Column gap="xl" style={isRow && { width: '42%' }}>
+        <Column gap="xl" style={wide && { width: '42%' }}>
           <SectionLinks shop={shop} />
         </Column>
       </Columns>

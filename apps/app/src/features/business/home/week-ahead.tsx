@@ -4,10 +4,11 @@ import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { api, dataOf } from '../../../api/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
-import { Card, Figure, ListGroup, QueryView, Row, Section, SkeletonRows, Text } from '../../../ui/index.ts';
+import { Card, Figure, ListGroup, QueryView, Row, Section, SkeletonRows, Text, useIsWide } from '../../../ui/index.ts';
 import { describeSlot, OFFERING_QUERY, SlotRow } from '../../offerings/index.ts';
 
-const SHOWN = 8;
+/** On a phone the sections stand below the list. */
+const SHOWN = { wide: 10, narrow: 4 };
 
 function useWeekAhead({ id: operatorId, timeZone }: Operator): UseQueryResult<Departure[]> {
   const from = dayIn(new Date(), timeZone);
@@ -15,7 +16,7 @@ function useWeekAhead({ id: operatorId, timeZone }: Operator): UseQueryResult<De
   return useQuery({
     queryKey: ['departures', params],
     queryFn: () => dataOf(api.GET('/api/operators/{operatorId}/slots', { params })),
-    select: (departures) => departures.filter(({ cancelled }) => !cancelled),
+    select: (departures) => departures.filter(({ cancelled, endAt }) => !cancelled && new Date(endAt) > new Date()),
     ...OFFERING_QUERY,
   });
 }
@@ -42,6 +43,7 @@ export function WeekFigures({ shop }: { shop: Operator }): ReactNode {
 
 export function NextDepartures({ shop }: { shop: Operator }): ReactNode {
   const { link } = useNavigator();
+  const shown = SHOWN[useIsWide() ? 'wide' : 'narrow'];
   const row = (departure: Departure): ReactNode => {
     const { days, hours } = describeSlot(departure);
     return (
@@ -60,7 +62,7 @@ export function NextDepartures({ shop }: { shop: Operator }): ReactNode {
       <QueryView query={useWeekAhead(shop)} skeleton={<SkeletonRows count={3} />}>
         {(departures) =>
           departures.length > 0 ? (
-            <ListGroup>{departures.slice(0, SHOWN).map(row)}</ListGroup>
+            <ListGroup>{departures.slice(0, shown).map(row)}</ListGroup>
           ) : (
             <Card>
               <Text color="muted">
