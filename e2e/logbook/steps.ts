@@ -1,15 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
-import { newId } from '@scuba-social/core/common';
-import {
-  type Dive,
-  MAX_MUTATIONS_PER_SYNC,
-  makeProfile,
-  type Sample,
-  type SyncResponse,
-} from '@scuba-social/core/logbook';
-import { aDive } from '@scuba-social/core/logbook/testing';
+import type { Dive, SyncResponse } from '@scuba-social/core/logbook';
 import { blankPhoto, type TestClient } from '@scuba-social/server/testing';
 import { expect } from '../support/index.ts';
+
+export { uploadDives } from '@scuba-social/server/testing';
 
 export function diveRow(page: Page, text: string | RegExp): Locator {
   return page.getByRole('link', { name: text });
@@ -46,34 +40,6 @@ export async function logDive(page: Page, fields: Record<string, string>, { with
   await fill(page, { 'Max depth': '18', 'Bottom time': '45', ...fields });
   if (withPhoto) await addPhoto(page);
   await saveDive(page);
-}
-
-/** Puts dives in a diver's log on the server, as another device would. */
-export async function uploadDives(
-  diver: TestClient,
-  given: (Partial<Dive> & { samples?: Sample[] })[],
-): Promise<Dive[]> {
-  const dives: Dive[] = [];
-  for (let start = 0; start < given.length; start += MAX_MUTATIONS_PER_SYNC) {
-    const batch = given.slice(start, start + MAX_MUTATIONS_PER_SYNC).map(({ samples = [], ...values }) => {
-      const profile = makeProfile(samples, values.durationS ?? null);
-      return { dive: aDive({ profile: profile?.summary ?? null, ...values }), packed: profile?.packed };
-    });
-    const profiles = batch.flatMap(({ packed }) =>
-      packed ? { id: packed.id, data: Buffer.from(packed.bytes).toString('base64') } : [],
-    );
-    await diver.put('/api/dive-profiles', { profiles });
-    const mutations = batch.map(({ dive }) => ({ id: newId(), version: 1, type: 'create', diveId: dive.id, dive }));
-    const { results }: SyncResponse = await diver.post('/api/sync', {
-      epoch: null,
-      cursor: 0,
-      units: 'metric',
-      mutations,
-    });
-    expect(results.filter(({ status }) => status !== 'applied')).toEqual([]);
-    dives.push(...batch.map(({ dive }) => dive));
-  }
-  return dives;
 }
 
 /** The first page of the diver's log as the server has it. */

@@ -11,8 +11,10 @@ import { operators } from './features/operators/index.ts';
 import { payments } from './features/payments/index.ts';
 import { people } from './features/people/index.ts';
 import { places } from './features/places/index.ts';
+import { postComments, posts } from './features/posts/index.ts';
 import { reportComments, reports } from './features/reports/index.ts';
 import { reviewsOf } from './features/reviews/index.ts';
+import { sharedDives } from './features/shared-dives/index.ts';
 import { siteReviews, sites } from './features/sites/index.ts';
 import { telemetry } from './features/telemetry/index.ts';
 import { bookingNotices, bookingWorkflows } from './workflows/booking/index.ts';
@@ -25,9 +27,11 @@ export const features: Feature[] = [
   places,
   logbook,
   reviewsOf([siteReviews, offeringReviews]),
+  sharedDives,
   sites,
   reports,
-  commentsOn([reportComments]),
+  posts,
+  commentsOn([reportComments, postComments]),
   payments,
   operators,
   offerings,

@@ -12,6 +12,6 @@ export { Outbox } from './outbox.ts';
 export { Photo } from './photo.tsx';
 export { PHOTOS_TOPIC } from './photo-store.ts';
 export { AccountProvider } from './provider.tsx';
-export { createQueryClient } from './query-cache.ts';
+export { createQueryClient, invalidateTopics } from './query-cache.ts';
 export { findSavedValue, saveValue } from './saved-values.ts';
 export type { SyncLoop } from './sync-loop.ts';

@@ -3,6 +3,7 @@ import { bookingRoutes } from '../features/bookings/routes.ts';
 import { businessRoutes } from '../features/business/routes.ts';
 import { computerRoutes } from '../features/computers/index.ts';
 import { logbookRoutes } from '../features/logbook/index.ts';
+import { networkRoutes } from '../features/network/routes.ts';
 import { offeringRoutes } from '../features/offerings/routes.ts';
 import { siteRoutes } from '../features/sites/routes.ts';
 import { transferRoutes } from '../features/transfer/index.ts';
@@ -13,6 +14,7 @@ import { notFoundRoute } from './not-found.tsx';
 export const routes: Route[] = [
   // Features
   logbookRoutes,
+  networkRoutes,
   siteRoutes,
   transferRoutes,
   computerRoutes,

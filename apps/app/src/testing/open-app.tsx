@@ -20,6 +20,7 @@ export function testDiver(changes: Partial<Me> = {}): Me {
     units: 'metric',
     defaultVisibility: 'private',
     divesBeforeLog: 0,
+    suggestAsBuddy: true,
     role: 'diver',
     avatarPhotoId: null,
     operatorId: null,

@@ -12,5 +12,5 @@ export interface PhotoParent {
   /** Whether any row refers to the photo, hidden and binned ones included. A photo that nothing holds is swept. */
   holds(photo: PhotoRef): Expression<SqlBool>;
   /** Whether a row that the viewer may see refers to it. Never asked about the owner. */
-  shows(photo: PhotoRef, viewer: Viewer | null): Expression<SqlBool>;
+  shows(photo: PhotoRef, viewer: Viewer | null, now: Date): Expression<SqlBool>;
 }

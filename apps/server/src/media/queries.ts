@@ -13,6 +13,7 @@ export function findVisiblePhoto(
   parents: PhotoParent[],
   viewer: Viewer | null,
   { ownerId, id }: PhotoKey,
+  now: Date,
 ): Promise<PhotoFiles | undefined> {
   return db
     .selectFrom('media')
@@ -20,7 +21,7 @@ export function findVisiblePhoto(
     .where('ownerId', '=', ownerId)
     .where('id', '=', id)
     .$if(viewer?.userId !== ownerId, (query) =>
-      query.where((eb) => eb.or(parents.map((parent) => parent.shows(mediaRow, viewer)))),
+      query.where((eb) => eb.or(parents.map((parent) => parent.shows(mediaRow, viewer, now)))),
     )
     .executeTakeFirst();
 }

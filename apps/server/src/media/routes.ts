@@ -37,7 +37,7 @@ export function addUploadRoute(api: Api, services: Services): void {
   );
 }
 
-export function addDownloadRoute(api: Api, { db, providers }: Services, parents: PhotoParent[]): void {
+export function addDownloadRoute(api: Api, { db, clock, providers }: Services, parents: PhotoParent[]): void {
   const schema = {
     summary: 'A photo, for its owner and for whoever may see what it is attached to',
     params: z.object({ ownerId: idSchema, id: tokenSchema }),
@@ -47,7 +47,7 @@ export function addDownloadRoute(api: Api, { db, providers }: Services, parents:
     .withTypeProvider<ZodTypeProvider>()
     .get('/media/:ownerId/:id.jpg', { config: { access: anyoneOrSignedIn }, schema }, async (request, reply) => {
       const viewer = viewerOf(request, anyoneOrSignedIn);
-      const photo = await findVisiblePhoto(db, parents, viewer, request.params);
+      const photo = await findVisiblePhoto(db, parents, viewer, request.params, clock.now());
       // The same answer for missing and forbidden, so that it tells nothing.
       if (!photo) throw new AppError('not_found');
 

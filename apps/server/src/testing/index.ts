@@ -1,4 +1,6 @@
 export { createOutbox } from '../features/accounts/testing/outbox.ts';
+export { uploadDives } from '../features/logbook/testing/index.ts';
+export { befriend } from '../features/people/testing/index.ts';
 export { startEmbeddedDatabase } from '../infra/embedded-database/index.ts';
 export * from './client.ts';
 export * from './clock.ts';

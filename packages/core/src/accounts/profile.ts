@@ -86,6 +86,7 @@ const preferencesSchema = z.object({
   units: unitsSchema,
   defaultVisibility: visibilitySchema,
   divesBeforeLog: divesBeforeLogSchema,
+  suggestAsBuddy: z.boolean(),
 });
 
 /** The signed-in user, as only they see it. */

@@ -17,6 +17,7 @@ const kinds = {
 
   friend_request: { group: 'People', label: 'Friend requests' },
   friend_accepted: { group: 'People', label: 'Accepted requests' },
+  buddy_tag: { group: 'People', label: 'Being tagged as a buddy' },
   comment: { group: 'People', label: 'Comments' },
   message: { group: 'People', label: 'Messages' },
 

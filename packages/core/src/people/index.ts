@@ -1,2 +1,3 @@
+export * from './buddy-score.ts';
 export * from './friendship.ts';
 export * from './person.ts';

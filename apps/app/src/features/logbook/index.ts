@@ -1,7 +1,11 @@
+export { DiveFacts } from './detail/dive-facts.tsx';
+export { DiveFigures } from './detail/dive-hero.tsx';
+export { DiveStory } from './detail/dive-story.tsx';
 export { newNames } from './editor/dive-form.ts';
 export { NamesField } from './editor/names-field.tsx';
 export { Suggestions } from './editor/suggestions.tsx';
 export { DiveRow } from './list/dive-row.tsx';
+export { DepthProfile, PROFILE_HEIGHT } from './profile/depth-profile.tsx';
 export { Sparkline } from './profile/sparkline.tsx';
 export {
   useAllDives,

@@ -1,5 +1,6 @@
 import { type Me, type MePatch, PROFILE_TOPIC } from '@scuba-social/core/accounts';
 import { AppError } from '@scuba-social/core/errors';
+import { nameWordsOf } from '@scuba-social/core/people';
 import { expressionBuilder, sql } from 'kysely';
 import { seesPerson } from '../../access/index.ts';
 import { type Database, type Db, type Services, transact } from '../../infra/index.ts';
@@ -35,9 +36,10 @@ export function updateProfile(
     if (patch.avatarPhotoId) await requirePhotos(tx, userId, [patch.avatarPhotoId]);
     // A home typed without a position must not keep the position of the one before.
     const position = patch.region === undefined ? {} : { lat: null, lng: null };
+    const nameWords = patch.displayName === undefined ? undefined : nameWordsOf(patch.displayName);
     await tx
       .updateTable('users')
-      .set({ ...position, ...patch, updatedAt: clock.now() })
+      .set({ ...position, ...patch, nameWords, updatedAt: clock.now() })
       .where('id', '=', userId)
       .execute();
     const me = await requireMe(tx, userId);

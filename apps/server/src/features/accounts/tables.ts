@@ -69,6 +69,8 @@ export const migrations: Migrations = {
       check ((lat is null) = (lng is null))
     );
     create index on users (id) where suspended_at is not null;
+    create index on users using gin (array_to_tsvector(name_words));
+    create index on users (lat);
     create table sessions (
       id uuid primary key,
       user_id uuid not null references users on delete cascade,

@@ -15,7 +15,7 @@ export interface ParentFacts {
 export interface CommentParent {
   type: CommentParentRef['parentType'];
   /** Undefined if the viewer may not see it. Select it `forKeyShare`, so that no comment is added while it is deleted. */
-  find(db: Db, viewer: Viewer, id: string): Promise<ParentFacts | undefined>;
+  find(db: Db, viewer: Viewer, id: string, now: Date): Promise<ParentFacts | undefined>;
   /** Who is hinted when its comments change. */
   audience(db: Db, id: string): Promise<Recipients>;
 }
@@ -31,8 +31,9 @@ export async function requireParent(
   parents: CommentParent[],
   viewer: Viewer,
   ref: CommentParentRef,
+  now: Date,
 ): Promise<ParentFacts> {
-  const parent = await parentKind(parents, ref).find(db, viewer, ref.parentId);
+  const parent = await parentKind(parents, ref).find(db, viewer, ref.parentId, now);
   if (!parent) throw new AppError('not_found', `This ${ref.parentType} is no longer there.`);
   return parent;
 }

@@ -1,13 +1,13 @@
 import type { Comment, CommentParentRef } from '@scuba-social/core/comments';
 import { type AliasableExpression, type Expression, type SqlBool, sql } from 'kysely';
-import { seesPerson, type Viewer } from '../../access/index.ts';
+import { type Onlooker, seesPerson, type Viewer } from '../../access/index.ts';
 import { type Db, fetchPage, type Page, type PageQuery } from '../../infra/index.ts';
 import { personOf } from '../people/index.ts';
 
-const byVisibleAuthor = (viewer: Viewer): Expression<SqlBool> => seesPerson(viewer, sql.ref('comments.authorId'));
+const byVisibleAuthor = (viewer: Onlooker): Expression<SqlBool> => seesPerson(viewer, sql.ref('comments.authorId'));
 
 /** The number of comments that the viewer would find there, as a column of the parent's own query. */
-export function commentCountOf(viewer: Viewer, parentId: Expression<unknown>): AliasableExpression<number> {
+export function commentCountOf(viewer: Onlooker, parentId: Expression<unknown>): AliasableExpression<number> {
   return sql`(select count(*) from comments
     where comments.parent_id = ${parentId} and not comments.hidden and ${byVisibleAuthor(viewer)})`;
 }

@@ -27,7 +27,7 @@ export function addCommentRoutes(api: Api, services: Services, parents: CommentP
       response: pageSchema(commentSchema),
     },
     async ({ viewer, params, query }) => {
-      await requireParent(db, parents, viewer, params);
+      await requireParent(db, parents, viewer, params, services.clock.now());
       return listComments(db, viewer, params, query);
     },
   );

@@ -43,7 +43,7 @@ export function addComment(
   input: CommentParentRef & { text: string },
 ): Promise<{ id: string }> {
   return transact(services.db, async (tx) => {
-    const parent = await requireParent(tx, parents, viewer, input);
+    const parent = await requireParent(tx, parents, viewer, input, services.clock.now());
     const comment = { ...input, id: newId(), authorId: viewer.userId };
     await tx
       .insertInto('comments')

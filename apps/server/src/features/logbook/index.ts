@@ -7,7 +7,8 @@ import { routes } from './routes.ts';
 import { migrations } from './tables.ts';
 
 export { OpenLog } from './open-log.ts';
-export { type DiveRecord, findDives, isLoggedDive, withDiveRows } from './read-dives.ts';
+export { saveProfiles } from './profiles.ts';
+export { type DiveRecord, findDives, isDiveVisibleTo, isLoggedDive, withDiveRows } from './read-dives.ts';
 
 export const logbook: Feature = {
   migrations,

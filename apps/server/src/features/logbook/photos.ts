@@ -1,7 +1,6 @@
 import { type Expression, type SqlBool, sql } from 'kysely';
-import { visibleTo } from '../../access/index.ts';
 import type { PhotoParent, PhotoRef } from '../../media/index.ts';
-import { isLoggedDive } from './read-dives.ts';
+import { isDiveVisibleTo } from './read-dives.ts';
 
 function onDive(photo: PhotoRef, condition: Expression<SqlBool>): Expression<SqlBool> {
   return sql<SqlBool>`exists (
@@ -11,8 +10,5 @@ function onDive(photo: PhotoRef, condition: Expression<SqlBool>): Expression<Sql
 
 export const divePhotos: PhotoParent = {
   holds: (photo) => onDive(photo, sql`true`),
-  shows(photo, viewer) {
-    const audience = visibleTo(viewer, { ownerId: sql.ref('dives.userId'), visibility: sql.ref('dives.visibility') });
-    return onDive(photo, sql`${isLoggedDive} and ${audience}`);
-  },
+  shows: (photo, viewer) => onDive(photo, isDiveVisibleTo(viewer)),
 };

@@ -1,5 +1,6 @@
 import { type Dive, withOrderedRows } from '@scuba-social/core/logbook';
 import { type Expression, type SqlBool, sql } from 'kysely';
+import { type Onlooker, visibleTo } from '../../access/index.ts';
 import { anyOf, type Db } from '../../infra/index.ts';
 import type { DivesTable } from './tables.ts';
 
@@ -13,6 +14,11 @@ export interface DiveRecord {
 
 /** Dives that have a number and that others may see, as far as their visibility allows. */
 export const isLoggedDive: Expression<SqlBool> = sql<SqlBool>`(not dives.draft and dives.binned_at is null)`;
+
+export function isDiveVisibleTo(viewer: Onlooker): Expression<SqlBool> {
+  const shared = { ownerId: sql.ref('dives.userId'), visibility: sql.ref('dives.visibility') };
+  return sql`(${isLoggedDive} and ${visibleTo(viewer, shared)})`;
+}
 
 function byDive<Row extends { diveId: string }>(rows: Row[]): (diveId: string) => Omit<Row, 'diveId'>[] {
   const grouped = new Map<string, Omit<Row, 'diveId'>[]>();

@@ -16,16 +16,6 @@ import {
 } from '../../infra/index.ts';
 import { requirePerson } from './person.ts';
 
-declare module '../../infra/events.ts' {
-  interface DomainEvents {
-    'friend.requested': { fromId: string; toId: string };
-    /** `toId` accepted the request that `fromId` sent. */
-    'friend.accepted': { fromId: string; toId: string };
-    /** Declined, withdrawn, or ended by a block. */
-    'friend.request-dropped': { fromId: string; toId: string };
-  }
-}
-
 type Ports = Pick<Services, 'db' | 'clock' | 'events' | 'live'>;
 type FriendRequest = Database['friendRequests'];
 
@@ -68,7 +58,8 @@ async function drop(
   toId: string,
   status: Friendship['status'],
 ): Promise<void> {
-  if (await closeRequest(tx, fromId, toId, status)) await events.emit(tx, 'friend.request-dropped', { fromId, toId });
+  const request = await closeRequest(tx, fromId, toId, status);
+  if (request) await events.emit(tx, 'notification.withdrawn', { about: request.id });
 }
 
 async function accept(
@@ -87,7 +78,16 @@ async function accept(
       { userId: toId, friendId: fromId, createdAt },
     ])
     .execute();
-  await events.emit(tx, 'friend.accepted', { fromId, toId });
+  const { displayName } = await requirePerson(tx, { userId: fromId }, toId);
+  await events.emit(tx, 'notification.seen', { about: request.id, userIds: [toId] });
+  await events.emit(tx, 'notification.requested', {
+    kind: 'friend_accepted',
+    to: [fromId],
+    actorId: toId,
+    title: `${displayName} accepted your friend request`,
+    path: `/people/${toId}`,
+    about: [request.id],
+  });
   return request;
 }
 
@@ -133,7 +133,15 @@ export async function requestFriend(ports: Ports, fromId: string, toId: string):
     await requireRequestsLeft(tx, ports.clock, fromId);
     const created = { id: newId(), ...pending, createdAt: ports.clock.now() };
     await tx.insertInto('friendRequests').values(created).execute();
-    await ports.events.emit(tx, 'friend.requested', { fromId, toId });
+    const { displayName } = await requirePerson(tx, { userId: toId }, fromId);
+    await ports.events.emit(tx, 'notification.requested', {
+      kind: 'friend_request',
+      to: [toId],
+      actorId: fromId,
+      title: `${displayName} wants to be friends`,
+      path: `/people/${fromId}`,
+      about: [created.id],
+    });
     return created;
   });
   return { ...request, createdAt: request.createdAt.toISOString() };
@@ -141,7 +149,6 @@ export async function requestFriend(ports: Ports, fromId: string, toId: string):
 
 export function acceptRequest(ports: Ports, toId: string, fromId: string): Promise<void> {
   return betweenTwo(ports, [fromId, toId], async (tx) => {
-    await requirePerson(tx, { userId: toId }, fromId);
     if ((await accept(tx, ports, fromId, toId)) || (await isFriend(tx, fromId, toId))) return;
     throw new AppError('not_found', 'This request has been withdrawn.');
   });

@@ -1,5 +1,6 @@
 import type { Feature } from '../../feature.ts';
 import { DAY_S, onSchedule } from '../../infra/index.ts';
+import { addDirectoryRoutes } from './directory-routes.ts';
 import { addFriendshipRoutes } from './friendship-routes.ts';
 import { sweepRequests } from './friendships.ts';
 import { migrations } from './tables.ts';
@@ -9,6 +10,7 @@ export { personOf, requirePerson } from './person.ts';
 export const people: Feature = {
   migrations,
   routes(api, services) {
+    addDirectoryRoutes(api, services);
     addFriendshipRoutes(api, services);
   },
   workers: ({ db, clock }) => [onSchedule('people.sweep-requests', DAY_S, () => sweepRequests(db, clock))],

@@ -1,5 +1,7 @@
+import Newspaper from 'lucide-react-native/icons/newspaper';
 import Settings from 'lucide-react-native/icons/settings';
 import Store from 'lucide-react-native/icons/store';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useNavigator } from '../../../navigation/index.ts';
 import { useMe } from '../../../session/index.ts';
@@ -8,9 +10,11 @@ import { ListGroup, ListRow } from '../../../ui/index.ts';
 /** One row for each screen that stands under the Profile tab. */
 export function ProfileLinks(): ReactNode {
   const { link } = useNavigator();
-  const { role } = useMe();
+  const { id, role } = useMe();
   return (
     <ListGroup>
+      <ListRow icon={Newspaper} title="My posts and dives" {...link('Person', { id })} />
+      <ListRow icon={Users} title="Friends" {...link('People', { tab: 'friends' })} />
       {role !== 'operator_owner' && (
         <ListRow
           icon={Store}

@@ -1,10 +1,11 @@
+import Ban from 'lucide-react-native/icons/ban';
 import Database from 'lucide-react-native/icons/database';
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useNavigator } from '../../../navigation/index.ts';
 import { useMe } from '../../../session/index.ts';
-import { Badge, Card, ListGroup, ListRow, RadioList, Screen, Section, Text } from '../../../ui/index.ts';
+import { Badge, Card, ListGroup, ListRow, RadioList, Screen, Section, SwitchRow, Text } from '../../../ui/index.ts';
 import { VISIBILITY_OPTIONS } from '../visibility-options.ts';
 import { DivesBeforeLogSetting } from './dives-before-log-setting.tsx';
 import { saveSetting } from './save-setting.ts';
@@ -12,7 +13,7 @@ import { SignOutRow } from './sign-out-row.tsx';
 import { UnitsSetting } from './units-setting.tsx';
 
 export function SettingsScreen(): ReactNode {
-  const { defaultVisibility, email, emailConfirmed, phone } = useMe();
+  const { defaultVisibility, suggestAsBuddy, email, emailConfirmed, phone } = useMe();
   const navigator = useNavigator();
   return (
     <Screen title="Settings">
@@ -33,6 +34,17 @@ export function SettingsScreen(): ReactNode {
         <Text variant="caption" color="muted">
           For dives that you log from now on. Imported dives always start private.
         </Text>
+      </Section>
+
+      <Section title="People">
+        <ListGroup>
+          <SwitchRow
+            label="Suggest me as a buddy"
+            value={suggestAsBuddy}
+            onChange={(chosen) => saveSetting({ suggestAsBuddy: chosen })}
+          />
+          <ListRow icon={Ban} title="Blocked people" {...navigator.link('BlockedPeople')} />
+        </ListGroup>
       </Section>
 
       <Section title="Account">

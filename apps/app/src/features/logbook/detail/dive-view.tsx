@@ -1,22 +1,21 @@
-import { speciesNameOf } from '@scuba-social/core/logbook';
-import Fish from 'lucide-react-native/icons/fish';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useNavigator } from '../../../navigation/index.ts';
 import { useMe } from '../../../session/index.ts';
-import { IconButton, ListGroup, ListRow, Menu, QueryView, Screen, Section, Text } from '../../../ui/index.ts';
-import { PhotoGallery } from '../../photos/index.ts';
+import { IconButton, Menu, QueryView, Screen } from '../../../ui/index.ts';
 import { DiveSite } from '../../sites/index.ts';
 import { MissingDive } from '../missing-dive.tsx';
 import { useDiveNumber, useLogEntry } from '../queries.ts';
 import type { LogEntry } from '../store/dive-queries.ts';
 import { useLogActions } from '../use-log-actions.ts';
 import { siteLabel, startLabel } from '../wording.ts';
-import { DiveFacts, DiveLabels, DiveTanks } from './dive-facts.tsx';
+import { DiveFacts, DiveLabels } from './dive-facts.tsx';
 import { DiveHero } from './dive-hero.tsx';
 import { DiveNotices } from './dive-notices.tsx';
+import { DiveStory } from './dive-story.tsx';
+import { ShareMenu } from './share-menu.tsx';
 
 interface DiveViewProps {
   id: string;
@@ -52,6 +51,7 @@ function DivePage({ entry, onGone }: { entry: LogEntry } & Pick<DiveViewProps, '
               selected={dive.favourite}
               onPress={toggleFavourite}
             />
+            {!dive.draft && <ShareMenu diveId={dive.id} />}
             <IconButton icon={Pencil} label="Edit dive" {...navigator.link('EditDive', { id: dive.id })} />
             <Menu
               label="Dive actions"
@@ -65,28 +65,7 @@ function DivePage({ entry, onGone }: { entry: LogEntry } & Pick<DiveViewProps, '
       <DiveLabels entry={entry} />
       <DiveFacts dive={dive} />
       <DiveSite dive={dive} />
-      <PhotoGallery ownerId={me.id} ids={dive.photos.map((photo) => photo.id)} />
-      {dive.notes !== '' && (
-        <Section title="Notes">
-          <Text selectable>{dive.notes}</Text>
-        </Section>
-      )}
-      {dive.sightings.length > 0 && (
-        <Section title="Sightings">
-          <ListGroup>
-            {dive.sightings.map((sighting) => (
-              <ListRow
-                key={sighting.id}
-                icon={Fish}
-                title={speciesNameOf(sighting)}
-                subtitle={(sighting.commonName && sighting.scientificName) || undefined}
-                value={`× ${sighting.count.toLocaleString()}`}
-              />
-            ))}
-          </ListGroup>
-        </Section>
-      )}
-      <DiveTanks dive={dive} />
+      <DiveStory dive={dive} ownerId={me.id} />
     </Screen>
   );
 }

@@ -1,8 +1,11 @@
 import { newId } from '@scuba-social/core/common';
+import type { Buddy } from '@scuba-social/core/logbook';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Column, TextField } from '../../../ui/index.ts';
+import { useFriends } from '../../people/index.ts';
 import { buddyNamed } from './dive-form.ts';
+import { FriendSuggestions } from './friend-suggestions.tsx';
 import { NamesField } from './names-field.tsx';
 import { Suggestions } from './suggestions.tsx';
 import type { DiveFormApi } from './use-dive-editor.ts';
@@ -11,6 +14,11 @@ function BuddiesField({ form: { control } }: { form: DiveFormApi }): ReactNode {
   const { field: buddies } = useController({ control, name: 'buddies' });
   const { field: text, fieldState } = useController({ control, name: 'buddyText' });
   const names = buddies.value.map((buddy) => buddy.name);
+  const friends = useFriends().data ?? [];
+  function add({ name, userId }: Omit<Buddy, 'id'>): void {
+    buddies.onChange([...buddies.value, { id: newId(), name, userId }]);
+    text.onChange('');
+  }
   return (
     <NamesField
       label="Buddies"
@@ -22,15 +30,18 @@ function BuddiesField({ form: { control } }: { form: DiveFormApi }): ReactNode {
       onAdd={(added) => buddies.onChange([...buddies.value, ...added.map(buddyNamed)])}
       onRemove={(name) => buddies.onChange(buddies.value.filter((buddy) => buddy.name !== name))}
     >
+      <FriendSuggestions
+        friends={friends}
+        typed={text.value}
+        takenIds={buddies.value.map((buddy) => buddy.userId)}
+        onPick={({ id, displayName }) => add({ name: displayName, userId: id })}
+      />
       <Suggestions
         itemsOf={(dive) => dive.buddies}
         nameOf={(buddy) => buddy.name}
         typed={text.value}
         taken={names}
-        onPick={(buddy) => {
-          buddies.onChange([...buddies.value, { ...buddy, id: newId() }]);
-          text.onChange('');
-        }}
+        onPick={add}
       />
     </NamesField>
   );

@@ -8,7 +8,9 @@ import { Sparkline } from '../profile/sparkline.tsx';
 import { durationReading, readingLabel, readingOf, siteLabel, startLabel } from '../wording.ts';
 
 export interface DiveRowProps {
-  dive: Dive;
+  dive: Pick<Dive, 'id' | 'siteName' | 'startAt' | 'timeKnown' | 'maxDepthM' | 'durationS' | 'favourite'> & {
+    profile: { sparkline: string } | null;
+  };
   number?: number | null;
   /** Badges after the date. */
   marks?: ReactNode;

@@ -1,5 +1,6 @@
 import type { MePatch } from '@scuba-social/core/accounts';
 import { newId } from '@scuba-social/core/common';
+import { nameWordsOf } from '@scuba-social/core/people';
 import type { Services } from '../../../infra/index.ts';
 import { startSession } from '../sessions.ts';
 
@@ -23,7 +24,7 @@ export async function createTestAccount(services: Services, options: TestAccount
   };
   await services.db
     .insertInto('users')
-    .values({ ...user, createdAt: services.clock.now() })
+    .values({ ...user, nameWords: nameWordsOf(user.displayName), createdAt: services.clock.now() })
     .execute();
   return { id, email: user.email, ...(await startSession(services, id)) };
 }

@@ -1,0 +1,139 @@
+import { newId } from '@scuba-social/core/common';
+import { AppError } from '@scuba-social/core/errors';
+import { NEW_POSTS_TOPIC, POSTS_TOPIC, type PostInput, STORY_HOURS } from '@scuba-social/core/posts';
+import { type Expression, type SqlBool, sql } from 'kysely';
+import type { Viewer } from '../../access/index.ts';
+import {
+  type Db,
+  HOUR_S,
+  type RateLimit,
+  type Services,
+  secondsFromNow,
+  type Tx,
+  transact,
+} from '../../infra/index.ts';
+import { requirePhotos } from '../../media/index.ts';
+import { deleteCommentsOn } from '../comments/index.ts';
+import { isLoggedDive } from '../logbook/index.ts';
+import { requireListedSite } from '../sites/index.ts';
+import { recipientsOf } from './audience.ts';
+import { postNotFound } from './queries.ts';
+
+const POSTING: RateLimit = {
+  name: 'posts',
+  max: 60,
+  windowS: HOUR_S,
+  message: 'You can post 60 times an hour. Try again a little later.',
+};
+
+async function requireOwnDive(db: Db, userId: string, id: string): Promise<void> {
+  const dive = await db
+    .selectFrom('dives')
+    .select('id')
+    .where((eb) => eb.and({ id, userId }))
+    .where(isLoggedDive)
+    .executeTakeFirst();
+  if (!dive) throw new AppError('invalid_input', 'This dive has not synced yet. Try again in a moment.');
+}
+
+async function requireAttachments(db: Db, userId: string, { photoIds, siteId, diveId }: PostInput): Promise<void> {
+  if (photoIds.length > 0) await requirePhotos(db, userId, photoIds);
+  if (siteId) await requireListedSite(db, siteId);
+  if (diveId) await requireOwnDive(db, userId, diveId);
+}
+
+export async function createPost(
+  { db, clock, limiter, live }: Services,
+  { userId }: Viewer,
+  input: PostInput,
+): Promise<{ id: string }> {
+  await limiter.consume(POSTING, userId);
+  await requireAttachments(db, userId, input);
+  const { requestId = null } = input;
+  const photoIds = [...new Set(input.photoIds)];
+  const expiresAt = input.kind === 'story' ? secondsFromNow(clock, STORY_HOURS * HOUR_S) : null;
+  const post = await db
+    .insertInto('posts')
+    .values({ ...input, id: newId(), authorId: userId, requestId, photoIds, createdAt: clock.now(), expiresAt })
+    // The first answer was lost, and the author may have changed the post, or narrowed its audience, before trying again.
+    .onConflict((conflict) =>
+      conflict
+        .columns(['authorId', 'requestId'])
+        .where('requestId', 'is not', null)
+        .doUpdateSet({ ...input, photoIds, expiresAt }),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  live.hint(db, await recipientsOf(db, userId, input.visibility), { topic: NEW_POSTS_TOPIC, id: '' });
+  return post;
+}
+
+/** A story stays a story and keeps its expiry, and a hidden post stays hidden. */
+export async function editPost(
+  { db, limiter, events }: Services,
+  { userId }: Viewer,
+  id: string,
+  input: PostInput,
+): Promise<void> {
+  await limiter.consume(POSTING, userId);
+  await requireAttachments(db, userId, input);
+  const { kind, text, siteId, diveId, visibility } = input;
+  await transact(db, async (tx) => {
+    const before = await tx
+      .selectFrom('posts')
+      .select(['kind', 'visibility'])
+      .where((eb) => eb.and({ id, authorId: userId }))
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (!before) throw postNotFound();
+    if ((before.kind === 'story') !== (kind === 'story')) {
+      throw new AppError('invalid_input', 'A story cannot become a post, nor a post a story.');
+    }
+    const photoIds = [...new Set(input.photoIds)];
+    await tx
+      .updateTable('posts')
+      .set({ kind, text, photoIds, siteId, diveId, visibility, edited: true })
+      .where('id', '=', id)
+      .execute();
+    // Notices of its comments went to the audience that it had then.
+    if (visibility !== before.visibility)
+      await events.emit(tx, 'notification.withdrawn', { about: id, kind: 'comment' });
+  });
+}
+
+function deleteWhere({ db, events }: Services, which: Expression<SqlBool>): Promise<number> {
+  return transact(db, async (tx) => {
+    const deleted = await tx.deleteFrom('posts').where(which).returning('id').execute();
+    for (const { id } of deleted) {
+      await deleteCommentsOn(tx, id);
+      await events.emit(tx, 'notification.withdrawn', { about: id });
+    }
+    return deleted.length;
+  });
+}
+
+export async function deletePost(services: Services, { userId }: Viewer, id: string): Promise<void> {
+  if ((await deleteWhere(services, sql`id = ${id} and author_id = ${userId}`)) === 0) throw postNotFound();
+}
+
+export async function deleteExpiredStories(services: Services): Promise<void> {
+  await deleteWhere(services, sql`expires_at <= ${services.clock.now()}`);
+}
+
+/** For moderation. */
+export async function setPostHidden(
+  tx: Tx,
+  { events, live }: Pick<Services, 'events' | 'live'>,
+  id: string,
+  hidden: boolean,
+): Promise<void> {
+  const post = await tx
+    .updateTable('posts')
+    .set({ hidden })
+    .where('id', '=', id)
+    .returning('authorId')
+    .executeTakeFirst();
+  if (!post) return;
+  if (hidden) await events.emit(tx, 'notification.withdrawn', { about: id, kind: 'comment' });
+  live.hint(tx, [post.authorId], { topic: POSTS_TOPIC, id });
+}
