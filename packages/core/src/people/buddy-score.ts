@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { divingStyleSchema, EXPERIENCE_LEVELS, type Profile } from '../accounts/index.ts';
 import { distanceKm } from '../common/index.ts';
 import { personSummarySchema } from './person.ts';

@@ -1,7 +1,6 @@
 import * as z from 'zod';
-import { z } from 'zod';
 import { divingStyleSchema, experienceLevelSchema } from '../accounts/index.ts';
-import { idSchema, idSchema, wordKey } from '../common/index.ts';
+import { idSchema, wordKey } from '../common/index.ts';
 import { relationSchema } from './friendship.ts';
 
 /** Someone as they are named wherever they appear: an author, a friend, a sender. */

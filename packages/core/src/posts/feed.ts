@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema } from '../common/index.ts';
 
 export const POSTS_PER_PAGE = 20;

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_POST_PHOTOS, type PostInput, postInputSchema, STORY_HOURS } from '@scuba-social/core/posts';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { useAccount } from '../../../account/index.ts';
 import { useLeaveGuard } from '../../../navigation/index.ts';
 import { Button, FormSegmentedControl, FormSelect, FormTextField, Screen, useSubmit } from '../../../ui/index.ts';
