@@ -1,0 +1,2 @@
+export { NotificationsScreen } from './inbox-screen.tsx';
+export { NotificationSettingsScreen } from './settings-screen.tsx';

@@ -1,0 +1,1 @@
+export { SiteDangers, SiteReports } from './site-reports.tsx';
