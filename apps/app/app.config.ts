@@ -26,12 +26,15 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: DEEP },
     // A restored copy of the store would sync under another device's identity.
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
+  extra: { eas: { projectId: process.env.EXPO_PUBLIC_EAS_PROJECT_ID } },
   web: { output: 'single' },
   plugins: [
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 140, backgroundColor: DEEP }],
     '@maplibre/maplibre-react-native',
+    ['expo-notifications', { color: DEEP }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',

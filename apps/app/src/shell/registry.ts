@@ -4,7 +4,9 @@ import { businessRoutes } from '../features/business/routes.ts';
 import { computerRoutes } from '../features/computers/index.ts';
 import { logbookRoutes } from '../features/logbook/index.ts';
 import { networkRoutes } from '../features/network/routes.ts';
+import { notificationRoutes } from '../features/notifications/index.ts';
 import { offeringRoutes } from '../features/offerings/routes.ts';
+import { reportRoutes } from '../features/reports/routes.ts';
 import { siteRoutes } from '../features/sites/routes.ts';
 import { transferRoutes } from '../features/transfer/index.ts';
 import type { Route } from '../navigation/define-routes.ts';
@@ -16,6 +18,8 @@ export const routes: Route[] = [
   logbookRoutes,
   networkRoutes,
   siteRoutes,
+  reportRoutes,
+  notificationRoutes,
   transferRoutes,
   computerRoutes,
   bookingRoutes,

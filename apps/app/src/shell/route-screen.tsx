@@ -1,6 +1,8 @@
 import { useIsFocused, useNavigation, useNavigationState } from '@react-navigation/native';
 import { type ComponentType, type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
 import { Platform, View } from 'react-native';
+import { useAccountIfSignedIn } from '../account/index.ts';
+import { NotificationBell } from '../features/notifications/index.ts';
 import type { Route } from '../navigation/define-routes.ts';
 import { useRouteTable } from '../navigation/use-navigator.ts';
 import { reportCrash } from '../telemetry/index.ts';
@@ -45,9 +47,16 @@ export function RouteScreen({ route, routeKey }: { route: Route; routeKey: strin
   const isFirst = useNavigationState((state) => state.routes[0]?.key === routeKey) || isTab;
   const aboveTabBar = !useIsWide() && isTab;
   const focused = useIsFocused();
+  // A desk has the bell in its sidebar.
+  const hasBell = useAccountIfSignedIn() !== undefined && aboveTabBar;
   const place = useMemo(
-    () => ({ focused, aboveTabBar, goBack: isFirst ? undefined : () => navigation.goBack() }),
-    [focused, aboveTabBar, isFirst, navigation],
+    () => ({
+      focused,
+      aboveTabBar,
+      lastAction: hasBell && <NotificationBell />,
+      goBack: isFirst ? undefined : () => navigation.goBack(),
+    }),
+    [focused, aboveTabBar, hasBell, isFirst, navigation],
   );
   // A tab in the background stays mounted, and a browser's Tab key would otherwise walk through it.
   const hidden = Platform.OS === 'web' && !focused && { visibility: 'hidden' };

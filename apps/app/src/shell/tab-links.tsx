@@ -1,10 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccountIfSignedIn } from '../account/index.ts';
+import { useUnreadCount } from '../features/notifications/index.ts';
 import type { TabDefinition } from '../navigation/define-routes.ts';
 import { actionFor, useRouteTable } from '../navigation/use-navigator.ts';
 import { CountBadge, fonts, Icon, Logo, makeStyles, Row, Text, Touchable, WaterBand } from '../ui/index.ts';
+
+const INBOX: TabDefinition = { label: 'Notifications', icon: Bell, useBadge: useUnreadCount };
 
 interface TabFace {
   tab: TabDefinition;
@@ -105,6 +110,7 @@ export function TabBar({ screen }: { screen: string }): ReactNode {
 export function Sidebar({ screen }: { screen: string }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const signedIn = useAccountIfSignedIn() !== undefined;
   return (
     <WaterBand style={[styles.sidebar, { paddingTop: insets.top }]}>
       <Row role="banner" gap="md" style={styles.brand}>
@@ -115,6 +121,9 @@ export function Sidebar({ screen }: { screen: string }): ReactNode {
       </Row>
       <View role="navigation" aria-label="Main" style={styles.sideLinks}>
         <TabLinks screen={screen} Face={SideFace} />
+        {signedIn && (
+          <TabLink name="Notifications" tab={INBOX} active={screen === 'Notifications'} Face={SideFace} grow={false} />
+        )}
       </View>
     </WaterBand>
   );

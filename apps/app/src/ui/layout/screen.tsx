@@ -52,7 +52,18 @@ export function Screen(props: ScreenProps): ReactNode {
   const onBack = props.onBack === null ? undefined : (props.onBack ?? place.goBack);
   const bar = header && (
     <View style={column}>
-      <ScreenHeader title={title} subtitle={subtitle} level={place.inPane ? 2 : 1} onBack={onBack} actions={actions} />
+      <ScreenHeader
+        title={title}
+        subtitle={subtitle}
+        level={place.inPane ? 2 : 1}
+        onBack={onBack}
+        actions={
+          <>
+            {actions}
+            {place.lastAction}
+          </>
+        }
+      />
     </View>
   );
   const band = hero ? (

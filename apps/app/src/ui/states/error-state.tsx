@@ -12,6 +12,11 @@ export function errorMessage(error: unknown): string {
   return error.code === 'unavailable' && !isOnline() ? OFFLINE_MESSAGE : error.message;
 }
 
+/** Whether a link leads nowhere: its record is gone, or its id is malformed. Retry would not help. */
+export function isMissing(error: unknown): boolean {
+  return error instanceof AppError && ['not_found', 'invalid_input'].includes(error.code);
+}
+
 interface ErrorStateProps {
   error?: unknown;
   title?: string;

@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
 import Database from 'lucide-react-native/icons/database';
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -44,6 +45,12 @@ export function SettingsScreen(): ReactNode {
             onChange={(chosen) => saveSetting({ suggestAsBuddy: chosen })}
           />
           <ListRow icon={Ban} title="Blocked people" {...navigator.link('BlockedPeople')} />
+        </ListGroup>
+      </Section>
+
+      <Section title="Notifications">
+        <ListGroup>
+          <ListRow icon={Bell} title="Choose what you hear about" {...navigator.link('NotificationSettings')} />
         </ListGroup>
       </Section>
 

@@ -1,4 +1,3 @@
-import { AppError } from '@scuba-social/core/errors';
 import type { Report } from '@scuba-social/core/reports';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
@@ -10,6 +9,7 @@ import {
   Column,
   EmptyState,
   formatAge,
+  isMissing,
   ListGroup,
   ListRow,
   QueryView,
@@ -76,7 +76,7 @@ export function ReportScreen(): ReactNode {
   const { id } = useParams('Report');
   const navigator = useNavigator();
   const query = useReport(id);
-  const isGone = query.error instanceof AppError && ['not_found', 'invalid_input'].includes(query.error.code);
+  const isGone = isMissing(query.error);
   if (query.data && !isGone) return <ReportPage key={id} report={query.data} />;
   return (
     <Screen title="Report">

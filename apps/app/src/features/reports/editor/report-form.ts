@@ -1,7 +1,7 @@
 import type { Position } from '@scuba-social/core/common';
 import { type Report, type ReportInput, type ReportType, reportInputSchema } from '@scuba-social/core/reports';
 import { displayValue, parseTypedNumber, type Quantity, type Units, unitOf } from '@scuba-social/core/units';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export interface ReportForm extends Pick<ReportInput, 'severity' | 'siteId' | 'text' | 'photoIds'> {
   type: ReportType | null;

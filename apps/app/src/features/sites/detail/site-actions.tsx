@@ -7,6 +7,7 @@ import { useAccountIfSignedIn } from '../../../account/index.ts';
 import { api } from '../../../api/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
 import { Banner, confirm, errorMessage, IconButton, Menu, toast } from '../../../ui/index.ts';
+import { useOfferPush } from '../../notifications/index.ts';
 import type { KnownSite } from '../directory/lists.ts';
 import { refreshSites, useFavourite } from '../directory/my-sites.ts';
 import type { SiteDetail } from './site-detail.ts';
@@ -19,6 +20,7 @@ export function SiteActions({ site }: { site: KnownSite }): ReactNode {
   const queries = useQueryClient();
   const signedIn = useAccountIfSignedIn() !== undefined;
   const { isFavourite, toggle } = useFavourite(id);
+  const offerPush = useOfferPush();
   const deletion = useMutation({
     mutationFn: () => api.DELETE('/api/sites/{id}', { params: { path: { id } } }),
     onSuccess() {
@@ -27,6 +29,11 @@ export function SiteActions({ site }: { site: KnownSite }): ReactNode {
     },
     onError: (error) => toast(errorMessage(error), { tone: 'danger' }),
   });
+
+  function favourite(): void {
+    toggle();
+    if (!isFavourite) void offerPush(`Hear at once if a danger is reported at ${site.name}.`);
+  }
 
   async function remove(): Promise<void> {
     const question = {
@@ -51,7 +58,7 @@ export function SiteActions({ site }: { site: KnownSite }): ReactNode {
         label="Favourite"
         selected={isFavourite}
         color={isFavourite ? 'coral' : 'text'}
-        onPress={signedIn ? toggle : () => navigator.signInFor('Site', { id })}
+        onPress={signedIn ? favourite : () => navigator.signInFor('Site', { id })}
       />
       <Menu label="More" items={items} />
     </>

@@ -1,6 +1,6 @@
-import { AppError } from '@scuba-social/core/errors';
 import { useQueryClient } from '@tanstack/react-query';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 import { useAccountIfSignedIn } from '../../../account/index.ts';
@@ -11,6 +11,7 @@ import {
   Column,
   EmptyState,
   errorMessage,
+  isMissing,
   QueryView,
   Screen,
   Section,
@@ -19,6 +20,7 @@ import {
 } from '../../../ui/index.ts';
 import { OfferingShelf } from '../../offerings/index.ts';
 import { PhotoStrip } from '../../photos/index.ts';
+import { SiteDangers, SiteReports } from '../../reports/index.ts';
 import { ReviewsSection } from '../../reviews/index.ts';
 import { type KnownSite, useSiteIndex } from '../directory/lists.ts';
 import { refreshSites } from '../directory/my-sites.ts';
@@ -65,7 +67,22 @@ function SitePage({ site, query }: { site: KnownSite; query: ReturnType<typeof u
   const queries = useQueryClient();
   const signedIn = useAccountIfSignedIn() !== undefined;
   return (
-    <Screen title={site.name} hero={<SiteHero site={site} detail={detail} />} actions={<SiteActions site={site} />}>
+    <Screen
+      title={site.name}
+      hero={<SiteHero site={site} detail={detail} />}
+      actions={<SiteActions site={site} />}
+      floating={
+        !isOwn(site) && (
+          <Button
+            label="Report"
+            icon={Megaphone}
+            variant="primary"
+            {...navigator.link('ReportEditor', { siteId: id })}
+          />
+        )
+      }
+    >
+      <SiteDangers siteId={id} />
       <SuggestionNotice site={site} detail={detail} />
       <About site={site} />
       {detail && <ConditionsSection conditions={detail.conditions} />}
@@ -78,6 +95,7 @@ function SitePage({ site, query }: { site: KnownSite; query: ReturnType<typeof u
           action={{ label: 'Retry', onPress: () => query.refetch() }}
         />
       )}
+      {!isOwn(site) && <SiteReports siteId={id} />}
       {!isOwn(site) && <OfferingShelf title="Dive it with a shop" search={{ siteId: id }} />}
       <MarineLifeSection site={site} detail={detail} />
       {detail && <TemperatureSection months={detail.monthlyTemperatures} />}
@@ -105,7 +123,7 @@ export function SiteScreen(): ReactNode {
   const navigator = useNavigator();
   const query = useSiteDetail(id);
   const onDevice = useSiteIndex().data?.find(id);
-  const isGone = query.error instanceof AppError && ['not_found', 'invalid_input'].includes(query.error.code);
+  const isGone = isMissing(query.error);
   const site = query.data ?? onDevice;
   if (site && !isGone) return <SitePage key={id} site={site} query={query} />;
   return (

@@ -4,10 +4,9 @@ import Heart from 'lucide-react-native/icons/heart';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useAccountIfSignedIn } from '../../../account/index.ts';
 import { useUnits } from '../../../session/index.ts';
-import { Chip, space, useIsWide } from '../../../ui/index.ts';
+import { Chip, ChipBar } from '../../../ui/index.ts';
 import { SpeciesSheet } from '../pickers/species-sheet.tsx';
 import { FilterSheet } from './filter-sheet.tsx';
 import { PlaceSheet } from './place-sheet.tsx';
@@ -22,7 +21,6 @@ interface FilterBarProps {
 
 export function FilterBar({ params, search, onChange }: FilterBarProps): ReactNode {
   const { origin, regions, speciesName, results } = search;
-  const wide = useIsWide();
   const units = useUnits();
   const signedIn = useAccountIfSignedIn() !== undefined;
   const [sheet, setSheet] = useState<'place' | 'species' | 'filters'>();
@@ -40,14 +38,7 @@ export function FilterBar({ params, search, onChange }: FilterBarProps): ReactNo
 
   return (
     <>
-      <ScrollView
-        // A mouse cannot swipe, so on a desk the chips wrap.
-        horizontal={!wide}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.bar}
-        contentContainerStyle={[styles.chips, wide && styles.wrapped]}
-      >
+      <ChipBar>
         <Chip
           icon={MapPin}
           label={origin ? `${within} ${town}` : 'Anywhere'}
@@ -73,7 +64,7 @@ export function FilterBar({ params, search, onChange }: FilterBarProps): ReactNo
             onPress={() => onChange({ only: onlyMine ? undefined : 'mine' })}
           />
         )}
-      </ScrollView>
+      </ChipBar>
       {sheet === 'place' && (
         <PlaceSheet regions={regions} radiusKm={params.radiusKm} onChoose={choose} onClose={close} />
       )}
@@ -97,9 +88,3 @@ export function FilterBar({ params, search, onChange }: FilterBarProps): ReactNo
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
-  chips: { columnGap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
-});

@@ -2,6 +2,7 @@ import { LIMITS } from '@scuba-social/core/common';
 import { type Bounds, isWithin, type SiteMatch } from '@scuba-social/core/sites';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
@@ -154,7 +155,12 @@ export function SitesScreen(): ReactNode {
         <Screen
           title="Sites"
           scroll={false}
-          actions={<IconButton icon={MapPinPlus} label="Add a site" {...navigator.link('SiteEditor', {})} />}
+          actions={
+            <>
+              <Button label="Reports" icon={Megaphone} variant="ghost" compact {...navigator.link('Reports', {})} />
+              <IconButton icon={MapPinPlus} label="Add a site" {...navigator.link('SiteEditor', {})} />
+            </>
+          }
         >
           <View style={styles.search}>
             <SearchField
