@@ -35,5 +35,32 @@ export function createProgram(): Command {
     .option('--credit-url <url>', 'where that line links to')
     .action(async (files, options) => (await import('./commands/directory-import.ts')).directoryImport(files, options));
 
+  const moderator = program.command('moderator').description('manage moderators (settings: DATA_DIR, DATABASE_URL)');
+  moderator
+    .command('add')
+    .description('make an account a moderator')
+    .argument('<email>')
+    .action(async (email) => (await import('./commands/moderator.ts')).changeModerator(email, 'add'));
+  moderator
+    .command('remove')
+    .description('make a moderator an ordinary account again')
+    .argument('<email>')
+    .action(async (email) => (await import('./commands/moderator.ts')).changeModerator(email, 'remove'));
+
+  const page = program
+    .command('page')
+    .description('manage the terms, rules, privacy and contact pages (settings: DATA_DIR, DATABASE_URL)');
+  page
+    .command('show')
+    .description("print a page's text")
+    .argument('<name>', 'terms, rules, privacy or contact')
+    .action(async (name) => (await import('./commands/page.ts')).showPage(name));
+  page
+    .command('set')
+    .description('replace a page with the text in a file')
+    .argument('<name>', 'terms, rules, privacy or contact')
+    .argument('<file>', 'plain text, with "# " before a heading and "- " before a list item')
+    .action(async (name, file) => (await import('./commands/page.ts')).setPage(name, file));
+
   return program;
 }

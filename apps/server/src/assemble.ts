@@ -2,6 +2,7 @@ import type { FastifyInstance, FastifyServerFactory } from 'fastify';
 import { sql } from 'kysely';
 import type { Feature } from './feature.ts';
 import { createAuthenticator } from './features/accounts/index.ts';
+import { moderationOf } from './features/moderation/index.ts';
 import { buildApp } from './http/app.ts';
 import {
   type Config,
@@ -18,6 +19,7 @@ import {
 } from './infra/index.ts';
 import { createMediaFeature } from './media/index.ts';
 import { features as registered } from './registry.ts';
+import { accountWorkflowsOf } from './workflows/account/index.ts';
 
 export interface AssemblyOptions extends ServiceOverrides {
   /** Added to those of the registry. */
@@ -37,6 +39,15 @@ const housekeeping: Feature = {
   workers: ({ limiter }) => [onSchedule('rate-limits.sweep', HOUR_S, () => limiter.sweep())],
 };
 
+/** The registry, and the features that are built from what the others declare. */
+export function allFeatures(extra: Feature[] = []): Feature[] {
+  const declared = [...registered, ...extra];
+  const moderated = [...declared, moderationOf(declared)];
+  const media = createMediaFeature(moderated.flatMap((feature) => feature.photoParents ?? []));
+  const stored = [housekeeping, media, ...moderated];
+  return [...stored, accountWorkflowsOf(stored)];
+}
+
 /** Wires the features to the services, and connects to nothing. */
 export async function assemble(
   config: Config,
@@ -45,9 +56,7 @@ export async function assemble(
   serverFactory?: FastifyServerFactory,
 ): Promise<Assembly> {
   const { services, notices } = createServices(config, log, options);
-  const declared = [...registered, ...(options.features ?? [])];
-  const media = createMediaFeature(declared.flatMap((feature) => feature.photoParents ?? []));
-  const features = [housekeeping, media, ...declared];
+  const features = allFeatures(options.features);
   for (const feature of features) {
     for (const worker of feature.workers?.(services) ?? []) services.jobs.register(worker);
     if (feature.listeners) services.events.subscribe(feature.listeners(services));

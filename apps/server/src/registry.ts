@@ -8,6 +8,7 @@ import { messages } from './features/messages/index.ts';
 import { notifications } from './features/notifications/index.ts';
 import { offeringReviews, offerings } from './features/offerings/index.ts';
 import { operators } from './features/operators/index.ts';
+import { pages } from './features/pages/index.ts';
 import { payments } from './features/payments/index.ts';
 import { people } from './features/people/index.ts';
 import { places } from './features/places/index.ts';
@@ -40,5 +41,6 @@ export const features: Feature[] = [
   bookingWorkflows,
   messages,
   bookingNotices,
+  pages,
   telemetry,
 ];

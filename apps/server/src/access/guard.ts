@@ -15,7 +15,7 @@ function requireNamedAccount(request: FastifyRequest, viewer: Viewer | null): Vi
 /** Refuses to add a route that declares no access, and applies each route's rule before its body is read. */
 export function guardRoutes(
   app: FastifyInstance,
-  { db, config }: Pick<Services, 'db' | 'config'>,
+  { db, config, limiter }: Pick<Services, 'db' | 'config' | 'limiter'>,
   authenticate: Authenticator,
 ): void {
   app.decorateRequest('admitted', null);
@@ -35,6 +35,7 @@ export function guardRoutes(
       findViewer: async () => requireNamedAccount(request, await authenticate(request.headers)),
       params: request.params,
       db,
+      limiter,
     });
   });
 }

@@ -2,6 +2,6 @@ export * from './api.ts';
 export * from './audience.ts';
 export type * from './flaggable.ts';
 export * from './guard.ts';
-export type * from './personal-data.ts';
+export * from './personal-data.ts';
 export * from './rules.ts';
 export * from './viewer.ts';

@@ -1,5 +1,5 @@
 import { AppError } from '@scuba-social/core/errors';
-import type { Db } from '../infra/index.ts';
+import { type Db, HOUR_S, type RateLimit, type RateLimiter } from '../infra/index.ts';
 import type { Viewer } from './viewer.ts';
 
 export interface Caller {
@@ -7,6 +7,7 @@ export interface Caller {
   /** As the client sent them: access is decided before any input is read or validated. */
   params: unknown;
   db: Db;
+  limiter: RateLimiter;
 }
 
 /** Who may call a route. What `admit` returns is the handler's `viewer`; to refuse, it throws. */
@@ -47,12 +48,28 @@ export function role<Admitted extends Viewer>(
 
 export const moderator: Access<Viewer> = role('moderator', async (viewer) => (viewer.isModerator ? viewer : null));
 
-/** For writing what others will see. A suspended user keeps their own logbook and data, and reaches nobody else. */
-export const notSuspended: Access<Viewer> = {
-  name: 'not-suspended',
-  async admit(caller) {
-    const viewer = await signedIn.admit(caller);
-    if (viewer.isSuspended) throw new AppError('not_allowed', 'Your account is suspended.');
-    return viewer;
-  },
+/**
+ * For writing what others will see, at most as often as `limit` allows. A suspended user keeps their own logbook and
+ * data, and reaches nobody else.
+ */
+export function writer(limit: RateLimit): Access<Viewer> {
+  return {
+    name: 'not-suspended',
+    async admit(caller) {
+      const viewer = await signedIn.admit(caller);
+      if (viewer.isSuspended) throw new AppError('not_allowed', 'Your account is suspended.');
+      await caller.limiter.consume(limit, viewer.userId);
+      return viewer;
+    },
+  };
+}
+
+export const WRITING: RateLimit = {
+  name: 'writing',
+  max: 600,
+  windowS: HOUR_S,
+  message: 'You have written a lot in the last hour. Try again later.',
 };
+
+/** The usual rule for such a write. All the routes that have it share one limit. */
+export const notSuspended: Access<Viewer> = writer(WRITING);

@@ -1,6 +1,7 @@
 import type { Feature } from '../feature.ts';
 import { DAY_S, onJob, onSchedule } from '../infra/index.ts';
 import { discardFiles, discardFilesJob } from './files.ts';
+import { personalData } from './personal-data.ts';
 import type { PhotoParent } from './photo-parent.ts';
 import { addDownloadRoute, addUploadRoute } from './routes.ts';
 import { sweepPhotos } from './sweep.ts';
@@ -10,6 +11,7 @@ import { migrations } from './tables.ts';
 export function createMediaFeature(parents: PhotoParent[]): Feature {
   return {
     migrations,
+    personalData,
     routes(api, services) {
       addUploadRoute(api, services);
       addDownloadRoute(api, services, parents);

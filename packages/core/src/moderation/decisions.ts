@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, textSchema } from '../common/index.ts';
 import { personSchema } from '../people/index.ts';
-import { MAX_NOTE_LENGTH } from './flags.ts';
+import { type CaseStatus, MAX_NOTE_LENGTH } from './flags.ts';
 
 /** Hints that a queue or someone's standing has changed. */
 export const MODERATION_TOPIC = 'moderation';
@@ -42,3 +42,24 @@ export const auditEntrySchema = decisionSchema.extend({
   author: personSchema.nullable(),
 });
 export type AuditEntry = z.infer<typeof auditEntrySchema>;
+
+export const CASE_ACTIONS = {
+  hide: { from: ['open', 'closed'], to: 'hidden' },
+  restore: { from: ['hidden'], to: 'closed' },
+  dismiss: { from: ['open'], to: 'closed' },
+} as const satisfies Partial<Record<ModeratorAction, { from: CaseStatus[]; to: CaseStatus }>>;
+export type CaseAction = keyof typeof CASE_ACTIONS;
+
+export const ACTION_OUTCOMES: Record<ModeratorAction, string> = {
+  hide: 'hidden',
+  restore: 'restored',
+  dismiss: 'kept',
+  suspend: 'suspended',
+  reinstate: 'reinstated',
+  approve: 'approved',
+  decline: 'declined',
+};
+
+export function decisionHeadline({ action, subject }: Pick<Decision, 'action' | 'subject'>): string {
+  return `Your ${subject} was ${ACTION_OUTCOMES[action]}`;
+}

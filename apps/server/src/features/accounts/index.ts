@@ -4,13 +4,16 @@ import type { Feature } from '../../feature.ts';
 import { type Db, HOUR_S, onSchedule } from '../../infra/index.ts';
 import { addAuthRoutes } from './auth-routes.ts';
 import { mailWorkers } from './email-accounts.ts';
-import { avatars, requireMe, updateProfile } from './profile.ts';
+import { personalData } from './personal-data.ts';
+import { avatars, flaggableProfiles, requireMe, updateProfile } from './profile.ts';
 import { migrations } from './tables.ts';
 
 export { createAuthenticator } from './authenticator.ts';
 export { signUpWithEmail } from './email-accounts.ts';
+export { deleteUser, requireOwnSecret } from './personal-data.ts';
 export { requireMe, updateProfile } from './profile.ts';
 export { endAllSessions } from './sessions.ts';
+export { setModerator, setSuspended } from './standing.ts';
 
 async function sweepExpired(db: Db, now: Date): Promise<void> {
   for (const table of ['sessions', 'phoneCodes', 'passwordResets'] as const) {
@@ -21,6 +24,8 @@ async function sweepExpired(db: Db, now: Date): Promise<void> {
 export const accounts: Feature = {
   migrations,
   photoParents: [avatars],
+  flaggables: [flaggableProfiles],
+  personalData,
   routes(api, services) {
     addAuthRoutes(api, services);
     api.get('/me', { summary: 'Read your profile and settings', access: signedIn, response: meSchema }, ({ viewer }) =>

@@ -54,7 +54,7 @@ export async function sendPhoneCode({ db, clock, config, limiter, providers }: S
 }
 
 /** The attempt is counted before the code is compared, and a right code is deleted, so neither can be raced. */
-async function spendCode({ db, clock, config }: Services, phone: string, code: string): Promise<void> {
+export async function spendCode({ db, clock, config }: Services, phone: string, code: string): Promise<void> {
   const counted = await db
     .updateTable('phoneCodes')
     .set((eb) => ({ attempts: eb('attempts', '+', 1) }))

@@ -2,7 +2,7 @@ import { type Me, type MePatch, PROFILE_TOPIC } from '@scuba-social/core/account
 import { AppError } from '@scuba-social/core/errors';
 import { nameWordsOf } from '@scuba-social/core/people';
 import { expressionBuilder, sql } from 'kysely';
-import { seesPerson } from '../../access/index.ts';
+import { type Flaggable, seesPerson } from '../../access/index.ts';
 import { type Database, type Db, type Services, transact } from '../../infra/index.ts';
 import { type PhotoParent, type PhotoRef, requirePhotos } from '../../media/index.ts';
 
@@ -64,4 +64,19 @@ function isAvatar(photo: PhotoRef): ReturnType<PhotoParent['holds']> {
 export const avatars: PhotoParent = {
   holds: isAvatar,
   shows: (photo, viewer) => sql`${isAvatar(photo)} and ${seesPerson(viewer, photo.ownerId)}`,
+};
+
+export const flaggableProfiles: Flaggable = {
+  type: 'profile',
+  find: (db, viewer, id) =>
+    db
+      .selectFrom('users')
+      .select([
+        'id as authorId',
+        sql<string>`concat_ws(E'\n', display_name, nullif(region, ''))`.as('text'),
+        sql<string[]>`array_remove(array[avatar_photo_id], null)`.as('photoIds'),
+      ])
+      .where('id', '=', id)
+      .where(seesPerson(viewer, sql.ref('users.id')))
+      .executeTakeFirst(),
 };

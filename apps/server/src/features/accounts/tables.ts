@@ -37,7 +37,8 @@ declare module '../../infra/database/tables.ts' {
     users: UsersTable;
     sessions: { id: string; userId: string; tokenHash: string; expiresAt: Date };
     phoneCodes: { phone: string; codeHash: string; attempts: number; expiresAt: Date };
-    /** Written by better-auth, as is `passwords`. `value` is the user's id. */
+    /** These two are written by better-auth. `value` is the user's id. */
+    passwords: { userId: string };
     passwordResets: { value: string; expiresAt: Date };
   }
 }
@@ -71,6 +72,7 @@ export const migrations: Migrations = {
     create index on users (id) where suspended_at is not null;
     create index on users using gin (array_to_tsvector(name_words));
     create index on users (lat);
+    create index on users (id) where is_moderator;
     create table sessions (
       id uuid primary key,
       user_id uuid not null references users on delete cascade,

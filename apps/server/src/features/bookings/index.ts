@@ -1,5 +1,6 @@
 import type { Feature } from '../../feature.ts';
 import { HOUR_S, onSchedule } from '../../infra/index.ts';
+import { personalData } from './personal-data.ts';
 import './events.ts';
 import { operatorRoutes } from './operator-routes.ts';
 import { remindOfBalances } from './reminders.ts';
@@ -20,6 +21,7 @@ export * from './write-seats.ts';
 
 export const bookings: Feature = {
   migrations,
+  personalData,
   routes(api, services) {
     diverRoutes(api, services);
     operatorRoutes(api, services);

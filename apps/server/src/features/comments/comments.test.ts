@@ -3,7 +3,7 @@ import { transact } from '../../infra/index.ts';
 import { startTestServer, type TestUser } from '../../testing/index.ts';
 import { reportComments } from '../reports/index.ts';
 import { fileReport } from '../reports/testing/index.ts';
-import { setCommentHidden } from './index.ts';
+import { setCommentHidden } from './service.ts';
 
 const server = await startTestServer();
 afterAll(server.close);

@@ -1,8 +1,9 @@
 import type { Comment, CommentParentRef } from '@scuba-social/core/comments';
 import { type AliasableExpression, type Expression, type SqlBool, sql } from 'kysely';
-import { type Onlooker, seesPerson, type Viewer } from '../../access/index.ts';
+import { type FlaggedContent, type Onlooker, seesPerson, type Viewer } from '../../access/index.ts';
 import { type Db, fetchPage, type Page, type PageQuery } from '../../infra/index.ts';
 import { personOf } from '../people/index.ts';
+import { type CommentParent, parentKind } from './parent.ts';
 
 const byVisibleAuthor = (viewer: Onlooker): Expression<SqlBool> => seesPerson(viewer, sql.ref('comments.authorId'));
 
@@ -35,4 +36,21 @@ export async function listComments(
       createdAt: createdAt.toISOString(),
     })),
   };
+}
+
+export async function findFlaggedComment(
+  db: Db,
+  parents: CommentParent[],
+  viewer: Viewer,
+  id: string,
+  now: Date,
+): Promise<FlaggedContent | undefined> {
+  const comment = await db
+    .selectFrom('comments')
+    .selectAll()
+    .where((eb) => eb.and({ id, hidden: false }))
+    .where(byVisibleAuthor(viewer))
+    .executeTakeFirst();
+  if (!comment || !(await parentKind(parents, comment).find(db, viewer, comment.parentId, now))) return undefined;
+  return { authorId: comment.authorId, text: comment.text, photoIds: [] };
 }

@@ -1,6 +1,8 @@
 import type { Feature } from '../../feature.ts';
 import { DAY_S, HOUR_S, onSchedule } from '../../infra/index.ts';
 import { emptyBins } from './bin.ts';
+import { flaggableDives } from './moderation.ts';
+import { personalData } from './personal-data.ts';
 import { divePhotos } from './photos.ts';
 import { sweepProfiles } from './profiles.ts';
 import { routes } from './routes.ts';
@@ -12,6 +14,8 @@ export { type DiveRecord, findDives, isDiveVisibleTo, isLoggedDive, withDiveRows
 
 export const logbook: Feature = {
   migrations,
+  personalData,
+  flaggables: [flaggableDives],
   routes,
   photoParents: [divePhotos],
   workers: (services) => [

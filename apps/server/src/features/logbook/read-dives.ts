@@ -17,7 +17,8 @@ export const isLoggedDive: Expression<SqlBool> = sql<SqlBool>`(not dives.draft a
 
 export function isDiveVisibleTo(viewer: Onlooker): Expression<SqlBool> {
   const shared = { ownerId: sql.ref('dives.userId'), visibility: sql.ref('dives.visibility') };
-  return sql`(${isLoggedDive} and ${visibleTo(viewer, shared)})`;
+  return sql`(${isLoggedDive} and (not dives.hidden or dives.user_id = ${viewer?.userId ?? null})
+    and ${visibleTo(viewer, shared)})`;
 }
 
 function byDive<Row extends { diveId: string }>(rows: Row[]): (diveId: string) => Omit<Row, 'diveId'>[] {
@@ -27,7 +28,7 @@ function byDive<Row extends { diveId: string }>(rows: Row[]): (diveId: string) =
 }
 
 /** Makes whole dives of rows of `dives`, in four queries however many there are. */
-export async function withDiveRows(db: Db, rows: readonly DivesTable[]): Promise<DiveRecord[]> {
+export async function withDiveRows(db: Db, rows: readonly (DivesTable & { hidden: boolean })[]): Promise<DiveRecord[]> {
   if (rows.length === 0) return [];
   const ids = anyOf(rows.map((row) => row.id));
   const photos = byDive(await db.selectFrom('divePhotos').selectAll().where('diveId', '=', ids).execute());
@@ -35,7 +36,7 @@ export async function withDiveRows(db: Db, rows: readonly DivesTable[]): Promise
   const buddies = byDive(await db.selectFrom('diveBuddies').selectAll().where('diveId', '=', ids).execute());
   const origins = byDive(await db.selectFrom('diveOrigins').selectAll().where('diveId', '=', ids).execute());
 
-  return rows.map(({ userId, seq, revision, binnedAt, lat, lng, ...fields }) => {
+  return rows.map(({ userId, seq, revision, binnedAt, lat, lng, hidden: _hidden, ...fields }) => {
     const dive = withOrderedRows({
       ...fields,
       position: lat === null || lng === null ? null : { lat, lng },

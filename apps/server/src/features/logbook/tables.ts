@@ -22,7 +22,8 @@ type DiveRow<Row> = Row & { diveId: string };
 
 declare module '../../infra/database/tables.ts' {
   interface Database {
-    dives: DivesTable;
+    /** `hidden` is a moderator's, and is never synced. */
+    dives: DivesTable & { hidden: Generated<boolean> };
     divePhotos: DiveRow<Photo>;
     diveSightings: DiveRow<Sighting>;
     diveBuddies: DiveRow<Buddy>;
@@ -75,6 +76,7 @@ export const migrations: Migrations = {
       profile jsonb,
       displaced jsonb not null,
       draft boolean not null,
+      hidden boolean not null default false,
       binned_at timestamptz
     );
     create index on dives (user_id, seq);
@@ -104,6 +106,7 @@ export const migrations: Migrations = {
       user_id uuid,
       primary key (dive_id, id)
     );
+    create index on dive_buddies (user_id) where user_id is not null;
     create table dive_origins (
       dive_id uuid not null references dives on delete cascade,
       id uuid not null,

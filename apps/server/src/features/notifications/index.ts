@@ -10,6 +10,8 @@ export const notifications: Feature = {
   migrations,
   routes,
   listeners,
+  // An entry quotes other people, who may since have hidden it from the user.
+  personalData: { exported: { notificationMutes: 'userId' }, withheld: ['notifications'] },
   workers: (services) => [
     ...pushWorkers(services),
     onSchedule('notifications.sweep', DAY_S, () => sweepInboxes(services.db, services.clock)),

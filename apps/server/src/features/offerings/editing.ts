@@ -91,7 +91,14 @@ export async function setOfferingStatus(
   if (status === 'published' && (await requireOperator(tx, operatorId)).payoutStatus !== 'active') {
     throw new AppError('conflict', 'Set up payouts before you publish.');
   }
-  await tx.updateTable('offerings').set({ status }).where('id', '=', id).execute();
+  const changed = await tx
+    .updateTable('offerings')
+    .set({ status })
+    .where('id', '=', id)
+    .where('statusBeforeHiding', 'is', null)
+    .returning('id')
+    .executeTakeFirst();
+  if (!changed) throw new AppError('not_allowed', 'A moderator has hidden this offering.');
   await hintOffering(tx, live, { ...offering, status });
 }
 

@@ -1,4 +1,6 @@
 import type { Feature } from '../../feature.ts';
+import { flaggableOfferings } from './moderation.ts';
+import { personalData } from './personal-data.ts';
 import { offeringPhotos } from './queries.ts';
 import { addBrowsingRoutes } from './routes.ts';
 import { addShopRoutes } from './shop-routes.ts';
@@ -10,6 +12,8 @@ export { fetchSlots } from './slot-queries.ts';
 
 export const offerings: Feature = {
   migrations,
+  personalData,
+  flaggables: [flaggableOfferings],
   photoParents: [offeringPhotos],
   routes(api, services) {
     addBrowsingRoutes(api, services);

@@ -16,7 +16,10 @@ const eb = expressionBuilder<Database, 'offerings' | 'operators'>();
 
 /** An archived offering keeps its page, since bookings and reviews link to it. */
 export const readableBy = (viewer: Viewer | null): Expression<SqlBool> =>
-  eb.or([eb.and([eb('offerings.status', '<>', 'draft'), isOpen]), employs(viewer)]);
+  eb.or([
+    eb.and([eb('offerings.status', '<>', 'draft'), eb('statusBeforeHiding', 'is', null), isOpen]),
+    employs(viewer),
+  ]);
 
 function nextStart(now: Date, { from, to }: Days): RawBuilder<Date | null> {
   const midnight = (day: string, daysLater: number): Expression<Date> =>

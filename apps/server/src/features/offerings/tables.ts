@@ -9,6 +9,8 @@ declare module '../../infra/database/tables.ts' {
       id: string;
       operatorId: string;
       status: Generated<OfferingStatus>;
+      /** Set while a moderator has it hidden: the status that it goes back to. */
+      statusBeforeHiding: OfferingStatus | null;
       cancellationPolicy: JSONColumnType<CancellationPolicy>;
       extras: JSONColumnType<Extra[]>;
       /** The title, the site and its place, as `wordKey` folds them. */
@@ -35,6 +37,7 @@ export const migrations: Migrations = {
       operator_id uuid not null references operators,
       kind text not null,
       status text not null default 'draft',
+      status_before_hiding text,
       title text not null,
       description text not null,
       price_minor bigint not null check (price_minor >= 0),

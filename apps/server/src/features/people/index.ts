@@ -9,6 +9,7 @@ export { personOf, requirePerson } from './person.ts';
 
 export const people: Feature = {
   migrations,
+  personalData: { exported: { friendships: 'userId', blocks: 'blockerId' }, withheld: ['friendRequests'] },
   routes(api, services) {
     addDirectoryRoutes(api, services);
     addFriendshipRoutes(api, services);

@@ -2,6 +2,7 @@ import { AppError } from '@scuba-social/core/errors';
 import { photoPath } from '@scuba-social/core/media';
 import { type FeedFilter, type FeedQuery, POSTS_PER_PAGE, type Post } from '@scuba-social/core/posts';
 import { type Expression, type RawBuilder, sql } from 'kysely';
+import type { FlaggedContent } from '../../access/index.ts';
 import { areFriends, seesPerson, type UserRef, type Viewer } from '../../access/index.ts';
 import { type Db, type Page, precompile, type Services } from '../../infra/index.ts';
 import { commentCountOf } from '../comments/index.ts';
@@ -117,4 +118,13 @@ const fetchStories = precompile<{ userId: string; now: Date }, Row>((arg) => {
 /** The viewer's own, then their friends', then everyone else's, each newest first. */
 export async function listStories({ db, clock }: Ports, { userId }: Viewer): Promise<Post[]> {
   return (await fetchStories(db, { userId, now: clock.now() })).map(toPost);
+}
+
+export function findFlaggedPost(db: Db, viewer: Viewer, id: string, now: Date): Promise<FlaggedContent | undefined> {
+  return db
+    .selectFrom('posts')
+    .select(['authorId', 'text', 'photoIds'])
+    .where('id', '=', id)
+    .where(readableBy(viewer, now))
+    .executeTakeFirst();
 }

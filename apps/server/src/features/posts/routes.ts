@@ -1,11 +1,18 @@
 import { idSchema } from '@scuba-social/core/common';
 import { feedFilterSchema, feedQuerySchema, postInputSchema, postSchema } from '@scuba-social/core/posts';
 import { z } from 'zod';
-import { type Api, notSuspended, signedIn } from '../../access/index.ts';
-import { pageSchema, type Services } from '../../infra/index.ts';
+import { type Api, signedIn, writer } from '../../access/index.ts';
+import { HOUR_S, pageSchema, type Services } from '../../infra/index.ts';
 import { addMark, removeMark } from './marks.ts';
 import { findNewestId, listStories, readFeed, requirePost } from './queries.ts';
 import { createPost, deletePost, editPost } from './service.ts';
+
+const poster = writer({
+  name: 'posts',
+  max: 60,
+  windowS: HOUR_S,
+  message: 'You can post 60 times an hour. Try again a little later.',
+});
 
 const params = z.object({ id: idSchema });
 
@@ -44,7 +51,7 @@ export function routes(api: Api, services: Services): void {
 
   api.post(
     '/posts',
-    { summary: 'Write a post or a story', access: notSuspended, body: postInputSchema, response: params, status: 201 },
+    { summary: 'Write a post or a story', access: poster, body: postInputSchema, response: params, status: 201 },
     ({ viewer, body }) => createPost(services, viewer, body),
   );
 
@@ -56,7 +63,7 @@ export function routes(api: Api, services: Services): void {
 
   api.put(
     '/posts/:id',
-    { summary: 'Edit your post', access: notSuspended, params, body: postInputSchema },
+    { summary: 'Edit your post', access: poster, params, body: postInputSchema },
     ({ viewer, params, body }) => editPost(services, viewer, params.id, body),
   );
 

@@ -3,28 +3,13 @@ import { AppError } from '@scuba-social/core/errors';
 import { NEW_POSTS_TOPIC, POSTS_TOPIC, type PostInput, STORY_HOURS } from '@scuba-social/core/posts';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Viewer } from '../../access/index.ts';
-import {
-  type Db,
-  HOUR_S,
-  type RateLimit,
-  type Services,
-  secondsFromNow,
-  type Tx,
-  transact,
-} from '../../infra/index.ts';
+import { type Db, HOUR_S, type Services, secondsFromNow, type Tx, transact } from '../../infra/index.ts';
 import { requirePhotos } from '../../media/index.ts';
 import { deleteCommentsOn } from '../comments/index.ts';
 import { isLoggedDive } from '../logbook/index.ts';
 import { requireListedSite } from '../sites/index.ts';
 import { recipientsOf } from './audience.ts';
 import { postNotFound } from './queries.ts';
-
-const POSTING: RateLimit = {
-  name: 'posts',
-  max: 60,
-  windowS: HOUR_S,
-  message: 'You can post 60 times an hour. Try again a little later.',
-};
 
 async function requireOwnDive(db: Db, userId: string, id: string): Promise<void> {
   const dive = await db
@@ -43,11 +28,10 @@ async function requireAttachments(db: Db, userId: string, { photoIds, siteId, di
 }
 
 export async function createPost(
-  { db, clock, limiter, live }: Services,
+  { db, clock, live }: Services,
   { userId }: Viewer,
   input: PostInput,
 ): Promise<{ id: string }> {
-  await limiter.consume(POSTING, userId);
   await requireAttachments(db, userId, input);
   const { requestId = null } = input;
   const photoIds = [...new Set(input.photoIds)];
@@ -70,12 +54,11 @@ export async function createPost(
 
 /** A story stays a story and keeps its expiry, and a hidden post stays hidden. */
 export async function editPost(
-  { db, limiter, events }: Services,
+  { db, events }: Services,
   { userId }: Viewer,
   id: string,
   input: PostInput,
 ): Promise<void> {
-  await limiter.consume(POSTING, userId);
   await requireAttachments(db, userId, input);
   const { kind, text, siteId, diveId, visibility } = input;
   await transact(db, async (tx) => {

@@ -3,6 +3,7 @@ import { AppError } from '@scuba-social/core/errors';
 import { DANGER_SHOWN_DAYS, isVerified, type Report, reportTypeSchema } from '@scuba-social/core/reports';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import { z } from 'zod';
+import type { FlaggedContent } from '../../access/index.ts';
 import { seesPerson, type Viewer } from '../../access/index.ts';
 import {
   type Clock,
@@ -134,3 +135,12 @@ export const reportComments: CommentParent = {
   },
   audience: async () => 'everyone',
 };
+
+export function findFlaggedReport(db: Db, viewer: Viewer, id: string): Promise<FlaggedContent | undefined> {
+  return db
+    .selectFrom('reports')
+    .select(['authorId', 'text', 'photoIds'])
+    .where('id', '=', id)
+    .where(readableBy(viewer))
+    .executeTakeFirst();
+}

@@ -3,7 +3,7 @@ import { personSchema } from '@scuba-social/core/people';
 import { MAX_RATING, type Rating, ratingSchema, reviewInputSchema } from '@scuba-social/core/reviews';
 import { type Expression, type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
 import { z } from 'zod';
-import { isSuspended, type Viewer, visibleTo } from '../../access/index.ts';
+import { type FlaggedContent, isSuspended, type Viewer, visibleTo } from '../../access/index.ts';
 import { type Database, type Db, fetchPage, type Page, type PageQuery } from '../../infra/index.ts';
 import type { PhotoParent, PhotoRef } from '../../media/index.ts';
 import { personOf } from '../people/index.ts';
@@ -53,6 +53,15 @@ export function listReviews(db: Db, viewer: Viewer, target: TargetRef, page: Pag
 export async function findOwnReview(db: Db, viewer: Viewer, target: TargetRef): Promise<Review | null> {
   const { items } = await fetchReviews(db, target, sql`reviews.user_id = ${viewer.userId}`, { limit: 1 });
   return items[0] ?? null;
+}
+
+export function findFlaggedReview(db: Db, viewer: Viewer, id: string): Promise<FlaggedContent | undefined> {
+  return db
+    .selectFrom('reviews')
+    .select(['userId as authorId', 'text', 'photoIds'])
+    .where('id', '=', id)
+    .where(readableBy(viewer))
+    .executeTakeFirst();
 }
 
 /** A rating names nobody, so it is the same for every viewer, signed in or not. */

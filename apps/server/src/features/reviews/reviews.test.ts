@@ -2,7 +2,7 @@ import { newId } from '@scuba-social/core/common';
 import { starterSiteId } from '@scuba-social/core/starter-sites';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../testing/index.ts';
-import { setReviewHidden } from './index.ts';
+import { setReviewHidden } from './service.ts';
 
 const server = await startTestServer();
 afterAll(server.close);

@@ -8,5 +8,6 @@ export { diveSummaryOf } from './queries.ts';
 export const sharedDives: Feature = {
   migrations,
   routes,
+  personalData: { exported: { diveTags: 'userId' } },
   listeners: (services) => ({ 'dives.changed': (tx, event) => followBuddies(tx, services, event) }),
 };

@@ -1,7 +1,9 @@
+import { jsonFile } from '../../access/index.ts';
 import type { Feature } from '../../feature.ts';
 import type { ReviewTarget } from '../reviews/index.ts';
 import { loadStarterLists } from './directory/import.ts';
 import { addDirectoryRoutes } from './directory/routes.ts';
+import { flaggableSites, siteQueues } from './moderation.ts';
 import { requireSite } from './queries.ts';
 import { addSiteRoutes } from './routes.ts';
 import { addSuggestionRoutes } from './suggestion-routes.ts';
@@ -21,6 +23,19 @@ export const siteReviews: ReviewTarget = {
 
 export const sites: Feature = {
   migrations,
+  flaggables: [flaggableSites],
+  moderatorQueues: siteQueues,
+  personalData: {
+    exported: { sites: 'ownerId', siteFavourites: 'userId', siteObservations: 'authorId' },
+    // Its rows also name the moderator.
+    withheld: ['siteSuggestions'],
+    async *files({ db }, userId) {
+      const suggestions = db
+        .selectFrom('siteSuggestions')
+        .select(['siteId', 'changes', 'note', 'status', 'reason', 'createdAt']);
+      yield jsonFile('site-suggestions', await suggestions.where('authorId', '=', userId).execute());
+    },
+  },
   prepare: ({ db }) => loadStarterLists(db),
   routes(api, services) {
     addSiteRoutes(api, services);

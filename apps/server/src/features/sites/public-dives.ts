@@ -16,6 +16,7 @@ export function publicDives(db: Db, viewer: Viewer | null): SelectQueryBuilder<D
     .selectFrom('dives')
     .where('dives.visibility', '=', sql.lit('public' as const))
     .where(isLoggedDive)
+    .where('dives.hidden', '=', false)
     .where(countsFor(viewer, sql.ref('dives.userId')));
 }
 

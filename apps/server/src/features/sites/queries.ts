@@ -11,6 +11,7 @@ export async function requireSite(db: Db, viewer: Pick<Viewer, 'userId'> | null,
     .selectFrom('sites')
     .select([...SITE_COLUMNS, 'status'])
     .where('id', '=', id)
+    .where('hidden', '=', false)
     .where((eb) => eb.or([eb('status', '=', 'listed'), eb('ownerId', '=', viewer?.userId ?? null)]))
     .executeTakeFirst();
   if (!site) throw new AppError('not_found', 'This site is not in the directory.');
@@ -22,8 +23,10 @@ export async function requireListedSite(db: Db, id: string): Promise<Site> {
   return requireSite(db, null, id);
 }
 
-export function listedSites(db: Db): Promise<Site[]> {
-  return db.selectFrom('sites').select(SITE_COLUMNS).where('status', '=', 'listed').execute();
+/** An import asks for the hidden ones too, so that it does not add them again. */
+export function listedSites(db: Db, { withHidden = false } = {}): Promise<Site[]> {
+  const listed = db.selectFrom('sites').select(SITE_COLUMNS).where('status', '=', 'listed');
+  return (withHidden ? listed : listed.where('hidden', '=', false)).execute();
 }
 
 export function ownSites(db: Db, userId: string): Promise<OwnSite[]> {

@@ -17,19 +17,6 @@ import { requireListedSite, requireSite } from './queries.ts';
 
 export type Decision = { status: 'approved'; reason?: undefined } | { status: 'rejected'; reason: string };
 
-declare module '../../infra/events.ts' {
-  interface DomainEvents {
-    'site-suggestion.decided': Decision & {
-      suggestionId: string;
-      kind: 'site' | 'correction';
-      siteId: string;
-      siteName: string;
-      authorId: string;
-      moderatorId: string;
-    };
-  }
-}
-
 const SUGGESTIONS: RateLimit = {
   name: 'site-suggestions',
   max: 100,
@@ -145,14 +132,12 @@ export function decideSuggestion(
       path: `/sites/${site.id}`,
       about: [suggestionId],
     });
-    await events.emit(tx, 'site-suggestion.decided', {
-      ...decision,
-      suggestionId,
-      kind: changes ? 'correction' : 'site',
-      siteId: site.id,
-      siteName: site.name,
-      authorId,
+    await events.emit(tx, 'moderator.decided', {
       moderatorId: moderator.userId,
+      action: decision.status === 'approved' ? 'approve' : 'decline',
+      subject: changes ? 'site correction' : 'new site',
+      authorId,
+      reason: decision.reason,
     });
   });
 }

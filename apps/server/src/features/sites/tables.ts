@@ -6,7 +6,7 @@ import type { Migrations } from '../../infra/index.ts';
 declare module '../../infra/database/tables.ts' {
   interface Database {
     /** `ownerId` is set until the site is listed. From then on it belongs to the directory. */
-    sites: Site & { status: Generated<SiteStatus>; ownerId: string | null };
+    sites: Site & { status: Generated<SiteStatus>; hidden: Generated<boolean>; ownerId: string | null };
     /** What each outside record said when it was last imported. */
     siteSources: { key: string; source: string; siteId: string; imported: SiteValues };
     species: Species;
@@ -65,6 +65,7 @@ export const migrations: Migrations = {
       species text[] not null,
       model_labelled boolean not null,
       status text not null default 'listed',
+      hidden boolean not null default false,
       owner_id uuid references users on delete cascade,
       check ((status = 'listed') = (owner_id is null))
     );

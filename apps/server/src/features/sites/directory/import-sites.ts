@@ -12,7 +12,7 @@ export async function importSites(tx: Tx, records: SourceSite[]): Promise<Tally>
   if (records.length === 0) return tally;
 
   const known = new Map<string, KnownSite>();
-  for (const site of await listedSites(tx)) known.set(site.id, { site, sources: new Set() });
+  for (const site of await listedSites(tx, { withHidden: true })) known.set(site.id, { site, sources: new Set() });
   const links = new Map((await tx.selectFrom('siteSources').selectAll().execute()).map((link) => [link.key, link]));
   for (const { siteId, source } of links.values()) known.get(siteId)?.sources.add(source);
   const matcher = new SiteMatcher();
