@@ -1,5 +1,6 @@
 import type { SeedStep } from '../world.ts';
 import { seedAccounts } from './accounts.ts';
+import { seedBookings } from './bookings.ts';
 import { seedLogbook } from './logbook.ts';
 import { seedShops } from './shops.ts';
 import { seedSites } from './sites.ts';
@@ -9,5 +10,6 @@ export const SEED_STEPS: Record<string, SeedStep> = {
   accounts: seedAccounts,
   sites: seedSites,
   shops: seedShops,
+  bookings: seedBookings,
   logbook: seedLogbook,
 };

@@ -73,14 +73,16 @@ test('refunds each payer of a seat their own part', async () => {
   expect(await readBooking(lead, booking)).toMatchObject({ status: 'deposit_paid', refunds: [{ amountMinor: 5000 }] });
 });
 
-test('answers "Code not found" for a wrong code, a cancelled booking and a departed one', async () => {
+test('answers "Code not found" for a wrong code, a cancelled booking, a departed one and across a block', async () => {
   const ben = await server.signUp();
   const cancelled = await paidBooking(server);
   await cancelShare(cancelled.diver, cancelled.booking);
   const departed = await paidBooking(server, { startsInHours: 2 });
   server.clock.advance({ hours: 2 });
+  const blocked = await paidBooking(server);
+  await blocked.diver.put(`/api/blocks/${ben.id}`);
 
-  for (const booking of [{ groupCode: 'AAAAAAAA' }, cancelled.booking, departed.booking]) {
+  for (const booking of [{ groupCode: 'AAAAAAAA' }, cancelled.booking, departed.booking, blocked.booking]) {
     await expect(join(ben, booking)).rejects.toThrow('Code not found');
   }
 });

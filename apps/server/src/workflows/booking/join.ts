@@ -1,6 +1,8 @@
 import { type Group, isCancelled, type Joiner, normalizeGroupCode } from '@scuba-social/core/bookings';
 import { LIMITS } from '@scuba-social/core/common';
 import { AppError } from '@scuba-social/core/errors';
+import { sql } from 'kysely';
+import { seesPerson } from '../../access/index.ts';
 import {
   addSeats,
   type Claim,
@@ -25,7 +27,7 @@ export const CODE_TRIES: RateLimit = { name: 'group-code', max: 30, windowS: 15 
 
 const codeNotFound = (): AppError => new AppError('not_found', 'Code not found');
 
-/** A code works until departure or cancellation. */
+/** A code works until departure or cancellation, and never across a block. */
 async function requireCode(
   { db, clock, limiter }: Services,
   userId: string,
@@ -39,6 +41,7 @@ async function requireCode(
     .where('groupCode', '=', normalizeGroupCode(code))
     .where('slots.startAt', '>', clock.now())
     .where('slots.cancelledAt', 'is', null)
+    .where((eb) => eb('leadUserId', 'is', null).or(seesPerson({ userId }, sql.ref('bookings.leadUserId'))))
     .executeTakeFirst();
   if (!found || isCancelled(found.status)) throw codeNotFound();
   return { id: found.id, seatsLeft: found.capacity - found.taken };

@@ -12,7 +12,7 @@ import {
 import { idSchema } from '@scuba-social/core/common';
 import { paymentSchema } from '@scuba-social/core/money';
 import { z } from 'zod';
-import { type Api, signedIn } from '../../access/index.ts';
+import { type Api, notSuspended, signedIn } from '../../access/index.ts';
 import {
   bookingParams,
   openBooking,
@@ -36,7 +36,7 @@ export function checkoutRoutes(api: Api, services: Services): void {
     '/bookings',
     {
       summary: 'Hold seats for 15 minutes',
-      access: signedIn,
+      access: notSuspended,
       body: bookingInputSchema,
       response: myBookingSchema,
       status: 201,
@@ -71,7 +71,7 @@ export function groupRoutes(api: Api, services: Services): void {
     '/groups/:code/seats',
     {
       summary: 'Join a group in a new seat',
-      access: signedIn,
+      access: notSuspended,
       params: groupParams,
       body: joinerSchema,
       response: myBookingSchema,
@@ -84,7 +84,7 @@ export function groupRoutes(api: Api, services: Services): void {
     '/groups/:code/claims',
     {
       summary: 'Ask the lead for a seat that they booked for me',
-      access: signedIn,
+      access: notSuspended,
       params: groupParams,
       body: participantDetailsSchema.omit({ name: true }).extend({ participantId: idSchema }),
     },

@@ -32,7 +32,7 @@ function seatOptions({ people, leadName, seatsLeft, terms }: Group): Option[] {
     ...claimable.map(({ id, name }) => ({
       value: id,
       label: `I am ${name}`,
-      description: `${leadName} booked this seat, and approves your claim.`,
+      description: `${leadName} booked this seat, and will be asked to approve.`,
     })),
     {
       value: NEW_SEAT,

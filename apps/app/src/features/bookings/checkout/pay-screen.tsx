@@ -111,12 +111,6 @@ function PayForm({ booking, firstOption }: { booking: HeldBooking; firstOption: 
           />
         </Card>
       )}
-      <Section title="Price">
-        <Card>
-          <AmountLines lines={lines} currency={terms.currency} totalLabel="Total" />
-        </Card>
-        <PolicyNote policy={terms.cancellationPolicy} />
-      </Section>
       {due.amountMinor > 0 && (
         <Section title="Card">
           <QueryView query={checkout}>
@@ -130,6 +124,12 @@ function PayForm({ booking, firstOption }: { booking: HeldBooking; firstOption: 
           </QueryView>
         </Section>
       )}
+      <Section title="Price">
+        <Card>
+          <AmountLines lines={lines} currency={terms.currency} totalLabel="Total" />
+        </Card>
+        <PolicyNote policy={terms.cancellationPolicy} />
+      </Section>
     </Screen>
   );
 }

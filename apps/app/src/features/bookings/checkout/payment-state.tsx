@@ -34,7 +34,7 @@ function Countdown({ deadlineMs }: { deadlineMs: number }): ReactNode {
     <Card gap="sm" padding="md">
       <Row role="timer" gap="sm">
         <Icon icon={Timer} color={color} />
-        <Text style={{ flex: 1 }}>Held for you</Text>
+        <Text style={{ flex: 1 }}>Time left to pay</Text>
         <Text variant="title" color={color} tabular>
           {Math.floor(leftS / 60)}:{String(leftS % 60).padStart(2, '0')}
         </Text>

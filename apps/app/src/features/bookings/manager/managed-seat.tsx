@@ -5,7 +5,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { api } from '../../../api/index.ts';
-import { Button, confirm, formatInstant, Row } from '../../../ui/index.ts';
+import { Button, confirm, formatInstant, Row, space } from '../../../ui/index.ts';
 import { PersonRow } from '../parts/person-row.tsx';
 import { useBookingAction } from '../queries.ts';
 import { pathOf } from './queries.ts';
@@ -60,7 +60,7 @@ export function ManagedSeat({ booking, person }: { booking: Booking; person: Par
   return (
     <PersonRow booking={booking} person={person} notes={notesOn(booking, person)}>
       {state !== 'cancelled' && (
-        <Row gap="sm" wrap>
+        <Row gap="sm" wrap style={{ marginTop: space.xs }}>
           {certStatus === 'needs_confirmation' && (
             <Button
               label="Confirm certification"

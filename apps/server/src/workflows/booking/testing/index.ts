@@ -63,7 +63,7 @@ export async function paidBooking(
     party,
     kind = 'full',
     ...options
-  }: Parameters<typeof publishTrip>[1] & { party?: Party; kind?: BookingPaymentKind } = {},
+  }: Omit<NonNullable<Parameters<typeof publishTrip>[1]>, 'kind'> & { party?: Party; kind?: BookingPaymentKind } = {},
 ) {
   const trip = await publishTrip(server, options);
   const diver = await server.signUp({ displayName: 'Lead Diver' });

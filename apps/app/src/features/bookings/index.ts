@@ -1,0 +1,1 @@
+export { DiverSeats } from './manager/diver-seats.tsx';
