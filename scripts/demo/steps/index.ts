@@ -2,6 +2,7 @@ import type { SeedStep } from '../world.ts';
 import { seedAccounts } from './accounts.ts';
 import { seedBookings } from './bookings.ts';
 import { seedLogbook } from './logbook.ts';
+import { seedReports } from './reports.ts';
 import { seedShops } from './shops.ts';
 import { seedSites } from './sites.ts';
 
@@ -12,4 +13,5 @@ export const SEED_STEPS: Record<string, SeedStep> = {
   shops: seedShops,
   bookings: seedBookings,
   logbook: seedLogbook,
+  reports: seedReports,
 };
