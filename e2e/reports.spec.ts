@@ -86,6 +86,7 @@ test('a conditions report in feet survives having no signal, updates its site, a
   await fileReport(neighbour, { lat: -8.75, lng: 115.3, text: 'A mola at the surface' });
   await fileReport(neighbour, { siteId: starterSiteId('thistlegorm'), type: 'equipment', severity: 'warning' });
   const page = await openAs(await signUp({ ...DENPASAR, units: 'imperial' }), '/sites');
+  await expect(link(page, 'Notifications')).toBeVisible();
   await screenshots(page, 'sites-header');
   await link(page, 'Reports').click();
   await link(page, 'Report').click();
@@ -131,6 +132,34 @@ test('a conditions report in feet survives having no signal, updates its site, a
   await expect(rows).toHaveCount(2);
   await button(page, 'Marine life').click();
   await expect(rows).toHaveText([/A mola at the surface/]);
+});
+
+test('a diver reports at a point on the map, corrects it and deletes it', async ({ signUp, openAs }) => {
+  const page = await openAs(await signUp(), '/report-editor', {
+    geolocation: { latitude: -8.79, longitude: 115.52 },
+    permissions: ['geolocation'],
+  });
+  await screen(page, 'ReportEditor').getByRole('button', { name: 'Marine life' }).click();
+  await page.getByRole('radio', { name: 'A point on the map' }).click();
+  await page.getByLabel('What did you see?').fill('A mola');
+  await button(page, 'Send report').click();
+  await expect(page.getByText('Say where it was.')).toBeVisible();
+  await button(page, 'Use my location').click();
+  await expect(page.getByText('8.790° S, 115.520° E')).toBeVisible();
+  await button(page, 'Send report').click();
+  await expect(screen(page, 'Report').getByText(/^Near Manta Point/)).toBeVisible();
+
+  await button(page, 'More').click();
+  await page.getByRole('menuitem', { name: 'Edit report' }).click();
+  await page.getByLabel('What did you see?').fill('Two molas');
+  await button(page, 'Save report').click();
+  await expect(screen(page, 'Report').getByText('Two molas')).toBeVisible();
+  await screenshots(page, 'report-point');
+
+  await button(page, 'More').click();
+  await page.getByRole('menuitem', { name: 'Delete report' }).click();
+  await button(page, 'Delete report').click();
+  await expect(page.getByRole('heading', { name: 'No reports yet' })).toBeVisible();
 });
 
 test('the bell counts what is unread, a tap opens the thing, and a kind can be switched off', async ({

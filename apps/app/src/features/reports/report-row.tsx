@@ -6,7 +6,8 @@ import { useUnits } from '../../session/index.ts';
 import { Column, counted, formatAge, IconDisc, makeStyles, Text, Touchable } from '../../ui/index.ts';
 import { describeDistance } from '../sites/index.ts';
 import { ReportBadges } from './report-badges.tsx';
-import { describeReadings, placeOf, SEVERITY_LOOKS, TYPES } from './wording.ts';
+import { usePlaceName } from './use-place-name.ts';
+import { describeReadings, SEVERITY_LOOKS, TYPES } from './wording.ts';
 
 interface ReportRowProps {
   report: Report;
@@ -20,6 +21,7 @@ export function ReportRow({ report, atSite, distanceKm }: ReportRowProps): React
   const styles = useStyles();
   const units = useUnits();
   const navigator = useNavigator();
+  const place = usePlaceName(report);
   const readings = describeReadings(report, units);
   const context = [
     !atSite && TYPES[type].label,
@@ -32,7 +34,7 @@ export function ReportRow({ report, atSite, distanceKm }: ReportRowProps): React
       <IconDisc icon={TYPES[type].icon} tone={resolvedAt ? 'neutral' : SEVERITY_LOOKS[severity].tone} />
       <Column grow gap="xs">
         <Column>
-          <Text variant="strong">{atSite ? TYPES[type].label : placeOf(report)}</Text>
+          <Text variant="strong">{atSite ? TYPES[type].label : place}</Text>
           <Text variant="caption" color="muted">
             {context.filter(Boolean).join(' · ')}
           </Text>

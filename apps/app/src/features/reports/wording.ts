@@ -5,7 +5,6 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { IconGlyph, Tone } from '../../ui/index.ts';
-import { formatPosition } from '../map/index.ts';
 import { CURRENT_LABELS } from '../sites/index.ts';
 
 export const TYPES: Record<ReportType, { label: string; icon: IconGlyph; prompt: string }> = {
@@ -20,8 +19,6 @@ export const SEVERITY_LOOKS: Record<Severity, { label: string; tone: Tone }> = {
   warning: { label: 'Warning', tone: 'warning' },
   danger: { label: 'Danger', tone: 'danger' },
 };
-
-export const placeOf = (report: Report): string => report.siteName ?? formatPosition(report);
 
 /** "24 °C · 15 m visibility · Light current", or '' with no readings. */
 export function describeReadings({ waterTempC, visibilityM, current }: Report, units: Units): string {

@@ -18,23 +18,31 @@ import {
   Text,
 } from '../../../ui/index.ts';
 import { CommentsSection } from '../../comments/index.ts';
-import { MapView } from '../../map/index.ts';
+import { formatPosition, MapView } from '../../map/index.ts';
 import { PersonRow } from '../../people/index.ts';
 import { PhotoStrip } from '../../photos/index.ts';
 import { useRefreshReports, useReport } from '../queries.ts';
 import { ReportBadges } from '../report-badges.tsx';
-import { describeReadings, placeOf, TYPES } from '../wording.ts';
+import { usePlaceName } from '../use-place-name.ts';
+import { describeReadings, TYPES } from '../wording.ts';
 import { ReportMenu } from './report-menu.tsx';
 import { VerificationCard } from './verification-card.tsx';
 
 function Place({ report }: { report: Report }): ReactNode {
   const navigator = useNavigator();
   const { id, siteId, lat, lng } = report;
-  const label = placeOf(report);
+  const label = usePlaceName(report);
   const pins = useMemo(() => [{ id, label, lat, lng }], [id, label, lat, lng]);
   if (siteId === null) {
     const style = { height: 200, borderRadius: radius.card };
-    return <MapView label={`Map of ${label}`} pins={pins} selectedId={id} interactive={false} style={style} />;
+    return (
+      <Column gap="sm">
+        <MapView label="Map of the report" pins={pins} selectedId={id} interactive={false} style={style} />
+        <Text variant="small" color="muted" tabular selectable>
+          {formatPosition(report)}
+        </Text>
+      </Column>
+    );
   }
   return (
     <ListGroup>
@@ -47,11 +55,12 @@ function ReportPage({ report }: { report: Report }): ReactNode {
   const { id, author, type, text, photoIds, revision, createdAt } = report;
   const me = useMe();
   const refresh = useRefreshReports();
+  const place = usePlaceName(report);
   const readings = describeReadings(report, me.units);
   return (
     <Screen
       title={`${TYPES[type].label} report`}
-      subtitle={placeOf(report)}
+      subtitle={place}
       actions={author.id === me.id && <ReportMenu report={report} />}
     >
       <Column gap="md">

@@ -14,6 +14,7 @@ import {
   FormSelect,
   FormTextField,
   Row,
+  space,
 } from '../../../ui/index.ts';
 import { PositionField } from '../../map/index.ts';
 import { PhotosField } from '../../photos/index.ts';
@@ -39,7 +40,7 @@ function TypeField({ control }: FieldsProps): ReactNode {
   const { field, fieldState } = useController({ control, name: 'type' });
   return (
     <Field label="Type" error={fieldState.error?.message}>
-      <Row role="group" aria-label="Type" wrap style={{ columnGap: 8 }}>
+      <Row role="group" aria-label="Type" wrap style={{ columnGap: space.sm }}>
         {REPORT_TYPES.map((type) => (
           <Chip
             key={type}
