@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, textSchema } from '../common/index.ts';
 import { personSchema } from '../people/index.ts';
 

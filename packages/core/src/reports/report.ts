@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, latSchema, lngSchema, textSchema, tokenSchema } from '../common/index.ts';
 import { personSchema } from '../people/index.ts';
 import { type Readings, readingsSchema } from '../sites/conditions.ts';

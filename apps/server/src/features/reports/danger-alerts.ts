@@ -65,11 +65,11 @@ export function alertWorker({ db, clock, events }: Services): Worker {
       const report = await tx
         .selectFrom('reports')
         .innerJoin('sites', 'sites.id', 'reports.siteId')
-        .select(['sites.id as siteId', 'sites.name as siteName', 'authorId', 'text'])
+        .select(['sites.id as siteId', 'sites.name as siteName', 'reports.authorId', 'reports.text'])
         .where('reports.id', '=', reportId)
-        .where('severity', '=', 'danger')
-        .where('hidden', '=', false)
-        .where('resolvedAt', 'is', null)
+        .where('reports.severity', '=', 'danger')
+        .where('reports.hidden', '=', false)
+        .where('reports.resolvedAt', 'is', null)
         .forShare('reports')
         .executeTakeFirst();
       if (!report) return;
