@@ -11,7 +11,12 @@ const OFFERED = 'push-offered';
 /** Read again whenever the app comes to the front, since the system's settings can change it. */
 export function usePushPermission(): { permission: PushPermission | undefined; ask(): void } {
   const queries = useQueryClient();
-  const { data } = useQuery({ queryKey: PERMISSION_KEY, queryFn: push.permission, networkMode: 'always', staleTime: 0 });
+  const { data } = useQuery({
+    queryKey: PERMISSION_KEY,
+    queryFn: push.permission,
+    networkMode: 'always',
+    staleTime: 0,
+  });
   const asking = useMutation({
     mutationFn: push.ask,
     onSuccess: (answer) => queries.setQueryData(PERMISSION_KEY, answer),

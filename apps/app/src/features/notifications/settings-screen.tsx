@@ -35,7 +35,9 @@ export function NotificationSettingsScreen(): ReactNode {
   const sections = NOTIFICATION_GROUPS.filter((group) => group !== 'Business' || worksAtShop)
     .map((group) => ({
       group,
-      kinds: KIND_NAMES.filter((kind) => NOTIFICATION_KINDS[kind].group === group && !NOTIFICATION_KINDS[kind].required),
+      kinds: KIND_NAMES.filter(
+        (kind) => NOTIFICATION_KINDS[kind].group === group && !NOTIFICATION_KINDS[kind].required,
+      ),
     }))
     .filter(({ kinds }) => kinds.length > 0);
   return (

@@ -1,6 +1,12 @@
 import { PEOPLE_TOPIC } from '@scuba-social/core/people';
 import { REPORTS_TOPIC, type Report } from '@scuba-social/core/reports';
-import { type UseMutationResult, type UseQueryResult, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { api, dataOf } from '../../api/index.ts';
 import { errorMessage, toast } from '../../ui/index.ts';
 

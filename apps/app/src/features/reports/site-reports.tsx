@@ -66,7 +66,10 @@ export function SiteReports({ siteId }: { siteId: string }): ReactNode {
   if (!useAccountIfSignedIn()) {
     return (
       <Section title="Recent reports">
-        <Button label="Sign in to see reports and dangers" onPress={() => navigator.signInFor('Site', { id: siteId })} />
+        <Button
+          label="Sign in to see reports and dangers"
+          onPress={() => navigator.signInFor('Site', { id: siteId })}
+        />
       </Section>
     );
   }

@@ -5,7 +5,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { transact } from '../../infra/index.ts';
 import { startTestServer, type TestUser } from '../../testing/index.ts';
 import { siteInput } from '../sites/testing/index.ts';
-import { setReportHidden } from './index.ts';
+import { setReportHidden } from './service.ts';
 import { fileReport } from './testing/index.ts';
 
 const server = await startTestServer();

@@ -14,7 +14,9 @@ export function ReportMenu({ report: { id, severity, resolvedAt } }: { report: R
   const navigator = useNavigator();
   const params = { path: { id } };
   const isOpen = resolvedAt === null;
-  const resolving = useReportChange(() => api.PUT('/api/reports/{id}/resolved', { params, body: { resolved: isOpen } }));
+  const resolving = useReportChange(() =>
+    api.PUT('/api/reports/{id}/resolved', { params, body: { resolved: isOpen } }),
+  );
   const deletion = useReportChange(() => api.DELETE('/api/reports/{id}', { params }).then(navigator.goBack));
 
   async function remove(): Promise<void> {

@@ -88,7 +88,9 @@ export function ReportsScreen(): ReactNode {
         query={reports}
         itemsOf={itemsOf}
         keyOf={({ id }) => id}
-        renderItem={(report) => <ReportRow report={report} distanceKm={origin ? distanceKm(origin, report) : undefined} />}
+        renderItem={(report) => (
+          <ReportRow report={report} distanceKm={origin ? distanceKm(origin, report) : undefined} />
+        )}
         empty={empty}
         contentContainerStyle={styles.clearOfButton}
       />
