@@ -2,6 +2,7 @@ import type { SeedStep } from '../world.ts';
 import { seedAccounts } from './accounts.ts';
 import { seedBookings } from './bookings.ts';
 import { seedLogbook } from './logbook.ts';
+import { seedNetwork } from './network.ts';
 import { seedReports } from './reports.ts';
 import { seedShops } from './shops.ts';
 import { seedSites } from './sites.ts';
@@ -13,5 +14,6 @@ export const SEED_STEPS: Record<string, SeedStep> = {
   shops: seedShops,
   bookings: seedBookings,
   logbook: seedLogbook,
+  network: seedNetwork,
   reports: seedReports,
 };

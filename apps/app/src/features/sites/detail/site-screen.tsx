@@ -18,6 +18,7 @@ import {
   Skeleton,
   Text,
 } from '../../../ui/index.ts';
+import { SitePosts } from '../../network/index.ts';
 import { OfferingShelf } from '../../offerings/index.ts';
 import { PhotoStrip } from '../../photos/index.ts';
 import { SiteDangers, SiteReports } from '../../reports/index.ts';
@@ -104,6 +105,7 @@ function SitePage({ site, query }: { site: KnownSite; query: ReturnType<typeof u
           <PhotoStrip photos={detail.photos} height={132} />
         </Section>
       )}
+      {signedIn && <SitePosts siteId={id} />}
       {signedIn && <MyDivesSection site={site} />}
       {!isOwn(site) && (
         <ReviewsSection

@@ -1,0 +1,1 @@
+export { SitePosts } from './posts/site-posts.tsx';
