@@ -2,8 +2,6 @@ import { newId, VISIBILITIES } from '@scuba-social/core/common';
 import { someSamples } from '@scuba-social/core/logbook/testing';
 import { photoPath } from '@scuba-social/core/media';
 import { afterAll, describe, expect, test, vi } from 'vitest';
-import { setPostHidden } from '../features/posts/index.ts';
-import { transact } from '../infra/index.ts';
 import { befriend, startTestServer, uploadDives } from '../testing/index.ts';
 
 const server = await startTestServer();
@@ -26,8 +24,14 @@ const SEES = {
   'signed out': [],
 };
 
-const suspend = ({ id }) =>
-  db.updateTable('users').set({ suspendedAt: server.clock.now() }).where('id', '=', id).execute();
+const moderator = await server.signUp({ isModerator: true });
+const decision = { reason: 'Against the rules' };
+const suspend = ({ id }) => moderator.post(`/api/moderation/users/${id}/suspend`, decision);
+async function hide(id) {
+  await moderator.post('/api/flags', { type: 'post', id, reason: 'spam', note: '' });
+  const [flagged] = (await moderator.get('/api/moderation/cases')).items;
+  await moderator.post(`/api/moderation/cases/${flagged.id}/hide`, decision);
+}
 const comment = async (user, postId, text) => (await user.post(`/api/comments/post/${postId}`, { text })).id;
 
 /** Each viewer starts as a friend who has seen, saved and discussed everything, and only then becomes what their name says. */
@@ -57,7 +61,7 @@ async function stage(roles) {
     const storyId = await write({ kind: 'story', visibility });
     items[level] = { postId, storyId, postPhoto };
     if (level === 'hidden') {
-      for (const id of [postId, storyId]) await transact(db, (tx) => setPostHidden(tx, services, id, true));
+      for (const id of [postId, storyId]) await hide(id);
       continue;
     }
     const buddies = friends.map(({ id }) => ({ id: newId(), name: 'Buddy', userId: id }));
