@@ -1,6 +1,5 @@
 import type { PhotoSize } from '@scuba-social/core/media';
 import { OFFERING_KIND_LABELS, type Offering } from '@scuba-social/core/offerings';
-import type { Rating } from '@scuba-social/core/reviews';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -23,12 +22,18 @@ export function OfferingCover({ offering, size, style }: OfferingCoverProps): Re
   return <Photo ownerId={offering.photoOwnerId} id={photoId} size={size} style={style} />;
 }
 
-export function RatingNote({ ratingAvg, reviewCount }: Rating): ReactNode {
-  if (ratingAvg === null) return null;
+export function KindAndRating({ offering: { kind, ratingAvg, reviewCount } }: { offering: Offering }): ReactNode {
   return (
-    <Row gap="xs">
-      <Icon icon={Star} size={16} color="warning" filled label="Rating" />
-      <Text variant="small" tabular>{`${formatRating(ratingAvg)} (${reviewCount})`}</Text>
+    <Row gap="sm" justify="space-between">
+      <Text variant="overline" color="teal">
+        {OFFERING_KIND_LABELS[kind]}
+      </Text>
+      {ratingAvg !== null && (
+        <Row gap="xs">
+          <Icon icon={Star} size={16} color="warning" filled label="Rating" />
+          <Text variant="small" tabular>{`${formatRating(ratingAvg)} (${reviewCount})`}</Text>
+        </Row>
+      )}
     </Row>
   );
 }
@@ -41,17 +46,12 @@ interface OfferingCardProps {
 }
 
 export function OfferingCard({ offering, from, style }: OfferingCardProps): ReactNode {
-  const { id, kind, title, operatorName, place, nextStartAt, timeZone } = offering;
+  const { id, title, operatorName, place, nextStartAt, timeZone } = offering;
   return (
     <Card padding="none" style={style} {...useNavigator().link('Offering', { id, from })}>
       <OfferingCover offering={offering} style={{ height: 150 }} />
       <Column grow gap="xs" padding="md">
-        <Row gap="sm" justify="space-between">
-          <Text variant="overline" color="teal">
-            {OFFERING_KIND_LABELS[kind]}
-          </Text>
-          <RatingNote {...offering} />
-        </Row>
+        <KindAndRating offering={offering} />
         <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>

@@ -1,4 +1,4 @@
-import { dayIn, OFFERING_KIND_LABELS, type Offering, type Slot } from '@scuba-social/core/offerings';
+import { dayIn, type Offering, type Slot } from '@scuba-social/core/offerings';
 import { useQueryClient } from '@tanstack/react-query';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -9,6 +9,7 @@ import { useNavigator, useParams, useSetParams } from '../../navigation/index.ts
 import {
   Banner,
   Button,
+  Card,
   Column,
   Icon,
   ListGroup,
@@ -25,7 +26,7 @@ import {
 } from '../../ui/index.ts';
 import { PhotoGallery } from '../photos/index.ts';
 import { ReviewsSection } from '../reviews/index.ts';
-import { RatingNote } from './offering-card.tsx';
+import { KindAndRating } from './offering-card.tsx';
 import { OfferingTerms } from './offering-terms.tsx';
 import { PageFallback } from './page-fallback.tsx';
 import { useOffering, useUpcomingSlots } from './queries.ts';
@@ -117,7 +118,7 @@ function BookingBar({ offering, slot }: Choice): ReactNode {
 }
 
 function Introduction({ offering }: { offering: Offering }): ReactNode {
-  const { id, kind, status, description, photoOwnerId, photoIds } = offering;
+  const { id, status, description, photoOwnerId, photoIds } = offering;
   return (
     <Column gap="md">
       {status !== 'published' && <Banner tone="warning" message={CLOSED_NOTICES[status]} />}
@@ -126,12 +127,7 @@ function Introduction({ offering }: { offering: Offering }): ReactNode {
       ) : (
         <Seascape seed={id} style={{ height: 180, borderRadius: radius.card }} />
       )}
-      <Row gap="sm" justify="space-between">
-        <Text variant="overline" color="teal">
-          {OFFERING_KIND_LABELS[kind]}
-        </Text>
-        <RatingNote {...offering} />
-      </Row>
+      <KindAndRating offering={offering} />
       {description !== '' && <Text>{description}</Text>}
     </Column>
   );
@@ -174,8 +170,8 @@ function OfferingPage({ offering }: { offering: Offering }): ReactNode {
         </Column>
         {wide && (
           <Column gap="lg" style={{ width: '40%' }}>
+            {bar && <Card>{bar}</Card>}
             {dates}
-            {bar}
           </Column>
         )}
       </Row>

@@ -39,7 +39,7 @@ function ShopPage({ shop }: { shop: PublicOperator }): ReactNode {
   const cover = (
     <OfferingCover
       offering={{ id, photoOwnerId: ownerId, photoIds }}
-      style={{ height: 200, borderRadius: radius.card }}
+      style={{ aspectRatio: 2, borderRadius: radius.card }}
     />
   );
   return (

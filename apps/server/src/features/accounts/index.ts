@@ -12,7 +12,7 @@ export { createAuthenticator } from './authenticator.ts';
 export { signUpWithEmail } from './email-accounts.ts';
 export { deleteUser, requireOwnSecret } from './personal-data.ts';
 export { requireMe, updateProfile } from './profile.ts';
-export { endAllSessions } from './sessions.ts';
+export { endAllSessions, hashToken } from './sessions.ts';
 export { setModerator, setSuspended } from './standing.ts';
 
 async function sweepExpired(db: Db, now: Date): Promise<void> {

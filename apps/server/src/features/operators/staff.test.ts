@@ -97,6 +97,7 @@ test('removal ends access at once, and the open socket hears no more of the shop
 
   await vi.waitFor(() => expect(heard('last')).toBe(1));
   expect(heard('bookings')).toBe(1);
+  expect(await titles(sam)).toEqual([]);
   await expect(sam.get(`${shop.path}/bookings`)).rejects.toMatchObject({ code: 'not_allowed' });
   expect(await sam.get('/api/me')).toMatchObject({ role: 'diver', operatorId: null });
 });

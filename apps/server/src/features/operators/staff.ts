@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { PROFILE_TOPIC } from '@scuba-social/core/accounts';
 import { newId, newToken } from '@scuba-social/core/common';
 import { AppError } from '@scuba-social/core/errors';
@@ -12,13 +11,12 @@ import {
 } from '@scuba-social/core/operators';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import { DAY_S, type Db, type Live, type Services, secondsFromNow, type Tx } from '../../infra/index.ts';
+import { hashToken } from '../accounts/index.ts';
 import { hintMembers } from './members.ts';
 import { requireOperator } from './queries.ts';
 
 type Ports = Pick<Services, 'clock' | 'live' | 'events'>;
 type Invitee = { email: string } | { userId: string };
-
-const hashToken = (token: string): string => createHash('sha256').update(token).digest('base64url');
 
 export async function listMembers(db: Db, operatorId: string): Promise<Member[]> {
   const members = await db

@@ -1,4 +1,3 @@
-import { AppError } from '@scuba-social/core/errors';
 import type { Invitation, InvitationKey } from '@scuba-social/core/operators';
 import { useQuery } from '@tanstack/react-query';
 import MailX from 'lucide-react-native/icons/mail-x';
@@ -6,7 +5,7 @@ import type { ReactNode } from 'react';
 import { api, dataOf } from '../../../api/index.ts';
 import { useNavigator, useParams } from '../../../navigation/index.ts';
 import { refreshSessionInBackground } from '../../../session/index.ts';
-import { Button, EmptyState, QueryView, Screen } from '../../../ui/index.ts';
+import { Button, EmptyState, isMissing, QueryView, Screen } from '../../../ui/index.ts';
 import { useShopAction } from '../queries.ts';
 
 function Offer({ invitation, body }: { invitation: Invitation; body: InvitationKey }): ReactNode {
@@ -48,10 +47,9 @@ export function StaffInvitationScreen(): ReactNode {
     queryFn: () => dataOf(api.POST('/api/invitations/read', { body })),
     gcTime: 0,
   });
-  const isGone = query.error instanceof AppError && ['not_found', 'invalid_input'].includes(query.error.code);
   return (
     <Screen title="Staff invitation" width="narrow">
-      {isGone ? (
+      {isMissing(query.error) ? (
         <EmptyState
           icon={MailX}
           title="This invitation no longer works"
