@@ -1,7 +1,7 @@
 import { INVITATION_LIFE_DAYS } from '@scuba-social/core/operators';
 import { afterAll, expect, test, vi } from 'vitest';
 import { createOutbox, startTestServer } from '../../testing/index.ts';
-import { holdSeats } from '../../workflows/booking/testing/index.ts';
+import { holdSeats, paidBooking } from '../../workflows/booking/testing/index.ts';
 import { publishTrip } from '../offerings/testing/index.ts';
 import { openShop } from './testing/index.ts';
 
@@ -97,9 +97,19 @@ test('removal ends access at once, and the open socket hears no more of the shop
 
   await vi.waitFor(() => expect(heard('last')).toBe(1));
   expect(heard('bookings')).toBe(1);
-  expect(await titles(sam)).toEqual([]);
   await expect(sam.get(`${shop.path}/bookings`)).rejects.toMatchObject({ code: 'not_allowed' });
   expect(await sam.get('/api/me')).toMatchObject({ role: 'diver', operatorId: null });
+});
+
+test('notifications about the shop’s customers leave with the job', async () => {
+  const shop = await openShop(server);
+  const sam = await shop.hire();
+  await paidBooking(server, { shop });
+  expect(await titles(sam)).not.toEqual([]);
+
+  await shop.owner.delete(`${shop.path}/members/${sam.id}`);
+
+  expect(await titles(sam)).toEqual([]);
 });
 
 test('staff can leave, and the owner cannot', async () => {
