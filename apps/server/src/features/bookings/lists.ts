@@ -1,7 +1,8 @@
 import type { BookingFilters } from '@scuba-social/core/bookings';
 import { searchWords } from '@scuba-social/core/common';
-import { type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
-import { type Database, type Db, fetchPage, type Page, type PageQuery, toPage } from '../../infra/index.ts';
+import { type RawBuilder, type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
+import { anyOf, type Database, type Db, fetchPage, type Page, type PageQuery, toPage } from '../../infra/index.ts';
+import { idsOf } from './read-seats.ts';
 
 type BookingIds = SelectQueryBuilder<Database, 'bookings' | 'slots', { id: string }>;
 type IdPage = Promise<Page<{ id: string }>>;
@@ -42,7 +43,25 @@ export function listMyBookings(
   return pageInOrder(withSlots(db).where('bookings.id', 'in', mine), query.when, now, query);
 }
 
-export function listOperatorBookings(
+const FEW_MATCHES = 500;
+
+/**
+ * PostgreSQL cannot tell how common a prefix is, and would walk the whole history in order for one that is rare. So
+ * the index is asked first. If it has more than a few matches, that walk soon fills a page.
+ */
+async function matchesSearch(db: Db, operatorId: string, search: string): Promise<RawBuilder<SqlBool>> {
+  // A word is letters and digits only, so it needs no escaping inside a text query.
+  const prefixes = searchWords(search).map((word) => `'${word}':*`);
+  if (prefixes.length === 0) return sql`true`;
+  const matches = sql<SqlBool>`array_to_tsvector(search_words) @@ ${prefixes.join(' & ')}::tsquery`;
+  const { rows } = await sql<{ id: string }>`
+    with found as materialized (select id from bookings where operator_id = ${operatorId} and ${matches})
+    select id from found limit ${FEW_MATCHES + 1}
+  `.execute(db);
+  return rows.length > FEW_MATCHES ? matches : sql`bookings.id = ${anyOf(idsOf(rows))}`;
+}
+
+export async function listOperatorBookings(
   db: Db,
   now: Date,
   operatorId: string,
@@ -62,10 +81,6 @@ export function listOperatorBookings(
     query = query.where(sql<SqlBool>`slots.start_at >= ${day}::timestamp at time zone ${zone}
       and slots.start_at < (${day}::date + 1)::timestamp at time zone ${zone}`);
   }
-  // A word is letters and digits only, so it needs no escaping inside a text query.
-  const prefixes = searchWords(search ?? '').map((word) => `'${word}':*`);
-  if (prefixes.length > 0) {
-    query = query.where(sql<SqlBool>`array_to_tsvector(search_words) @@ ${prefixes.join(' & ')}::tsquery`);
-  }
+  if (search) query = query.where(await matchesSearch(db, operatorId, search));
   return pageInOrder(query, filters.when, now, filters);
 }
