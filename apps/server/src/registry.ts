@@ -13,11 +13,13 @@ import { payments } from './features/payments/index.ts';
 import { people } from './features/people/index.ts';
 import { places } from './features/places/index.ts';
 import { postComments, posts } from './features/posts/index.ts';
+import { rentals } from './features/rentals/index.ts';
 import { reportComments, reports } from './features/reports/index.ts';
 import { reviewsOf } from './features/reviews/index.ts';
 import { sharedDives } from './features/shared-dives/index.ts';
 import { siteReviews, sites } from './features/sites/index.ts';
 import { telemetry } from './features/telemetry/index.ts';
+import { waivers } from './features/waivers/index.ts';
 import { bookingNotices, bookingWorkflows } from './workflows/booking/index.ts';
 
 // biome-ignore format: one line for each, so that additions merge
@@ -40,6 +42,8 @@ export const features: Feature[] = [
   bookings,
   bookingWorkflows,
   messages,
+  waivers,
+  rentals,
   bookingNotices,
   pages,
   telemetry,

@@ -78,7 +78,8 @@ export async function answerClaim(
   for (const claim of answered) {
     const getsSeat = isApproved && claim.userId === userId;
     const rentalSizes = { ...seat.rentalSizes, ...claim.rentalSizes };
-    if (getsSeat) await changeDetails(tx, seat, { name: seat.name, certId: claim.certId, rentalSizes }, userId);
+    if (getsSeat)
+      await changeDetails(tx, services, seat, { name: seat.name, certId: claim.certId, rentalSizes }, userId);
     await services.events.emit(tx, 'booking.claim_answered', { booking, userId: claim.userId, isApproved: getsSeat });
     services.live.hint(tx, [claim.userId], { topic: 'bookings', id: booking.id });
   }

@@ -15,5 +15,8 @@ declare module '../../infra/events.ts' {
     'booking.seat_claimed': { booking: BookingRow; userId: string };
     'booking.claim_answered': { booking: BookingRow; userId: string; isApproved: boolean };
     'booking.balance_due': { booking: BookingRow; payerId: string; balanceMinor: number };
+    /** These two come before the change, and a listener refuses it by throwing. */
+    'seats.taking': { slotId: string; participantIds: readonly string[] };
+    'seat.resizing': { participantId: string; rentalSizes: Seat['rentalSizes'] };
   }
 }

@@ -63,7 +63,7 @@ export function diverRoutes(api: Api, services: Services): void {
           if (!isTheirs(seat, userId) || (seat.userId ?? userId) !== userId) throw new AppError('not_allowed');
           if (!isLive(seat) || seat.attendance !== 'expected')
             throw new AppError('conflict', 'This seat can no longer be changed.');
-          await changeDetails(tx, seat, body);
+          await changeDetails(tx, services, seat, body);
         }
         await recordChange(tx, services, open.booking);
       }),

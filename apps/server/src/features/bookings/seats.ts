@@ -59,7 +59,7 @@ export async function slotHasBookings(db: Db, slotId: string): Promise<boolean> 
  */
 export async function takeSeats(
   tx: Tx,
-  { clock, live }: Pick<Services, 'clock' | 'live'>,
+  { clock, events, live }: Pick<Services, 'clock' | 'events' | 'live'>,
   slot: LockedSlot,
   participantIds: readonly string[],
   state: 'held' | 'confirmed',
@@ -68,6 +68,7 @@ export async function takeSeats(
   const seatsLeft = slot.capacity - (await countTakenSeats(tx, slot.id, clock.now(), participantIds));
   if (seatsLeft < participantIds.length) throw new AppError('not_enough_seats', describeSeatsLeft(seatsLeft));
 
+  await events.emit(tx, 'seats.taking', { slotId: slot.id, participantIds });
   const heldUntil = state === 'held' ? secondsFromNow(clock, HOLD_MINUTES * MINUTE_S) : null;
   await tx
     .updateTable('participants')

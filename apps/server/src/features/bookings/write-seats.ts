@@ -116,11 +116,13 @@ export async function releaseSeats(
 /** What staff confirmed was about one person, so a new name needs confirming again. */
 export async function changeDetails(
   tx: Tx,
+  { events }: Pick<Services, 'events'>,
   seat: Seat,
   details: ParticipantDetails,
   userId = seat.userId,
 ): Promise<void> {
   if (details.certId !== seat.certId) await requireOwnCard(tx, userId, details.certId);
+  await events.emit(tx, 'seat.resizing', { participantId: seat.id, rentalSizes: details.rentalSizes });
   await tx
     .updateTable('participants')
     .set({

@@ -1,0 +1,3 @@
+export * from './availability.ts';
+export * from './gear.ts';
+export * from './stock.ts';

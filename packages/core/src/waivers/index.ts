@@ -1,0 +1,3 @@
+export * from './form.ts';
+export * from './signature.ts';
+export * from './state.ts';
