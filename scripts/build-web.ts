@@ -18,6 +18,7 @@ const SIDE_FILES: Record<string, SideFile> = {
   'maplibre-worker.js': { bundle: 'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs' },
   'sql-worker.js': { bundle: 'apps/app/src/platform/sql/sql.worker.ts' },
   'wa-sqlite-async.wasm': { copy: 'node_modules/@journeyapps/wa-sqlite/dist/wa-sqlite-async.wasm' },
+  'zxing_reader.wasm': { copy: 'node_modules/zxing-wasm/dist/reader/zxing_reader.wasm' },
 };
 
 const COMPRESSIBLE = /\.(html|js|mjs|css|json|webmanifest|svg|ttf|wasm)$/;

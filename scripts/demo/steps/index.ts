@@ -1,6 +1,7 @@
 import type { SeedStep } from '../world.ts';
 import { seedAccounts } from './accounts.ts';
 import { seedBookings } from './bookings.ts';
+import { seedCertifications } from './certifications.ts';
 import { seedLogbook } from './logbook.ts';
 import { seedNetwork } from './network.ts';
 import { seedReports } from './reports.ts';
@@ -10,6 +11,7 @@ import { seedSites } from './sites.ts';
 /** One step for each feature, run in this order. */
 export const SEED_STEPS: Record<string, SeedStep> = {
   accounts: seedAccounts,
+  certifications: seedCertifications,
   sites: seedSites,
   shops: seedShops,
   bookings: seedBookings,

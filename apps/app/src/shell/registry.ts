@@ -1,6 +1,7 @@
 import { accountRoutes } from '../features/accounts/index.ts';
 import { bookingRoutes } from '../features/bookings/routes.ts';
 import { businessRoutes } from '../features/business/routes.ts';
+import { certificationRoutes } from '../features/certifications/routes.ts';
 import { computerRoutes } from '../features/computers/index.ts';
 import { logbookRoutes } from '../features/logbook/index.ts';
 import { networkRoutes } from '../features/network/routes.ts';
@@ -24,6 +25,7 @@ export const routes: Route[] = [
   computerRoutes,
   bookingRoutes,
   offeringRoutes,
+  certificationRoutes,
   accountRoutes,
   businessRoutes,
   notFoundRoute,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AccountProvider } from '../account/index.ts';
+import { WalletKeeper } from '../features/certifications/index.ts';
 import { NotificationHost } from '../features/notifications/index.ts';
 import { deviceModules } from './device-modules.ts';
 
@@ -9,6 +10,7 @@ export function SignedIn({ children }: { children: ReactNode }): ReactNode {
     <AccountProvider modules={deviceModules}>
       {children}
       <NotificationHost />
+      <WalletKeeper />
     </AccountProvider>
   );
 }

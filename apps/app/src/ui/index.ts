@@ -59,5 +59,15 @@ export { Skeleton, SkeletonRows } from './states/skeleton.tsx';
 export { useAnnouncement } from './states/use-announcement.ts';
 export { fontFiles } from './theme/font-files.ts';
 export { makeStyles, OnWater, SystemTheme, type Theme, useTheme } from './theme/theme.tsx';
-export { type ColorName, fonts, radius, space, TARGET_SIZE, type Tone, typeScale, water } from './theme/tokens.ts';
+export {
+  type ColorName,
+  cardGrounds,
+  fonts,
+  radius,
+  space,
+  TARGET_SIZE,
+  type Tone,
+  typeScale,
+  water,
+} from './theme/tokens.ts';
 export { useReducedMotion } from './theme/use-reduced-motion.ts';

@@ -27,6 +27,7 @@ const kinds = {
   shop_booking: { group: 'Business', label: 'Bookings and payments at your shop' },
   staff: { group: 'Business', label: 'Invitations and changes to a shop’s staff' },
 
+  card_scanned: { group: 'Account', label: 'A shop scans your card' },
   moderation: { group: 'Account', label: 'Decisions by moderators', required: true },
 } satisfies Record<string, KindRules>;
 

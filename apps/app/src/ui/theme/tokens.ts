@@ -66,6 +66,12 @@ export const palettes = { light, dark, onWater };
 /** The colours of water from the surface to the floor. */
 export const water = ['#5FD6D0', '#0E7C95', '#0A2540'] as const;
 
+/** Certification cards, which get deeper with each tier. Text on them is as on a band of water. */
+export const cardGrounds = {
+  tiers: ['#0A5560', '#094E66', '#0B4270', '#123468', '#0A2540', '#071A2C'],
+  specialty: '#15463C',
+} as const;
+
 export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export type Space = keyof typeof space;
 

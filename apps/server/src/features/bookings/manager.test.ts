@@ -1,7 +1,7 @@
-import { newId } from '@scuba-social/core/common';
 import { afterAll, expect, test } from 'vitest';
 import { createTestClock, startTestServer } from '../../testing/index.ts';
 import { holdSeats, paidBooking, payShare, readBooking } from '../../workflows/booking/testing/index.ts';
+import { addCard } from '../certifications/testing/index.ts';
 import { publishTrip } from '../offerings/testing/index.ts';
 import { openShop } from '../operators/testing/index.ts';
 import { hasAttended } from './index.ts';
@@ -9,11 +9,6 @@ import { hasAttended } from './index.ts';
 const server = await startTestServer({ clock: createTestClock('2030-06-01T00:00:00Z') });
 afterAll(server.close);
 
-async function addCard(user, tier) {
-  const card = { id: newId(), userId: user.id, agency: 'PADI', level: `Tier ${tier}`, tier };
-  await server.db.insertInto('certifications').values(card).execute();
-  return card.id;
-}
 const checkIn = (staff, path, { id }) =>
   staff.post(`${path}/attendance`, { participantIds: [id], attendance: 'checked_in' });
 
@@ -52,7 +47,7 @@ test('lets a booking go ahead without the card, and holds check-in until staff c
 test("counts only the participant's own card, at the tier or above, while it is not rejected", async () => {
   const { slot } = await publishTrip(server, { minCertLevel: 2 });
   const [ana, ben] = [await server.signUp(), await server.signUp()];
-  const [low, high] = [await addCard(ana, 1), await addCard(ana, 3)];
+  const [low, high] = [(await addCard(ana)).id, (await addCard(ana, { level: 'Rescue' })).id];
   const statusOf = (booking) => booking.participants[0].certStatus;
 
   expect(statusOf(await holdSeats(ana, slot, [{ certId: low }]))).toBe('needs_confirmation');

@@ -5,6 +5,8 @@ import { concerns, writeLog } from './log.ts';
 import { addModeratorRoutes, addUserRoutes } from './routes.ts';
 import { migrations } from './tables.ts';
 
+export { hintModerators } from './log.ts';
+
 /** Moderation knows no kind of content: it is handed what the features declare. */
 export function moderationOf(features: Feature[]): Feature {
   const kinds = features.flatMap((feature) => feature.flaggables ?? []);

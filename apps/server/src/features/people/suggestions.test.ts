@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { insertMany } from '../../infra/index.ts';
 import { startTestServer } from '../../testing/index.ts';
+import { cardInput } from '../certifications/testing/index.ts';
 import { suggestBuddies } from './suggestions.ts';
 
 const server = await startTestServer();
@@ -88,7 +89,7 @@ async function build({ divers, friends, requests, blocks }) {
       ...home,
     })),
     certifications: divers.flatMap(({ cards }, at) =>
-      cards.map((card) => ({ id: newId(), userId: ids[at], agency: 'PADI', level: 'Any', ...card })),
+      cards.map((card) => ({ id: newId(), userId: ids[at], qrToken: newId(), ...cardInput(), ...card })),
     ),
     friendships: friends
       .flatMap(([a, b]) => [

@@ -1,5 +1,5 @@
-import { type Group, isCancelled, type Joiner, normalizeGroupCode } from '@scuba-social/core/bookings';
-import { LIMITS } from '@scuba-social/core/common';
+import { type Group, isCancelled, type Joiner } from '@scuba-social/core/bookings';
+import { LIMITS, normalizeCode } from '@scuba-social/core/common';
 import { AppError } from '@scuba-social/core/errors';
 import { sql } from 'kysely';
 import { seesPerson } from '../../access/index.ts';
@@ -38,7 +38,7 @@ async function requireCode(
     .selectFrom('bookings')
     .innerJoin('slots', 'slots.id', 'bookings.slotId')
     .select(['bookings.id', 'status', 'capacity', seatsTaken('slots.id', clock.now()).as('taken')])
-    .where('groupCode', '=', normalizeGroupCode(code))
+    .where('groupCode', '=', normalizeCode(code))
     .where('slots.startAt', '>', clock.now())
     .where('slots.cancelledAt', 'is', null)
     .where((eb) => eb('leadUserId', 'is', null).or(seesPerson({ userId }, sql.ref('bookings.leadUserId'))))

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useNavigator } from '../../../navigation/index.ts';
 import { useMe } from '../../../session/index.ts';
 import { ListGroup, ListRow } from '../../../ui/index.ts';
+import { WalletLink } from '../../certifications/index.ts';
 
 /** One row for each screen that stands under the Profile tab. */
 export function ProfileLinks(): ReactNode {
@@ -13,6 +14,7 @@ export function ProfileLinks(): ReactNode {
   const { id, role } = useMe();
   return (
     <ListGroup>
+      <WalletLink />
       <ListRow icon={Newspaper} title="My posts and dives" {...link('Person', { id })} />
       <ListRow icon={Users} title="Friends" {...link('People', { tab: 'friends' })} />
       {role !== 'operator_owner' && (

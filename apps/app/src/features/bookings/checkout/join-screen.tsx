@@ -1,4 +1,4 @@
-import { normalizeGroupCode } from '@scuba-social/core/bookings';
+import { normalizeCode } from '@scuba-social/core/common';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { api, dataOf } from '../../../api/index.ts';
@@ -8,7 +8,7 @@ import { BOOKINGS, useSeatDefaults } from '../queries.ts';
 import { GroupForm } from './group-form.tsx';
 
 export function JoinGroupScreen(): ReactNode {
-  const code = normalizeGroupCode(useParams('JoinGroup').code ?? '');
+  const code = normalizeCode(useParams('JoinGroup').code ?? '');
   const setParams = useSetParams('JoinGroup');
   const { radius } = useTheme();
   const [typed, setTyped] = useState(code);
@@ -26,7 +26,7 @@ export function JoinGroupScreen(): ReactNode {
   });
   if (group.data && defaults.data) return <GroupForm code={code} group={group.data} defaults={defaults.data} />;
 
-  const wanted = normalizeGroupCode(typed);
+  const wanted = normalizeCode(typed);
   function find(): void {
     if (wanted !== code) setParams({ code: wanted });
     else if (code) void Promise.all([group.refetch(), defaults.refetch()]);

@@ -11,9 +11,11 @@ import {
 } from '@scuba-social/core/bookings';
 import { tierLabel } from '@scuba-social/core/certifications';
 import { formatMoney } from '@scuba-social/core/money';
+import IdCard from 'lucide-react-native/icons/id-card';
 import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactNode } from 'react';
-import { CheckboxRow, Column, Disclosure, Row, Select, Text, TextField } from '../../../ui/index.ts';
+import { useNavigator } from '../../../navigation/index.ts';
+import { Button, CheckboxRow, Column, Disclosure, Row, Select, Text, TextField } from '../../../ui/index.ts';
 
 const NONE = 'none';
 const SIZE_OPTIONS = [{ value: NONE, label: 'None' }, ...RENTAL_SIZES.map((size) => ({ value: size, label: size }))];
@@ -28,12 +30,15 @@ interface SeatFieldsProps<Seat extends Joiner> {
   terms: Pick<BookingTerms, 'currency' | 'minCertLevel' | 'extras'>;
   /** The diver's own cards, given only for their own seat. */
   cards?: SeatDefaults['cards'] | undefined;
+  /** A sheet would cover any screen that opened from it. */
+  inSheet?: boolean;
   /** Null hides the name, for a seat that already has one. */
   nameLabel?: string | null;
   nameError?: string | undefined;
 }
 
-function CardField<Seat extends Joiner>({ value, onChange, terms, cards }: SeatFieldsProps<Seat>): ReactNode {
+function CardField<Seat extends Joiner>({ value, onChange, terms, cards, inSheet }: SeatFieldsProps<Seat>): ReactNode {
+  const { link } = useNavigator();
   const tier = cards?.find((card) => card.id === value.certId)?.tier ?? null;
   const isShort = certStatus(terms.minCertLevel, tier, false) === 'needs_confirmation';
   const needed = `${tierLabel(terms.minCertLevel ?? 0)} or higher is needed.`;
@@ -43,9 +48,12 @@ function CardField<Seat extends Joiner>({ value, onChange, terms, cards }: SeatF
       : 'They can link their own card with the group code, or show it to the shop.';
     return (
       isShort && (
-        <Text variant="small" color="muted">
-          {needed} {note}
-        </Text>
+        <Column gap="sm" align="flex-start">
+          <Text variant="small" color="muted">
+            {needed} {note}
+          </Text>
+          {cards && !inSheet && <Button label="Add a card" icon={IdCard} compact {...link('CertificationEditor')} />}
+        </Column>
       )
     );
   }

@@ -6,6 +6,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { api } from '../../../api/index.ts';
 import { Button, confirm, formatInstant, Row, space } from '../../../ui/index.ts';
+import { GivenCardButton } from '../../certifications/index.ts';
 import { PersonRow } from '../parts/person-row.tsx';
 import { useBookingAction } from '../queries.ts';
 import { pathOf } from './queries.ts';
@@ -74,6 +75,9 @@ export function ManagedSeat({ booking, person }: { booking: Booking; person: Par
             <Button label="Check in" accessibilityLabel={`Check in ${name}`} icon={Check} {...mark('checked_in')} />
           )}
           {person.attendance === 'checked_in' && <Button label="Undo check-in" variant="ghost" {...mark('expected')} />}
+          {person.details?.certId && (
+            <GivenCardButton operatorId={booking.operatorId} id={person.details.certId} name={name} />
+          )}
         </Row>
       )}
     </PersonRow>

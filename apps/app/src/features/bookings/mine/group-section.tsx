@@ -65,6 +65,7 @@ function EditSeatSheet({
   return (
     <Sheet visible title="Edit participant" onClose={onClose} footer={footer}>
       <SeatFields
+        inSheet
         {...fields}
         terms={{ ...booking.terms, extras: [] }}
         cards={person.userId ? defaults.data?.cards : undefined}

@@ -1,0 +1,1 @@
+export { prepareCodeReader } from './prepare';
