@@ -101,4 +101,11 @@ export class Account {
     this.#closing ??= (async () => this.store.close({ wipe: wipe && (await this.unsyncedCount()) === 0 }))();
     return this.#closing;
   }
+
+  /** For an account that has been deleted: wipes the device, unsynced work included. */
+  erase(): Promise<void> {
+    this.setSyncEnabled(false);
+    this.#closing ??= this.store.close({ wipe: true });
+    return this.#closing;
+  }
 }

@@ -4,9 +4,12 @@ import { businessRoutes } from '../features/business/routes.ts';
 import { certificationRoutes } from '../features/certifications/routes.ts';
 import { computerRoutes } from '../features/computers/index.ts';
 import { logbookRoutes } from '../features/logbook/index.ts';
+import { messageRoutes } from '../features/messages/routes.ts';
+import { moderationRoutes } from '../features/moderation/routes.ts';
 import { networkRoutes } from '../features/network/routes.ts';
 import { notificationRoutes } from '../features/notifications/index.ts';
 import { offeringRoutes } from '../features/offerings/routes.ts';
+import { pageRoutes } from '../features/pages/routes.ts';
 import { reportRoutes } from '../features/reports/routes.ts';
 import { siteRoutes } from '../features/sites/routes.ts';
 import { transferRoutes } from '../features/transfer/index.ts';
@@ -28,5 +31,8 @@ export const routes: Route[] = [
   certificationRoutes,
   accountRoutes,
   businessRoutes,
+  messageRoutes,
+  moderationRoutes,
+  pageRoutes,
   notFoundRoute,
 ].flat();

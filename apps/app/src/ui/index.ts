@@ -32,6 +32,7 @@ export { CheckboxRow, CheckMark, SwitchRow } from './forms/toggles.tsx';
 export { useSubmit } from './forms/use-submit.tsx';
 export { Card } from './layout/card.tsx';
 export { ChipBar } from './layout/chip-bar.tsx';
+export { ListCell } from './layout/list-cell';
 export { ListGroup, ListRow } from './layout/list-row.tsx';
 export { LongList } from './layout/long-list.tsx';
 export { PagedList } from './layout/paged-list.tsx';

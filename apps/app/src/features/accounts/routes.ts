@@ -14,6 +14,7 @@ declare module '../../navigation/params.ts' {
     Profile: undefined;
     EditProfile: undefined;
     Settings: undefined;
+    DeleteAccount: undefined;
   }
 }
 
@@ -31,5 +32,6 @@ export const accountRoutes = defineRoutes({
     Profile: { path: 'profile', tab: { label: 'Profile', icon: CircleUser } },
     EditProfile: { path: 'profile/edit', parent: 'Profile' },
     Settings: { path: 'settings', parent: 'Profile' },
+    DeleteAccount: { path: 'settings/delete-account', parent: 'Settings' },
   },
 });

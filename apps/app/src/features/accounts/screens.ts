@@ -1,6 +1,7 @@
 export { EditProfileScreen } from './profile/edit-profile-screen.tsx';
 export { OnboardingScreen } from './profile/onboarding-screen.tsx';
 export { ProfileScreen } from './profile/profile-screen.tsx';
+export { DeleteAccountScreen } from './settings/delete-account-screen.tsx';
 export { SettingsScreen } from './settings/settings-screen.tsx';
 export { ConfirmEmailScreen } from './sign-in/confirm-email-screen.tsx';
 export { ForgotPasswordScreen, ResetPasswordScreen } from './sign-in/password-reset-screens.tsx';

@@ -1,6 +1,7 @@
 import Store from 'lucide-react-native/icons/store';
 import { defineRoutes } from '../../navigation/index.ts';
 import { useSession } from '../../session/index.ts';
+import { useUnreadShopCount } from '../messages/index.ts';
 
 type ShopParams = { operatorId: string };
 
@@ -24,7 +25,10 @@ const useWorksAtAShop = (): boolean => useSession((session) => Boolean(session.m
 export const businessRoutes = defineRoutes({
   load: () => import('./screens.ts'),
   screens: {
-    Business: { path: 'business', tab: { label: 'Business', icon: Store, useVisible: useWorksAtAShop } },
+    Business: {
+      path: 'business',
+      tab: { label: 'Business', icon: Store, useVisible: useWorksAtAShop, useBadge: useUnreadShopCount },
+    },
     OperatorSetup: { path: 'operator-setup', parent: 'Profile' },
     BusinessProfile: { path: 'business/:operatorId/profile', parent: 'Business' },
     PayoutAccount: { path: 'business/:operatorId/payout-account', parent: 'Business' },

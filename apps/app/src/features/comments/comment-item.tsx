@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { api } from '../../api/index.ts';
+import { useMe } from '../../session/index.ts';
 import {
   Badge,
   Column,
@@ -15,6 +16,7 @@ import {
   Text,
   toast,
 } from '../../ui/index.ts';
+import { useFlagItem } from '../moderation/index.ts';
 import { PersonRow } from '../people/index.ts';
 
 const AVATAR_SIZE = 32;
@@ -35,7 +37,8 @@ export function CommentItem({ comment, onDeleted }: CommentItemProps): ReactNode
     if (await confirm({ title: 'Delete this comment?', confirmLabel: 'Delete', destructive: true })) deletion.mutate();
   }
 
-  const actions: MenuItem[] = [];
+  const flagItem = useFlagItem({ type: 'comment', id });
+  const actions: MenuItem[] = author.id === useMe().id ? [] : [flagItem];
   if (mayDelete) actions.push({ label: 'Delete comment', icon: Trash, destructive: true, onPress: remove });
   return (
     <Column role="article">

@@ -6,6 +6,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useNavigator, useParams, useSetParams } from '../../navigation/index.ts';
 import { Button, Chip, EmptyState, IconButton, Row, Screen, space, Tabs } from '../../ui/index.ts';
+import { InboxButton } from '../messages/index.ts';
 import { useWaitingRequestCount } from '../people/index.ts';
 import { useSiteIndex } from '../sites/index.ts';
 import { Feed } from './posts/feed.tsx';
@@ -71,7 +72,10 @@ export function NetworkScreen(): ReactNode {
       title="Network"
       scroll={false}
       actions={
-        <IconButton icon={UserPlus} label="People" count={useWaitingRequestCount()} {...navigator.link('People')} />
+        <>
+          <IconButton icon={UserPlus} label="People" count={useWaitingRequestCount()} {...navigator.link('People')} />
+          <InboxButton />
+        </>
       }
       floating={
         <Button

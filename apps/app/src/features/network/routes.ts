@@ -1,5 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
 import { defineRoutes } from '../../navigation/index.ts';
+import { useUnreadConversationCount } from '../messages/index.ts';
 import { useWaitingRequestCount } from '../people/index.ts';
 
 declare module '../../navigation/params.ts' {
@@ -17,10 +18,12 @@ declare module '../../navigation/params.ts' {
   }
 }
 
+const useWaitingCount = (): number => (useWaitingRequestCount() ?? 0) + useUnreadConversationCount();
+
 export const networkRoutes = defineRoutes({
   load: () => import('./screens.ts'),
   screens: {
-    Network: { path: 'network', tab: { label: 'Network', icon: Users, useBadge: useWaitingRequestCount } },
+    Network: { path: 'network', tab: { label: 'Network', icon: Users, useBadge: useWaitingCount } },
     NewPost: { path: 'posts/new', parent: 'Network' },
     Post: { path: 'posts/:id', parent: 'Network' },
     EditPost: { path: 'posts/:id/edit', parent: 'Network' },

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useNavigator, useParams, useSetParams } from '../../navigation/index.ts';
@@ -24,6 +25,7 @@ import {
   Text,
   useIsWide,
 } from '../../ui/index.ts';
+import { FlagButton } from '../moderation/index.ts';
 import { PhotoGallery } from '../photos/index.ts';
 import { ReviewsSection } from '../reviews/index.ts';
 import { KindAndRating } from './offering-card.tsx';
@@ -143,6 +145,9 @@ function Particulars({ offering }: { offering: Offering }): ReactNode {
       <Section title="Who and where">
         <ListGroup>
           <ListRow icon={Store} title={operatorName} subtitle={place} {...link('Shop', { id: operatorId })} />
+          {offering.status === 'published' && (
+            <ListRow icon={MessageCircle} title="Message operator" {...link('MessageTo', { type: 'offering', id })} />
+          )}
           {site && <ListRow icon={MapPin} title={site.name} subtitle={site.place} {...link('Site', { id: site.id })} />}
         </ListGroup>
       </Section>
@@ -161,7 +166,13 @@ function OfferingPage({ offering }: { offering: Offering }): ReactNode {
   const dates = offering.status !== 'archived' && <Dates offering={offering} slot={slot} />;
   const bar = offering.status === 'published' && <BookingBar offering={offering} slot={slot} />;
   return (
-    <Screen title={offering.title} subtitle={offering.place} width="wide" footer={!wide && bar}>
+    <Screen
+      title={offering.title}
+      subtitle={offering.place}
+      width="wide"
+      footer={!wide && bar}
+      actions={offering.status !== 'draft' && <FlagButton type="offering" id={offering.id} />}
+    >
       <Row gap="xxl" align="flex-start">
         <Column grow gap="xl">
           <Introduction offering={offering} />

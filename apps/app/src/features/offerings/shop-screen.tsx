@@ -2,12 +2,14 @@ import { OPERATOR_TOPIC, type PublicOperator, shopPlace } from '@scuba-social/co
 import Globe from 'lucide-react-native/icons/globe';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { $api } from '../../api/index.ts';
 import { useNavigator, useParams } from '../../navigation/index.ts';
-import { ListGroup, ListRow, radius, Screen, Section, Text, toast } from '../../ui/index.ts';
+import { Button, ListGroup, ListRow, radius, Screen, Section, Text, toast } from '../../ui/index.ts';
+import { FlagButton } from '../moderation/index.ts';
 import { PhotoGallery } from '../photos/index.ts';
 import { OfferingCover } from './offering-card.tsx';
 import { OfferingShelf } from './offering-shelf.tsx';
@@ -43,8 +45,9 @@ function ShopPage({ shop }: { shop: PublicOperator }): ReactNode {
     />
   );
   return (
-    <Screen title={shop.name} subtitle={shopPlace(shop)} hero={cover}>
+    <Screen title={shop.name} subtitle={shopPlace(shop)} hero={cover} actions={<FlagButton type="shop" id={id} />}>
       {description !== '' && <Text>{description}</Text>}
+      <Button label="Message operator" icon={MessageCircle} {...link('MessageTo', { type: 'shop', id })} />
       <OfferingShelf
         title="Trips, courses and rentals"
         search={{ operatorId: id }}

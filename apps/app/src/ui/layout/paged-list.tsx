@@ -22,11 +22,13 @@ interface PagedListProps<Page, Item> extends Omit<FlashListProps<Item>, 'data' |
   keyOf: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactElement;
   empty: ReactElement;
+  /** The heading when the first page cannot be loaded. */
+  errorTitle?: string;
 }
 
 /** A long list that loads its next page near the end, with its loading, error, offline and empty states. */
 export function PagedList<Page, Item>(props: PagedListProps<Page, Item>): ReactNode {
-  const { query, itemsOf, keyOf, renderItem, empty, ...rest } = props;
+  const { query, itemsOf, keyOf, renderItem, empty, errorTitle, ...rest } = props;
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap(itemsOf) ?? [], [pages, itemsOf]);
 
@@ -42,7 +44,7 @@ export function PagedList<Page, Item>(props: PagedListProps<Page, Item>): ReactN
       onEndReachedThreshold={1}
       // Otherwise a row added at the top arrives out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
-      ListEmptyComponent={pages ? empty : <QueryFallback query={query} />}
+      ListEmptyComponent={pages ? empty : <QueryFallback query={query} errorTitle={errorTitle} />}
       ListFooterComponent={
         <>
           {query.isFetchingNextPage && <SkeletonRows count={2} />}

@@ -7,6 +7,7 @@ import { useNavigator } from '../../../navigation/index.ts';
 import { useMe } from '../../../session/index.ts';
 import { ListGroup, ListRow } from '../../../ui/index.ts';
 import { WalletLink } from '../../certifications/index.ts';
+import { ModerationRow } from '../../moderation/index.ts';
 
 /** One row for each screen that stands under the Profile tab. */
 export function ProfileLinks(): ReactNode {
@@ -25,6 +26,7 @@ export function ProfileLinks(): ReactNode {
           {...link('OperatorSetup')}
         />
       )}
+      {role === 'moderator' && <ModerationRow />}
       <ListRow icon={Settings} title="Settings" subtitle="Units, privacy and your account" {...link('Settings')} />
     </ListGroup>
   );

@@ -6,6 +6,7 @@ import { Button, Column, Divider } from '../../../ui/index.ts';
 import { DemoAccounts } from './demo-accounts.tsx';
 import { PasswordForm } from './password-form.tsx';
 import { PhoneForm } from './phone-form.tsx';
+import { TermsNotice } from './terms-notice.tsx';
 import { WelcomeFrame } from './welcome-frame.tsx';
 
 export function SignInScreen(): ReactNode {
@@ -29,6 +30,7 @@ export function PhoneSignInScreen(): ReactNode {
   return (
     <WelcomeFrame title="Continue with phone">
       <PhoneForm />
+      <TermsNotice />
     </WelcomeFrame>
   );
 }

@@ -6,6 +6,7 @@ import { useNavigator } from '../../../navigation/index.ts';
 import { Button, Column, FormTextField, useSubmit } from '../../../ui/index.ts';
 import { EMAIL_FIELD, NEW_PASSWORD_FIELD } from './field-presets.ts';
 import { signUp } from './requests.ts';
+import { TermsNotice } from './terms-notice.tsx';
 import { WelcomeFrame } from './welcome-frame.tsx';
 
 export function SignUpScreen(): ReactNode {
@@ -27,6 +28,7 @@ export function SignUpScreen(): ReactNode {
         <Button label="Create account" variant="primary" loading={busy} onPress={submit} />
         <Button label="Use my phone number instead" variant="ghost" onPress={() => navigator.replace('PhoneSignIn')} />
       </Column>
+      <TermsNotice />
     </WelcomeFrame>
   );
 }

@@ -1,8 +1,9 @@
 import type { Booking } from '@scuba-social/core/bookings';
 import { useQuery } from '@tanstack/react-query';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, useState } from 'react';
 import { api, dataOf } from '../../../api/index.ts';
-import { useParams } from '../../../navigation/index.ts';
+import { useNavigator, useParams } from '../../../navigation/index.ts';
 import {
   Banner,
   Button,
@@ -67,6 +68,7 @@ function FailedRefunds({ booking }: { booking: Booking }): ReactNode {
 
 function ManagedBooking({ booking }: { booking: Booking }): ReactNode {
   const [isCancelling, setCancelling] = useState(false);
+  const { link } = useNavigator();
   const attendance = useAttendance(booking);
   const participantIds = booking.participants.filter(isReady).map((person) => person.id);
   const footer = participantIds.length > 1 && (
@@ -87,6 +89,13 @@ function ManagedBooking({ booking }: { booking: Booking }): ReactNode {
           ))}
         </ListGroup>
       </Section>
+      {booking.leadUserId && (
+        <Button
+          label={`Message ${booking.leadName}`}
+          icon={MessageCircle}
+          {...link('MessageTo', { type: 'booking', id: booking.id, diverId: booking.leadUserId })}
+        />
+      )}
       <PaymentHistory booking={booking} />
       <Text variant="small" color="muted" align="center">
         Booked {formatInstant(booking.createdAt, 'dateTime', booking.timeZone)} · Group code {booking.groupCode}

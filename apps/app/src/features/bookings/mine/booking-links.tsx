@@ -1,6 +1,7 @@
 import { isCancelled, type MyBooking } from '@scuba-social/core/bookings';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Compass from 'lucide-react-native/icons/compass';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { serverUrl } from '../../../api/index.ts';
@@ -35,6 +36,11 @@ export function BookingLinks({ booking }: { booking: MyBooking }): ReactNode {
   const isAhead = !isCancelled(booking.share.status) && booking.asOf < booking.endAt;
   return (
     <ListGroup>
+      <ListRow
+        icon={MessageCircle}
+        title="Message operator"
+        {...navigator.link('MessageTo', { type: 'booking', id: booking.id })}
+      />
       {isAhead && (
         <ListRow
           icon={CalendarPlus}

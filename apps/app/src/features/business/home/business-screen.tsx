@@ -18,6 +18,7 @@ import {
   Section,
   useIsWide,
 } from '../../../ui/index.ts';
+import { InboxButton } from '../../messages/index.ts';
 import { useMemberships } from '../queries.ts';
 import { ShopGate } from '../shop-gate.tsx';
 import { InvitationNotices } from '../staff/invitation-notices.tsx';
@@ -70,6 +71,7 @@ function Home({ shop, memberships }: { shop: Operator; memberships: Membership[]
       actions={
         <>
           <ShopSwitcher shop={shop} memberships={memberships} />
+          <InboxButton operatorId={shop.id} />
           <IconButton icon={Eye} label="See the public page" {...link('Shop', { id: shop.id })} />
         </>
       }

@@ -2,6 +2,7 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Store from 'lucide-react-native/icons/store';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
@@ -29,6 +30,7 @@ export interface BusinessSection {
 export const SECTIONS: BusinessSection[] = [
   { group: 'Day to day', screen: 'CheckIn', icon: ScanLine, title: 'Check in', subtitle: 'Scan a diver’s certification card' },
   { group: 'Day to day', screen: 'BookingManager', icon: Ticket, title: 'Booking manager', subtitle: 'Find a booking, check in, cancel' },
+  { group: 'Day to day', screen: 'ShopMessages', icon: MessageCircle, title: 'Customer messages', subtitle: 'One inbox for the whole team' },
   { group: 'Day to day', screen: 'ShopOfferings', icon: CalendarRange, title: 'Offerings', subtitle: 'Trips, courses, rentals and their dates' },
   { group: 'Money and growth', screen: 'PayoutAccount', icon: Landmark, title: 'Payout account', subtitle: 'Where your takings go', ownerOnly: true },
   { group: 'Your shop', screen: 'ShowcasedSites', icon: MapPin, title: 'Showcased sites', subtitle: 'Where you dive, and today’s conditions' },

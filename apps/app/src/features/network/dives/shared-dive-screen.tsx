@@ -14,6 +14,7 @@ import {
   siteLabel,
   startLabel,
 } from '../../logbook/index.ts';
+import { FlagButton } from '../../moderation/index.ts';
 import { PersonRow } from '../../people/index.ts';
 import { GuardedScreen } from '../guarded-screen.tsx';
 import { TagActions } from './tag-actions.tsx';
@@ -44,7 +45,12 @@ function SharedDivePage({ shared }: { shared: SharedDive }): ReactNode {
     </>
   );
   return (
-    <Screen title={siteLabel(dive)} subtitle={startLabel(dive)} hero={hero}>
+    <Screen
+      title={siteLabel(dive)}
+      subtitle={startLabel(dive)}
+      hero={hero}
+      actions={owner.id !== myId && <FlagButton type="dive" id={id} />}
+    >
       <Column gap="md">
         <PersonRow person={owner} detail="Logged this dive">
           {owner.id === myId && <Button compact label="Open in my log" {...navigator.link('Dive', { id })} />}

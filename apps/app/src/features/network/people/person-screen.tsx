@@ -1,11 +1,13 @@
 import { STYLE_LABELS } from '@scuba-social/core/accounts';
 import { PEOPLE_TOPIC, type PersonProfile } from '@scuba-social/core/people';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { $api } from '../../../api/index.ts';
-import { useParams, useSetParams } from '../../../navigation/index.ts';
+import { useNavigator, useParams, useSetParams } from '../../../navigation/index.ts';
 import { useUnits } from '../../../session/index.ts';
 import {
   Badge,
+  Button,
   Column,
   counted,
   EmptyState,
@@ -20,6 +22,7 @@ import {
   WaterBand,
 } from '../../../ui/index.ts';
 import { readingOf, totalTimeReading } from '../../logbook/index.ts';
+import { useFlagItem } from '../../moderation/index.ts';
 import { PersonAvatar } from '../../people/index.ts';
 import { PersonDives } from '../dives/person-dives.tsx';
 import { GuardedScreen } from '../guarded-screen.tsx';
@@ -36,6 +39,7 @@ const TABS = [
 function ProfileCard({ profile }: { profile: PersonProfile }): ReactNode {
   const { displayName, relation, friendCount, mutualFriendCount, statistics } = profile;
   const units = useUnits();
+  const { link } = useNavigator();
   const isSelf = relation === 'self';
   const mutual = !isSelf && mutualFriendCount > 0 && `${mutualFriendCount.toLocaleString()} mutual`;
   return (
@@ -69,6 +73,15 @@ function ProfileCard({ profile }: { profile: PersonProfile }): ReactNode {
           <Column>
             <RelationControls primary person={profile} />
           </Column>
+          {relation === 'friend' && (
+            <Button
+              compact
+              variant="primary"
+              icon={MessageCircle}
+              label="Message"
+              {...link('MessageTo', { type: 'friend', id: profile.id })}
+            />
+          )}
         </Row>
       )}
     </WaterBand>
@@ -80,7 +93,8 @@ function PersonPage({ profile }: { profile: PersonProfile }): ReactNode {
   const tab = useParams('Person').tab === 'dives' ? 'dives' : 'posts';
   const setParams = useSetParams('Person');
   const { unfriendItem, blockItem } = useFriendActions(profile);
-  const menu = relation === 'friend' ? [unfriendItem, blockItem] : [blockItem];
+  const flagItem = useFlagItem({ type: 'profile', id });
+  const menu = [...(relation === 'friend' ? [unfriendItem] : []), flagItem, blockItem];
   const header = (
     <Column gap="sm" style={tab === 'posts' && { paddingBottom: space.md }}>
       <ProfileCard profile={profile} />

@@ -6,6 +6,7 @@ import { api } from '../../../api/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
 import { useMe } from '../../../session/index.ts';
 import { confirm, Menu, type MenuItem } from '../../../ui/index.ts';
+import { useFlagItem } from '../../moderation/index.ts';
 import { useFriendActions } from '../people/use-friend-actions.ts';
 import { useChange } from '../use-change.ts';
 
@@ -15,6 +16,7 @@ export function PostMenu({ post, onDeleted }: { post: Post; onDeleted?: (() => v
   const change = useChange(POSTS_TOPIC);
   const { blockItem } = useFriendActions(author);
   const noun = post.kind === 'story' ? 'story' : 'post';
+  const flagItem = useFlagItem({ type: 'post', id }, noun);
 
   async function remove(): Promise<void> {
     const question = {
@@ -30,5 +32,5 @@ export function PostMenu({ post, onDeleted }: { post: Post; onDeleted?: (() => v
     { label: `Edit ${noun}`, icon: Pencil, onPress: () => navigator.navigate('EditPost', { id }) },
     { label: `Delete ${noun}`, icon: Trash, destructive: true, onPress: remove },
   ];
-  return <Menu label="Post actions" items={author.id === useMe().id ? own : [blockItem]} />;
+  return <Menu label="Post actions" items={author.id === useMe().id ? own : [flagItem, blockItem]} />;
 }

@@ -7,6 +7,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Photo } from '../../../account/index.ts';
 import { useIsFocused } from '../../../navigation/index.ts';
+import { useMe } from '../../../session/index.ts';
 import {
   Column,
   formatAge,
@@ -19,6 +20,7 @@ import {
   useReducedMotion,
   WaterBand,
 } from '../../../ui/index.ts';
+import { FlagButton } from '../../moderation/index.ts';
 import { PersonRow } from '../../people/index.ts';
 import { DiveCard } from '../dives/dive-card.tsx';
 import { PostMarks } from '../posts/post-marks.tsx';
@@ -72,6 +74,7 @@ export function StoryViewer({ reels, onClose }: { reels: readonly Reel[]; onClos
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
+  const myId = useMe().id;
   const markSeen = useMarkSeen();
   const latest = new Map(useStories().data?.map((story) => [story.id, story]));
   const frames = reels.flatMap((reel) => reel.stories.flatMap(({ id }) => latest.get(id) ?? [])).flatMap(framesOf);
@@ -113,6 +116,7 @@ export function StoryViewer({ reels, onClose }: { reels: readonly Reel[]; onClos
             />
             <PersonRow person={story.author} detail={formatAge(story.createdAt)}>
               <Row>
+                {story.authorId !== myId && <FlagButton type="post" id={story.id} />}
                 <IconButton
                   icon={paused ? Play : Pause}
                   label={paused ? 'Play' : 'Pause'}

@@ -19,6 +19,7 @@ import {
 } from '../../../ui/index.ts';
 import { CommentsSection } from '../../comments/index.ts';
 import { formatPosition, MapView } from '../../map/index.ts';
+import { FlagButton } from '../../moderation/index.ts';
 import { PersonRow } from '../../people/index.ts';
 import { PhotoStrip } from '../../photos/index.ts';
 import { useRefreshReports, useReport } from '../queries.ts';
@@ -61,7 +62,7 @@ function ReportPage({ report }: { report: Report }): ReactNode {
     <Screen
       title={`${TYPES[type].label} report`}
       subtitle={place}
-      actions={author.id === me.id && <ReportMenu report={report} />}
+      actions={author.id === me.id ? <ReportMenu report={report} /> : <FlagButton type="report" id={report.id} />}
     >
       <Column gap="md">
         <PersonRow person={author} detail={`${formatAge(createdAt)}${revision > 1 ? ' · Edited' : ''}`} />

@@ -7,6 +7,7 @@ import { useAccountIfSignedIn } from '../../../account/index.ts';
 import { api } from '../../../api/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
 import { Banner, confirm, errorMessage, IconButton, Menu, toast } from '../../../ui/index.ts';
+import { useFlagItem } from '../../moderation/index.ts';
 import { useOfferPush } from '../../notifications/index.ts';
 import type { KnownSite } from '../directory/lists.ts';
 import { refreshSites, useFavourite } from '../directory/my-sites.ts';
@@ -21,6 +22,7 @@ export function SiteActions({ site }: { site: KnownSite }): ReactNode {
   const signedIn = useAccountIfSignedIn() !== undefined;
   const { isFavourite, toggle } = useFavourite(id);
   const offerPush = useOfferPush();
+  const flagItem = useFlagItem({ type: 'site', id });
   const deletion = useMutation({
     mutationFn: () => api.DELETE('/api/sites/{id}', { params: { path: { id } } }),
     onSuccess() {
@@ -50,7 +52,7 @@ export function SiteActions({ site }: { site: KnownSite }): ReactNode {
         { ...edit, label: 'Edit site' },
         { label: 'Delete site', icon: Trash, destructive: true, onPress: remove },
       ]
-    : [{ ...edit, label: 'Suggest a correction' }];
+    : [{ ...edit, label: 'Suggest a correction' }, flagItem];
   return (
     <>
       <IconButton

@@ -1,0 +1,2 @@
+export { MessagesScreen, ShopMessagesScreen } from './inbox/inbox-screens.tsx';
+export { ConversationScreen, MessageToScreen } from './thread/conversation-screens.tsx';
