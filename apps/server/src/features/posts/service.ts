@@ -114,9 +114,9 @@ export async function setPostHidden(
     .updateTable('posts')
     .set({ hidden })
     .where('id', '=', id)
-    .returning('authorId')
+    .returning(['authorId', 'visibility'])
     .executeTakeFirst();
   if (!post) return;
   if (hidden) await events.emit(tx, 'notification.withdrawn', { about: id, kind: 'comment' });
-  live.hint(tx, [post.authorId], { topic: POSTS_TOPIC, id });
+  live.hint(tx, await recipientsOf(tx, post.authorId, post.visibility), { topic: POSTS_TOPIC, id: '' });
 }
