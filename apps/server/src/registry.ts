@@ -3,6 +3,7 @@ import { accounts } from './features/accounts/index.ts';
 import { bookings } from './features/bookings/index.ts';
 import { certifications } from './features/certifications/index.ts';
 import { commentsOn } from './features/comments/index.ts';
+import { departureMessages } from './features/departure-messages/index.ts';
 import { logbook } from './features/logbook/index.ts';
 import { messages } from './features/messages/index.ts';
 import { notifications } from './features/notifications/index.ts';
@@ -10,6 +11,7 @@ import { offeringReviews, offerings } from './features/offerings/index.ts';
 import { operators } from './features/operators/index.ts';
 import { pages } from './features/pages/index.ts';
 import { payments } from './features/payments/index.ts';
+import { payouts } from './features/payouts/index.ts';
 import { people } from './features/people/index.ts';
 import { places } from './features/places/index.ts';
 import { postComments, posts } from './features/posts/index.ts';
@@ -18,6 +20,7 @@ import { reportComments, reports } from './features/reports/index.ts';
 import { reviewsOf } from './features/reviews/index.ts';
 import { sharedDives } from './features/shared-dives/index.ts';
 import { siteReviews, sites } from './features/sites/index.ts';
+import { takings } from './features/takings/index.ts';
 import { telemetry } from './features/telemetry/index.ts';
 import { waivers } from './features/waivers/index.ts';
 import { bookingNotices, bookingWorkflows } from './workflows/booking/index.ts';
@@ -44,6 +47,9 @@ export const features: Feature[] = [
   messages,
   waivers,
   rentals,
+  departureMessages,
+  payouts,
+  takings,
   bookingNotices,
   pages,
   telemetry,

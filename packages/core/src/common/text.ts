@@ -44,3 +44,6 @@ export function foldText(text: string): string {
 export function searchWords(text: string): string[] {
   return foldText(text).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
 }
+
+/** The starts that make a spreadsheet program run a cell, and the apostrophe with which we mark such a cell as text. */
+export const NEEDS_TEXT_MARK = /^(\s*[=+\-@＝＋－＠]|['\t\r\n]|\s+$)/;

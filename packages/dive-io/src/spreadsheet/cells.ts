@@ -1,4 +1,4 @@
-import { foldText } from '@scuba-social/core/common';
+import { foldText, NEEDS_TEXT_MARK } from '@scuba-social/core/common';
 
 const BLANK = /^([-–—?./ ]*|n\/?a|n\.a\.|k\. ?a\.|null|none|nan|unknown|#n\/a)$/i;
 /** `(1.5)` and `1.5-`, as some number formats show -1.5. */
@@ -17,9 +17,6 @@ export function plainCell(cell: string): string {
     : foldText(squeezed.replace(/[º˚]/g, '°').normalize('NFKC')).replace(/[−–]/g, '-');
   return BLANK.test(plain) ? '' : plain.replace(ACCOUNTANTS_MINUS, '-$1$2');
 }
-
-/** The starts that make a spreadsheet program run a cell, and the apostrophe with which we mark such a cell as text. */
-export const NEEDS_TEXT_MARK = /^(\s*[=+\-@＝＋－＠]|['\t\r\n]|\s+$)/;
 
 /** The exact text of a cell that we exported. */
 export function verbatimCell(cell: string): string {

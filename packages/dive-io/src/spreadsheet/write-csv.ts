@@ -1,6 +1,6 @@
+import { NEEDS_TEXT_MARK } from '@scuba-social/core/common';
 import type { ImportedDive, Tank } from '@scuba-social/core/logbook';
 import Papa from 'papaparse';
-import { NEEDS_TEXT_MARK } from './cells.ts';
 import { writeNames, writeSightings } from './lists.ts';
 import { writeProfile } from './profile-cell.ts';
 

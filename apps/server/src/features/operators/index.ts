@@ -15,7 +15,7 @@ export {
   operatorOwner,
   operatorParams,
 } from './members.ts';
-export { employs, isOpen, type OperatorRow, requireOperator } from './queries.ts';
+export { employs, isOpen, type OperatorRow, requireBooks, requireOperator } from './queries.ts';
 export { inviteStaff } from './staff.ts';
 
 export const operators: Feature = {

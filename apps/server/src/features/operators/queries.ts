@@ -4,6 +4,7 @@ import { sitePlace } from '@scuba-social/core/sites';
 import { type Expression, type Selectable, type SqlBool, sql } from 'kysely';
 import { isSuspended, type Viewer } from '../../access/index.ts';
 import type { Database, Db } from '../../infra/index.ts';
+import type { Books } from '../../ledger/index.ts';
 import type { PhotoParent, PhotoRef } from '../../media/index.ts';
 import { memberIds, type OperatorViewer } from './members.ts';
 
@@ -94,3 +95,8 @@ export const operatorPhotos: PhotoParent = {
   holds: (photo) => hasPhoto(photo, sql.lit(true)),
   shows: (photo, viewer) => hasPhoto(photo, sql`${isOpen} or ${employs(viewer)}`),
 };
+
+export async function requireBooks(db: Db, operatorId: string): Promise<Books> {
+  const { currency, timeZone } = await requireOperator(db, operatorId);
+  return { operatorId, currency, timeZone };
+}

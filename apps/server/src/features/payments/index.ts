@@ -12,7 +12,15 @@ import { settlePayment } from './settle-payment.ts';
 import { migrations } from './tables.ts';
 
 export * from './open-payment.ts';
-export { paymentsFor, refundsFor, requirePaymentProvider, toPayment, toRefund } from './queries.ts';
+export {
+  keepRefusal,
+  paymentsFor,
+  providerOf,
+  refundsFor,
+  requirePaymentProvider,
+  toPayment,
+  toRefund,
+} from './queries.ts';
 export { refundPayment, retryFailedRefunds, unsentRefundsMinor } from './refunds.ts';
 export { pollPayment, settlePayment } from './settle-payment.ts';
 export type { PaymentRow, RefundReason, RefundRow } from './tables.ts';

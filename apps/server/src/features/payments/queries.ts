@@ -8,7 +8,7 @@ export function requirePaymentProvider({ payments }: Providers): PaymentProvider
 }
 
 /** A reference means nothing to another provider, so a payment is only ever followed up with the one that took it. */
-export function providerOf(providers: Providers, payment: PaymentRow): PaymentProvider {
+export function providerOf(providers: Providers, payment: Pick<PaymentRow, 'provider'>): PaymentProvider {
   const provider = providers.payments?.name === payment.provider ? providers.payments : null;
   return requireProvider(provider, 'The service that took this payment');
 }

@@ -1,0 +1,3 @@
+export * from './dashboard.ts';
+export * from './day-close.ts';
+export * from './payout.ts';
