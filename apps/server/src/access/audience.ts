@@ -12,9 +12,12 @@ export interface Shared {
   visibility: Expression<unknown>;
 }
 
+const friendship = (userId: UserRef, otherId: UserRef): Expression<unknown> =>
+  sql`select from friendships tie where tie.user_id = ${userId} and tie.friend_id = ${otherId}`;
+
 /** A friendship is stored in both directions. It outlasts a suspension, so also ask `seesPerson`. */
 export function areFriends(userId: UserRef, otherId: UserRef): Expression<SqlBool> {
-  return sql`exists (select from friendships tie where tie.user_id = ${userId} and tie.friend_id = ${otherId})`;
+  return sql`exists (${friendship(userId, otherId)})`;
 }
 
 const hasBlocked = (blockerId: UserRef, blockedId: UserRef): Expression<SqlBool> =>
@@ -43,7 +46,9 @@ export function seesPerson(viewer: Onlooker, personId: UserRef): Expression<SqlB
 export function visibleTo(viewer: Onlooker, { ownerId, visibility }: Shared): Expression<SqlBool> {
   if (!viewer) return sql`false`;
   const { userId } = viewer;
+  // `offset 0` has it looked up row by row. Otherwise all of the viewer's friends are read first, however many.
+  const isFriend = sql`exists (${friendship(userId, ownerId)} offset 0)`;
   return sql`(${ownerId} = ${userId} or (
-    (${visibility} in ('community', 'public') or (${visibility} = 'friends' and ${areFriends(userId, ownerId)}))
+    (${visibility} in ('community', 'public') or (${visibility} = 'friends' and ${isFriend}))
     and ${nothingBetween(userId, ownerId)}))`;
 }

@@ -2,7 +2,7 @@ import { createHmac } from 'node:crypto';
 import { AppError } from '@scuba-social/core/errors';
 import { sql } from 'kysely';
 import { type Clock, secondsFromNow } from './clock.ts';
-import type { Db, Migrations } from './database/index.ts';
+import { type Db, type Migrations, precompile } from './database/index.ts';
 
 declare module './database/tables.ts' {
   interface Database {
@@ -35,6 +35,16 @@ export interface RateLimiter {
   sweep(): Promise<void>;
 }
 
+const countUse = precompile<{ key: string; now: Date; resetsAt: Date }, { uses: number }>((arg) => {
+  const open = sql`rate_limits.resets_at > ${arg('now', 'timestamptz')}`;
+  return sql`
+    insert into rate_limits (key, uses, resets_at) values (${arg('key', 'text')}, 1, ${arg('resetsAt', 'timestamptz')})
+    on conflict (key) do update set
+      uses = case when ${open} then rate_limits.uses + 1 else 1 end,
+      resets_at = case when ${open} then rate_limits.resets_at else excluded.resets_at end
+    returning uses`;
+});
+
 export function createRateLimiter(db: Db, clock: Clock, secret: string): RateLimiter {
   // Keys are personal data, and of any length.
   const hash = (limit: RateLimit, key: string): string =>
@@ -42,19 +52,9 @@ export function createRateLimiter(db: Db, clock: Clock, secret: string): RateLim
 
   return {
     async consume(limit, key) {
-      const open = sql`rate_limits.resets_at > ${clock.now()}`;
-      const { uses } = await db
-        .insertInto('rateLimits')
-        .values({ key: hash(limit, key), uses: 1, resetsAt: secondsFromNow(clock, limit.windowS) })
-        .onConflict((conflict) =>
-          conflict.column('key').doUpdateSet({
-            uses: sql`case when ${open} then rate_limits.uses + 1 else 1 end`,
-            resetsAt: sql`case when ${open} then rate_limits.resets_at else excluded.resets_at end`,
-          }),
-        )
-        .returning('uses')
-        .executeTakeFirstOrThrow();
-      if (uses > limit.max) throw new AppError('rate_limited', limit.message);
+      const use = { key: hash(limit, key), now: clock.now(), resetsAt: secondsFromNow(clock, limit.windowS) };
+      const [count] = await countUse(db, use);
+      if (!count || count.uses > limit.max) throw new AppError('rate_limited', limit.message);
     },
     async reset(limit, key) {
       await db.deleteFrom('rateLimits').where('key', '=', hash(limit, key)).execute();

@@ -3,7 +3,7 @@ import { AppError } from '@scuba-social/core/errors';
 import { NEW_POSTS_TOPIC, POSTS_TOPIC, type PostInput, STORY_HOURS } from '@scuba-social/core/posts';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Viewer } from '../../access/index.ts';
-import { type Db, HOUR_S, type Services, secondsFromNow, type Tx, transact } from '../../infra/index.ts';
+import { type Db, HOUR_S, precompile, type Services, secondsFromNow, type Tx, transact } from '../../infra/index.ts';
 import { requirePhotos } from '../../media/index.ts';
 import { deleteCommentsOn } from '../comments/index.ts';
 import { isLoggedDive } from '../logbook/index.ts';
@@ -27,27 +27,36 @@ async function requireAttachments(db: Db, userId: string, { photoIds, siteId, di
   if (diveId) await requireOwnDive(db, userId, diveId);
 }
 
+type NewPost = PostInput & { id: string; authorId: string; createdAt: Date; expiresAt: Date | null };
+
+// On a conflict the first answer was lost, and the author may have narrowed the audience before trying again.
+const insertPost = precompile<NewPost, { id: string }>(
+  (arg) => sql`
+    insert into posts (id, author_id, request_id, kind, text, photo_ids, site_id, dive_id, visibility, created_at, expires_at)
+    values (${arg('id', 'uuid')}, ${arg('authorId', 'uuid')}, ${arg('requestId', 'uuid')}, ${arg('kind', 'text')},
+      ${arg('text', 'text')}, ${arg('photoIds', 'text[]')}, ${arg('siteId', 'uuid')}, ${arg('diveId', 'uuid')},
+      ${arg('visibility', 'text')}, ${arg('createdAt', 'timestamptz')}, ${arg('expiresAt', 'timestamptz')})
+    on conflict (author_id, request_id) where request_id is not null do update
+    set (kind, text, photo_ids, site_id, dive_id, visibility, expires_at) = (excluded.kind, excluded.text,
+      excluded.photo_ids, excluded.site_id, excluded.dive_id, excluded.visibility, excluded.expires_at)
+    returning id`,
+);
+
 export async function createPost(
   { db, clock, live }: Services,
   { userId }: Viewer,
   input: PostInput,
 ): Promise<{ id: string }> {
   await requireAttachments(db, userId, input);
-  const { requestId = null } = input;
-  const photoIds = [...new Set(input.photoIds)];
-  const expiresAt = input.kind === 'story' ? secondsFromNow(clock, STORY_HOURS * HOUR_S) : null;
-  const post = await db
-    .insertInto('posts')
-    .values({ ...input, id: newId(), authorId: userId, requestId, photoIds, createdAt: clock.now(), expiresAt })
-    // The first answer was lost, and the author may have changed the post, or narrowed its audience, before trying again.
-    .onConflict((conflict) =>
-      conflict
-        .columns(['authorId', 'requestId'])
-        .where('requestId', 'is not', null)
-        .doUpdateSet({ ...input, photoIds, expiresAt }),
-    )
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const [post] = await insertPost(db, {
+    ...input,
+    id: newId(),
+    authorId: userId,
+    photoIds: [...new Set(input.photoIds)],
+    createdAt: clock.now(),
+    expiresAt: input.kind === 'story' ? secondsFromNow(clock, STORY_HOURS * HOUR_S) : null,
+  });
+  if (!post) throw new Error('The insert returned no row.');
   live.hint(db, await recipientsOf(db, userId, input.visibility), { topic: NEW_POSTS_TOPIC, id: '' });
   return post;
 }

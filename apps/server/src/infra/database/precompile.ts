@@ -5,7 +5,7 @@ import type { Db } from './database.ts';
 export type Placeholder<Args> = (name: keyof Args, type: string) => RawBuilder<unknown>;
 
 /**
- * For a large query on a hot path, where building the text costs more than running it. The text is built once, so it
+ * For a statement on a hot path, where building and planning it cost more than running it. Both are done once, so it
  * must take every value through `placeholder` or as a literal.
  */
 export function precompile<Args, Row>(
@@ -14,7 +14,8 @@ export function precompile<Args, Row>(
   const names: (keyof Args)[] = [];
   const placeholder: Placeholder<Args> = (name, type) => {
     if (!names.includes(name)) names.push(name);
-    return sql.raw(`$${names.indexOf(name) + 1}::${type}`);
+    // The subquery hides the value from the planner, which otherwise plans afresh for each call.
+    return sql.raw(`(select $${names.indexOf(name) + 1}::${type})`);
   };
   let compiled: CompiledQuery<Row> | undefined;
 

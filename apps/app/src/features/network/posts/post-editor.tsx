@@ -57,6 +57,7 @@ export function PostEditor({ title, action, initial, send, onSent }: PostEditorP
   );
   return (
     <Screen title={title} footer={footer}>
+      <FormSelect control={control} name="visibility" label="Who can see it" options={VISIBILITY_OPTIONS} />
       {!isStory && <FormSegmentedControl control={control} name="kind" label="Type" options={KINDS} />}
       <FormTextField
         control={control}
@@ -93,7 +94,6 @@ export function PostEditor({ title, action, initial, send, onSent }: PostEditorP
           />
         )}
       />
-      <FormSelect control={control} name="visibility" label="Who can see it" options={VISIBILITY_OPTIONS} />
     </Screen>
   );
 }
