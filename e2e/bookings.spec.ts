@@ -130,7 +130,7 @@ test('journey: group trip', async ({ server, signUp, openAs }) => {
   const { shop, path, offering } = await tripOf(server, { extras, minCertLevel: 1 });
   await shop.owner.put(`${path}/status`, { status: 'archived' });
   const desk = await openAs(shop.owner, `/business/${shop.id}/offerings/${offering.id}`, { viewport: DESKTOP });
-  const row = link(desk, /Ana Reyes/);
+  const row = desk.getByTestId('screen-BookingManager').getByRole('link', { name: /Ana Reyes/ });
 
   await test.step('the shop publishes', async () => {
     await button(desk, 'Publish').click();
@@ -234,6 +234,13 @@ test('keeps bookings in a calendar, on a receipt and offline, and shows the refu
   expect(event).toContain(`DTSTART:${slot.startAt.replace(/[-:]|\.000/g, '')}`);
   expect(event).toContain('SUMMARY:Wreck\\, reef\\; and lunch');
 
+  await button(page, 'Edit Guest 1').click();
+  await page.getByLabel('Full name').fill('Ben Okoro');
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('group', { name: 'Ben Okoro' })).toBeVisible();
+
   await button(page, 'Cancel booking').click();
   await page.getByRole('checkbox', { name: /Lead Diver/ }).click();
   await expect(page.getByRole('dialog').getByText('£200.00', { exact: true })).toBeVisible();
@@ -241,7 +248,7 @@ test('keeps bookings in a calendar, on a receipt and offline, and shows the refu
   await button(page, 'Cancel 1 seat').click();
   await expect(shown(page, 'Refund')).toBeVisible();
   await expect(shown(page, '-£200.00')).toBeVisible();
-  await link(page, 'Receipt').click();
+  await page.getByRole('link', { name: 'Receipt', exact: true }).click();
   await expect(button(page, 'Save a copy')).toBeVisible();
   await screenshots(page, 'receipt');
   expect(await download('Save a copy')).toContain('Full payment');

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
-import { confirm } from '../ui/index.ts';
+import { confirmDiscard } from '../ui/index.ts';
 
 /**
  * Asks before the screen closes with unsaved input. Call the returned function once the input is saved, just before
@@ -12,8 +12,7 @@ export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): () => v
 
   usePreventRemove(unsaved, async ({ data }) => {
     if (!released.current) {
-      const question = { title: 'Discard your changes?', confirmLabel: 'Discard', cancelLabel: 'Keep editing' };
-      if (!(await confirm({ ...question, destructive: true }))) return;
+      if (!(await confirmDiscard())) return;
       onDiscard?.();
     }
     navigation.dispatch(data.action);

@@ -45,7 +45,7 @@ export { useIsWide } from './layout/use-is-wide.ts';
 export { WaterBand } from './layout/water-band.tsx';
 export { Menu, type MenuItem } from './overlays/menu.tsx';
 export { OverlayHost } from './overlays/overlay-host.tsx';
-export { confirm, toast } from './overlays/overlay-store.ts';
+export { confirm, confirmDiscard, toast } from './overlays/overlay-store.ts';
 export { Sheet } from './overlays/sheet.tsx';
 export { Avatar } from './pictures/avatar.tsx';
 export { Logo } from './pictures/logo.tsx';

@@ -5,7 +5,16 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useAccount } from '../../account/index.ts';
 import { api } from '../../api/index.ts';
-import { Button, confirm, errorMessage, FormTextField, Sheet, toast, useSubmit } from '../../ui/index.ts';
+import {
+  Button,
+  confirm,
+  confirmDiscard,
+  errorMessage,
+  FormTextField,
+  Sheet,
+  toast,
+  useSubmit,
+} from '../../ui/index.ts';
 import { PhotosField } from '../photos/index.ts';
 import { StarsField } from './stars.tsx';
 import type { Review, ReviewTarget } from './types.ts';
@@ -42,8 +51,7 @@ export function ReviewSheet({ target, review, onChanged, onClose }: ReviewSheetP
   });
 
   async function close(): Promise<void> {
-    const question = { title: 'Discard your changes?', confirmLabel: 'Discard', cancelLabel: 'Keep editing' };
-    if (isDirty && !(await confirm({ ...question, destructive: true }))) return;
+    if (isDirty && !(await confirmDiscard())) return;
     onClose();
     await photos.release(form.getValues('photoIds'));
   }

@@ -1,9 +1,9 @@
+import { createEvent } from 'ics';
 import { saveText } from '../file-export/index.ts';
 import type { CalendarEvent } from './types.ts';
 
 /** Downloads an .ics file, which any calendar opens. */
 export async function addToCalendar({ id, title, startAt, endAt, location, notes, url }: CalendarEvent): Promise<void> {
-  const { createEvent } = await import('ics');
   const { error, value } = createEvent({
     uid: id,
     productId: 'Scuba Diving Social',

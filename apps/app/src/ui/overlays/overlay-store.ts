@@ -35,6 +35,16 @@ export function confirm(options: ConfirmOptions): Promise<boolean> {
   });
 }
 
+/** The question before unsaved input is lost. */
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: 'Discard your changes?',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true,
+  });
+}
+
 /** Says briefly what happened, in place of any earlier toast. */
 export function toast(message: string, options: ToastOptions = {}): void {
   useOverlays.setState({ toast: { ...options, message } });

@@ -3,7 +3,18 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { api } from '../../../api/index.ts';
 import { useMe } from '../../../session/index.ts';
-import { Button, Card, IconButton, ListGroup, Row, Section, Sheet, Text, useSubmit } from '../../../ui/index.ts';
+import {
+  Button,
+  Card,
+  confirmDiscard,
+  IconButton,
+  ListGroup,
+  Row,
+  Section,
+  Sheet,
+  Text,
+  useSubmit,
+} from '../../../ui/index.ts';
 import { SeatFields } from '../checkout/seat-fields.tsx';
 import { useSeatForm } from '../checkout/use-seat-form.ts';
 import { PersonRow } from '../parts/person-row.tsx';
@@ -56,6 +67,10 @@ function EditSeatSheet({
     await refresh();
     onClose();
   });
+  const { isDirty } = form.formState;
+  async function close(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
   const footer = (
     <>
       {failure}
@@ -63,7 +78,7 @@ function EditSeatSheet({
     </>
   );
   return (
-    <Sheet visible title="Edit participant" onClose={onClose} footer={footer}>
+    <Sheet visible title="Edit participant" onClose={close} footer={footer}>
       <SeatFields
         inSheet
         {...fields}
