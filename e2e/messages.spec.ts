@@ -34,7 +34,7 @@ test('friends exchange words and photos live, and unread counts follow', async (
   await expect(anas.getByText('1 of 4 photos')).toBeVisible();
   await write(anas, 'The reef on Saturday?');
 
-  await bens.getByRole('link', { name: 'Messages, 1' }).click();
+  await bens.getByRole('link', { name: 'Messages, 1' }).press('Enter');
   await screenshots(bens, 'inbox');
   await bens.getByRole('link', { name: 'Ana, 1 unread, The reef on Saturday?' }).click();
   await expect(bubble(bens, 'Saturday').getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();

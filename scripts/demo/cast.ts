@@ -38,7 +38,7 @@ export const CAST = {
   finn: character('Finn Goby', 'cascais', 'beginner', ['reef'], 'butterflyfish', 'New diver'),
   olivia: character('Olívia Octopus', 'sesimbra', 'pro', ['wreck', 'reef', 'conservation'], 'diver', 'Shop owner'),
   sam: character('Sam Seahorse', 'sesimbra', 'pro', ['macro', 'night', 'reef'], 'school', 'Shop staff'),
-  morgan: character('Morgan Moray', 'oban', 'advanced', ['cold_water', 'wreck'], 'shark'),
+  morgan: character('Morgan Moray', 'oban', 'advanced', ['cold_water', 'wreck'], 'shark', 'Moderator'),
   tarek: character('Tarek Trevally', 'dahab', 'pro', ['deep', 'technical', 'drift'], 'school'),
   wayan: character('Wayan Wrasse', 'denpasar', 'pro', ['drift', 'macro', 'big_animals'], 'turtle'),
   kelly: character('Kelly Kelpfish', 'monterey', 'intermediate', ['cold_water', 'photography'], 'diver'),
@@ -49,6 +49,8 @@ export const CAST = {
 };
 
 export type CastName = keyof typeof CAST;
+
+export const MODERATOR: CastName = 'morgan';
 
 export const CAST_NAMES = Object.keys(CAST) as CastName[];
 

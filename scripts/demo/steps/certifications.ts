@@ -1,13 +1,11 @@
 import { newId } from '@scuba-social/core/common';
 import { dataOf } from '../api.ts';
-import { CAST, CAST_NAMES, type CastName } from '../cast.ts';
+import { CAST, CAST_NAMES, type CastName, MODERATOR } from '../cast.ts';
 import { uploadPhoto } from '../photos.ts';
 import { drawCardPhoto } from '../pictures/card.ts';
 import type { World } from '../world.ts';
 
 type DemoCard = [agency: string, level: string, year: number, status?: 'pending' | 'verified'];
-
-const MODERATOR: CastName = 'morgan';
 
 const WALLETS: Record<CastName, DemoCard[]> = {
   marina: [

@@ -3,6 +3,8 @@ import { seedAccounts } from './accounts.ts';
 import { seedBookings } from './bookings.ts';
 import { seedCertifications } from './certifications.ts';
 import { seedLogbook } from './logbook.ts';
+import { seedMessages } from './messages.ts';
+import { seedModeration } from './moderation.ts';
 import { seedNetwork } from './network.ts';
 import { seedReports } from './reports.ts';
 import { seedShops } from './shops.ts';
@@ -18,4 +20,6 @@ export const SEED_STEPS: Record<string, SeedStep> = {
   logbook: seedLogbook,
   network: seedNetwork,
   reports: seedReports,
+  messages: seedMessages,
+  moderation: seedModeration,
 };

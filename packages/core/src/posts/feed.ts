@@ -5,7 +5,7 @@ export const POSTS_PER_PAGE = 20;
 
 /** The live hint that there may be a new post. It names neither the post nor its author. */
 export const NEW_POSTS_TOPIC = 'new-posts';
-/** The live hint that a user's own post was changed by someone else. */
+/** The live hint that a moderator has hidden or restored a post. It does not name the post. */
 export const POSTS_TOPIC = 'posts';
 
 export const feedFilterSchema = z.object({

@@ -19,7 +19,10 @@ export const messages: Feature = {
       type: 'message',
       async find(db, viewer, id) {
         const message = await findMessage(db, viewer, id);
-        return message && { authorId: message.senderId, text: message.text, photoIds: message.photoIds };
+        if (!message) return undefined;
+        const { senderId, text, attachment, photoIds } = message;
+        const facts = attachment?.sections.flatMap(({ rows }) => rows.map(({ label, value }) => `${label}: ${value}`));
+        return { authorId: senderId, text: [text, ...(facts ?? [])].join('\n').trim(), photoIds };
       },
       setHidden: setMessageHidden,
     },

@@ -2,11 +2,12 @@ import type { CaseStatus, ModerationCase } from '@scuba-social/core/moderation';
 import type { Person } from '@scuba-social/core/people';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import { type Flaggable, isSuspended, type ModeratorQueues } from '../../access/index.ts';
-import { type Db, fetchPage, type Page, type PageQuery } from '../../infra/index.ts';
+import { type Clock, DAY_S, type Db, fetchPage, type Page, type PageQuery, secondsFromNow } from '../../infra/index.ts';
 import type { PhotoParent, PhotoRef } from '../../media/index.ts';
 import { personOf } from '../people/index.ts';
 
 const FLAGS_SHOWN = 10;
+const CLOSED_CASE_LIFE_S = 90 * DAY_S;
 
 export async function listCases(
   db: Db,
@@ -50,6 +51,15 @@ export async function countWaiting(db: Db, queues: ModeratorQueues): Promise<Rec
     .selectNoFrom(sql<Record<string, number>>`json_build_object(${sql.join(pairs)})`.as('counts'))
     .executeTakeFirstOrThrow();
   return counts;
+}
+
+/** The copy of something that was not hidden has no use, and its author may have deleted it. */
+export async function sweepClosedCases(db: Db, clock: Clock): Promise<void> {
+  await db
+    .deleteFrom('moderationCases')
+    .where('status', '=', 'closed')
+    .where('flaggedAt', '<', secondsFromNow(clock, -CLOSED_CASE_LIFE_S))
+    .execute();
 }
 
 const isFlagged = (photo: PhotoRef): Expression<SqlBool> =>

@@ -1,6 +1,7 @@
 import { jsonFile } from '../../access/index.ts';
 import type { Feature } from '../../feature.ts';
-import { flaggedPhotos } from './cases.ts';
+import { DAY_S, onSchedule } from '../../infra/index.ts';
+import { flaggedPhotos, sweepClosedCases } from './cases.ts';
 import { concerns, writeLog } from './log.ts';
 import { addModeratorRoutes, addUserRoutes } from './routes.ts';
 import { migrations } from './tables.ts';
@@ -18,6 +19,7 @@ export function moderationOf(features: Feature[]): Feature {
       addUserRoutes(api, services, kinds);
       addModeratorRoutes(api, services, kinds, queues);
     },
+    workers: ({ db, clock }) => [onSchedule('moderation.sweep-cases', DAY_S, () => sweepClosedCases(db, clock))],
     listeners: (services) => ({
       async 'moderator.decided'(tx, entry) {
         await writeLog(tx, services, entry);

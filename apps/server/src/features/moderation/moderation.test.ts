@@ -205,3 +205,18 @@ test('writing of every kind counts towards one hourly limit', async () => {
   server.clock.advance({ hours: 1 });
   await befriend(ana, ben);
 });
+
+test('the copies in closed cases go after 90 days, and the log and the other cases stay', async () => {
+  const count = async () =>
+    Promise.all(['open', 'hidden', 'closed'].map(async (status) => (await cases(status)).length));
+  const [open, hidden, closed] = await count();
+  const log = (await mod.get('/api/moderation/log?limit=100')).items;
+  expect(Math.min(open, hidden, closed)).toBeGreaterThan(0);
+
+  server.clock.advance({ days: 91 });
+  await server.runSchedule('moderation.sweep-cases');
+  server.clock.advance({ days: -91 });
+
+  expect(await count()).toEqual([open, hidden, 0]);
+  expect((await mod.get('/api/moderation/log?limit=100')).items).toHaveLength(log.length);
+});

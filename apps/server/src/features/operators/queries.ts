@@ -32,6 +32,7 @@ export async function showcasedSites(db: Db, operatorId: string): Promise<Showca
     .innerJoin('sites', 'sites.id', 'siteId')
     .select(['id', 'name', 'region', 'country'])
     .where('operatorId', '=', operatorId)
+    .where('sites.hidden', '=', false)
     .orderBy('name')
     .execute();
   return sites.map((site) => ({ id: site.id, name: site.name, place: sitePlace(site) }));

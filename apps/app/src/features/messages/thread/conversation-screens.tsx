@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { api, dataOf } from '../../../api/index.ts';
-import { useParams } from '../../../navigation/index.ts';
+import { useNavigator, useParams } from '../../../navigation/index.ts';
 import { Thread, ThreadFallback } from './thread.tsx';
 
 export function ConversationScreen(): ReactNode {
@@ -11,10 +11,15 @@ export function ConversationScreen(): ReactNode {
 
 export function MessageToScreen(): ReactNode {
   const body = useParams('MessageTo');
+  const { replace } = useNavigator();
   const query = useQuery({
     queryKey: ['conversation-with', body],
     queryFn: async () => (await dataOf(api.POST('/api/conversations', { body }))).id,
     staleTime: Number.POSITIVE_INFINITY,
   });
-  return query.data ? <Thread key={query.data} id={query.data} /> : <ThreadFallback query={query} />;
+  const id = query.data;
+  useEffect(() => {
+    if (id) replace('Conversation', { id });
+  }, [id, replace]);
+  return <ThreadFallback query={query} />;
 }

@@ -12,7 +12,17 @@ import { useAccount, useSyncFailure } from '../../../account/index.ts';
 import { $api } from '../../../api/index.ts';
 import { useIsFocused, useNavigator } from '../../../navigation/index.ts';
 import { useOnline } from '../../../platform/network/index.ts';
-import { Banner, Column, EmptyState, Menu, type MenuItem, QueryView, Screen, Text } from '../../../ui/index.ts';
+import {
+  Banner,
+  Column,
+  EmptyState,
+  isMissing,
+  Menu,
+  type MenuItem,
+  QueryView,
+  Screen,
+  Text,
+} from '../../../ui/index.ts';
 import { messagesModule } from '../sender.ts';
 import { messagesMeta } from '../unread.ts';
 import { isForShop, nameOf, UNAVAILABLE } from '../wording.ts';
@@ -22,7 +32,7 @@ import { SubjectLink } from './subject-link.tsx';
 import { useHistory, useMarkRead } from './use-thread.ts';
 
 const isRefusal = (error: unknown): error is AppError =>
-  error instanceof AppError && ['not_found', 'not_allowed', 'invalid_input'].includes(error.code);
+  isMissing(error) || (error instanceof AppError && error.code === 'not_allowed');
 
 export function ThreadFallback({ query }: { query: UseQueryResult<unknown, unknown> }): ReactNode {
   const { error } = query;

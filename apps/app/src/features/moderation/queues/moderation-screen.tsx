@@ -3,6 +3,7 @@ import { Fragment, type ReactNode } from 'react';
 import { useParams, useSetParams } from '../../../navigation/index.ts';
 import { useMe } from '../../../session/index.ts';
 import { EmptyState, Screen, Tabs } from '../../../ui/index.ts';
+import { VerificationQueue } from '../../certifications/index.ts';
 import { SiteQueue } from '../../sites/index.ts';
 import { useWaiting } from '../queries.ts';
 import { AuditLog } from './audit-log.tsx';
@@ -13,6 +14,7 @@ import { SuspendedList } from './suspended-list.tsx';
 const TABS = [
   { value: 'flags', label: 'Flags', content: <CaseQueue status="open" /> },
   { value: 'sites', label: 'Sites', content: <SiteQueue /> },
+  { value: 'certifications', label: 'Cards', content: <VerificationQueue /> },
   { value: 'hidden', label: 'Hidden', content: <CaseQueue status="hidden" /> },
   { value: 'suspended', label: 'Suspended', content: <SuspendedList /> },
   { value: 'log', label: 'Audit log', content: <AuditLog /> },
