@@ -4,6 +4,7 @@ import { bookings } from './features/bookings/index.ts';
 import { certifications } from './features/certifications/index.ts';
 import { commentsOn } from './features/comments/index.ts';
 import { departureMessages } from './features/departure-messages/index.ts';
+import { departures } from './features/departures/index.ts';
 import { logbook } from './features/logbook/index.ts';
 import { messages } from './features/messages/index.ts';
 import { notifications } from './features/notifications/index.ts';
@@ -24,6 +25,8 @@ import { takings } from './features/takings/index.ts';
 import { telemetry } from './features/telemetry/index.ts';
 import { waivers } from './features/waivers/index.ts';
 import { bookingNotices, bookingWorkflows } from './workflows/booking/index.ts';
+import { counterWorkflows } from './workflows/counter/index.ts';
+import { dockWorkflows } from './workflows/dock/index.ts';
 
 // biome-ignore format: one line for each, so that additions merge
 export const features: Feature[] = [
@@ -44,6 +47,9 @@ export const features: Feature[] = [
   certifications,
   bookings,
   bookingWorkflows,
+  departures,
+  dockWorkflows,
+  counterWorkflows,
   messages,
   waivers,
   rentals,

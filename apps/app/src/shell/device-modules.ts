@@ -1,5 +1,6 @@
 import type { DeviceModule } from '../account/index.ts';
 import { computersModule } from '../features/computers/index.ts';
+import { manifestsModule } from '../features/dock/index.ts';
 import { logbookModule } from '../features/logbook/index.ts';
 import { messagesModule } from '../features/messages/index.ts';
 
@@ -7,5 +8,6 @@ import { messagesModule } from '../features/messages/index.ts';
 export const deviceModules: DeviceModule[] = [
   logbookModule,
   computersModule,
+  manifestsModule,
   messagesModule,
 ];

@@ -3,6 +3,7 @@ import { bookingRoutes } from '../features/bookings/routes.ts';
 import { businessRoutes } from '../features/business/routes.ts';
 import { certificationRoutes } from '../features/certifications/routes.ts';
 import { computerRoutes } from '../features/computers/index.ts';
+import { dockRoutes } from '../features/dock/routes.ts';
 import { logbookRoutes } from '../features/logbook/index.ts';
 import { messageRoutes } from '../features/messages/routes.ts';
 import { moderationRoutes } from '../features/moderation/routes.ts';
@@ -31,6 +32,7 @@ export const routes: Route[] = [
   certificationRoutes,
   accountRoutes,
   businessRoutes,
+  dockRoutes,
   messageRoutes,
   moderationRoutes,
   pageRoutes,

@@ -24,8 +24,11 @@ export type PayInput = z.infer<typeof payInputSchema>;
 export const participantIdsSchema = z.array(idSchema).min(1, 'Choose at least one person.').max(LIMITS.bookingPeople);
 export const cancelReasonSchema = textSchema(500).trim();
 
-/** Who cancelled a seat. `late_payment` is a payment that arrived after the seat had gone to someone else. */
-export const cancelCauseSchema = z.enum(['diver', 'operator', 'late_payment']);
+/**
+ * Who cancelled a seat. `departure` is the operator cancelling the whole slot, and `late_payment` a payment that arrived
+ * after the seat had gone to someone else.
+ */
+export const cancelCauseSchema = z.enum(['diver', 'operator', 'departure', 'late_payment']);
 export type CancelCause = z.infer<typeof cancelCauseSchema>;
 
 export const participantSchema = z.object({

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { sumMinor } from '../money/index.ts';
-import type { Attendance } from './participant.ts';
+import type { Attendance, CertStatus } from './participant.ts';
 
 export const HOLD_MINUTES = 15;
 
@@ -79,4 +79,11 @@ export function standingOf(seats: readonly SeatStanding[]): Standing {
 export function describeSeatsLeft(seatsLeft: number): string {
   if (seatsLeft <= 0) return 'This date is full: no seats are left.';
   return `Not enough seats: only ${seatsLeft} ${seatsLeft === 1 ? 'seat is' : 'seats are'} left.`;
+}
+
+/** Why this person cannot be checked in, in words for staff. A balance due is no reason. */
+export function findSeatRefusal(seat: { name: string; state: SeatState; certStatus: CertStatus }): string | null {
+  if (seat.state === 'cancelled') return `${seat.name}'s seat was cancelled.`;
+  if (seat.state === 'held') return `${seat.name}'s seat has not been paid for.`;
+  return seat.certStatus === 'needs_confirmation' ? `Confirm ${seat.name}'s certification first.` : null;
 }

@@ -1,3 +1,4 @@
+export * from './group-by.ts';
 export * from './ids.ts';
 export * from './limits.ts';
 export * from './name-search.ts';

@@ -8,6 +8,7 @@ import {
   visibilitySchema,
   wallClockSchema,
 } from '../common/index.ts';
+import { currentSchema } from '../sites/conditions.ts';
 
 export const MAX_TANKS = 20;
 export const MAX_TAGS = 50;
@@ -115,7 +116,21 @@ export const diveRowsSchema = z.object({
 });
 export type DiveRows = z.infer<typeof diveRowsSchema>;
 
-export const diveSchema = z.object({ id: idSchema, ...diveFieldsSchema.shape, ...diveRowsSchema.shape });
+/** A shop's word that the diver dived this site with them on this day. It is in no field group, so no edit can set it. */
+export const stampSchema = z.object({
+  operatorId: idSchema,
+  operatorName: nameSchema,
+  guide: nameSchema,
+  current: currentSchema.nullable(),
+});
+export type Stamp = z.infer<typeof stampSchema>;
+
+export const diveSchema = z.object({
+  id: idSchema,
+  ...diveFieldsSchema.shape,
+  ...diveRowsSchema.shape,
+  stamp: stampSchema.nullable().default(null),
+});
 export type Dive = z.infer<typeof diveSchema>;
 
 /** A private dive of which only the given values are known. */
@@ -147,6 +162,7 @@ export function makeDive(values: Pick<Dive, 'id' | 'startAt'> & Partial<Dive>): 
     buddies: [],
     origins: [],
     displaced: [],
+    stamp: null,
     ...values,
   };
 }

@@ -14,6 +14,7 @@ import {
   photoSchema,
   sightingSchema,
 } from './dive.ts';
+import { carryStamp } from './stamp.ts';
 
 /** Fields that only make sense together travel, and conflict, together. */
 export const FIELD_GROUPS = {
@@ -125,7 +126,8 @@ export function applyEdit(dive: Dive, edit: DiveEdit, editId: string): Dive {
     if (group === 'visibility') next.visibility = narrowerVisibility(dive.visibility, next.visibility);
     else displaced.push({ id: `${editId}:${group}`, values: current });
   }
-  return withRowChanges({ ...next, displaced: [...dive.displaced, ...displaced].slice(-MAX_ROWS) }, edit.rows);
+  next.displaced = [...dive.displaced, ...displaced].slice(-MAX_ROWS);
+  return withRowChanges(carryStamp(dive, next), edit.rows);
 }
 
 /** One edit with the effect of `first` and then `second`. */

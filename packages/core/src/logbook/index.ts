@@ -11,5 +11,7 @@ export * from './rules.ts';
 export * from './sample.ts';
 export * from './sample-packing.ts';
 export * from './sightings.ts';
+export * from './stamp.ts';
+export * from './stamped-downloads.ts';
 export * from './statistics.ts';
 export * from './sync-protocol.ts';

@@ -22,6 +22,7 @@ const kinds = {
   message: { group: 'People', label: 'Messages' },
 
   booking: { group: 'Bookings', label: 'Your bookings' },
+  departure_cancelled: { group: 'Bookings', label: 'Cancelled departures', required: true },
   payment: { group: 'Bookings', label: 'Payments and refunds' },
 
   shop_booking: { group: 'Business', label: 'Bookings and payments at your shop' },

@@ -58,3 +58,15 @@ export function shiftDay(day: string, days: number): string {
 export function daysBetween(from: string, to: string): number {
   return (Date.parse(to) - Date.parse(from)) / 1000 / DAY_S;
 }
+
+/** Monday to Sunday. */
+export function weekOf(day: string): string[] {
+  const sinceMonday = (weekdayOf(`${day}T00:00:00`) + 6) % 7;
+  return Array.from({ length: 7 }, (_, index) => shiftDay(day, index - sinceMonday));
+}
+
+/** The weeks that touch a month, given as `YYYY-MM`. */
+export function weeksOf(month: string): string[][] {
+  const weeks = Array.from({ length: 6 }, (_, index) => weekOf(shiftDay(`${month}-01`, 7 * index)));
+  return weeks.filter((week) => week.some((day) => day.startsWith(month)));
+}

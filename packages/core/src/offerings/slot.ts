@@ -8,6 +8,8 @@ export const MAX_REPEAT_DAYS = 366;
 export const MAX_UPCOMING_SLOTS = 800;
 const CAPACITY_MESSAGE = `Enter a whole number from 1 to ${MAX_CAPACITY}.`;
 
+export const capacitySchema = z.int(CAPACITY_MESSAGE).min(1, CAPACITY_MESSAGE).max(MAX_CAPACITY, CAPACITY_MESSAGE);
+
 export const daySchema = z.iso.date('Enter a valid date.').regex(/^2/, 'Enter a valid date.');
 
 /** `start` and `end` are by the shop's clock. They fall on different days for a course or a liveaboard. */
@@ -15,7 +17,7 @@ export const slotInputSchema = z
   .object({
     start: wallClockSchema,
     end: wallClockSchema,
-    capacity: z.int(CAPACITY_MESSAGE).min(1, CAPACITY_MESSAGE).max(MAX_CAPACITY, CAPACITY_MESSAGE),
+    capacity: capacitySchema,
   })
   .refine(({ start, end }) => end > start, { path: ['end'], error: 'The end must be after the start.' });
 export type SlotInput = z.infer<typeof slotInputSchema>;
@@ -47,6 +49,7 @@ export const slotSchema = z.object({
   capacity: z.int(),
   /** Seats that are confirmed, or held for someone who is paying. */
   booked: z.int(),
+  /** Fewer than the capacity leaves, where the slot shares a boat. */
   seatsLeft: z.int(),
   cancelled: z.boolean(),
   /** Shared by the dates that one weekly rule made. */

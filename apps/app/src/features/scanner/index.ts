@@ -1,1 +1,2 @@
 export { CodeScanner } from './code-scanner.tsx';
+export { ScannableCode } from './scannable-code.tsx';

@@ -1,32 +1,34 @@
-import type { Attendance } from '@scuba-social/core/bookings';
+import { type Attendance, findSeatRefusal } from '@scuba-social/core/bookings';
 import { AppError } from '@scuba-social/core/errors';
 import { anyOf, type Db, type Services, type Tx } from '../../infra/index.ts';
 import { type OpenBooking, recordChange } from './open-booking.ts';
 import { certStatusOf, idsOf, type Seat } from './read-seats.ts';
 
-/** Why this person cannot be checked in, in words for staff. A balance due is no reason. */
-export function findCheckInRefusal({ booking }: OpenBooking, seat: Seat): string | null {
-  if (seat.state === 'cancelled') return `${seat.name}'s seat was cancelled.`;
-  if (seat.state === 'held') return `${seat.name}'s seat has not been paid for.`;
-  return certStatusOf(booking, seat) === 'needs_confirmation' ? `Confirm ${seat.name}'s certification first.` : null;
+interface ByStaff {
+  seats: Seat[];
+  byUserId: string;
+  /** When it happened, if that was earlier, on a device with no signal. */
+  at?: Date;
 }
 
 export async function setAttendance(
   tx: Tx,
   services: Services,
   open: OpenBooking,
-  { seats, attendance, byUserId }: { seats: Seat[]; attendance: Attendance; byUserId: string },
+  { seats, attendance, byUserId, at = services.clock.now() }: ByStaff & { attendance: Attendance },
 ): Promise<void> {
   const changing = seats.filter((seat) => seat.attendance !== attendance);
   for (const seat of changing) {
-    const refusal = attendance === 'checked_in' && findCheckInRefusal(open, seat);
+    const refusal =
+      attendance === 'checked_in' && findSeatRefusal({ ...seat, certStatus: certStatusOf(open.booking, seat) });
     if (refusal) throw new AppError('conflict', refusal);
   }
   await tx
     .updateTable('participants')
-    .set({ attendance, attendanceById: byUserId, attendanceAt: services.clock.now() })
+    .set({ attendance, attendanceById: byUserId, attendanceAt: at })
     .where('id', '=', anyOf(idsOf(changing)))
     .execute();
+  await services.events.emit(tx, 'attendance.changed', { booking: open.booking, seats: changing, attendance });
   await recordChange(tx, services, open.booking);
 }
 
@@ -35,11 +37,11 @@ export async function confirmCertifications(
   tx: Tx,
   services: Services,
   open: OpenBooking,
-  { seats, byUserId }: { seats: Seat[]; byUserId: string },
+  { seats, byUserId, at = services.clock.now() }: ByStaff,
 ): Promise<void> {
   await tx
     .updateTable('participants')
-    .set({ certConfirmedById: byUserId, certConfirmedAt: services.clock.now() })
+    .set({ certConfirmedById: byUserId, certConfirmedAt: at })
     .where('id', '=', anyOf(idsOf(seats)))
     .where('certConfirmedAt', 'is', null)
     .execute();

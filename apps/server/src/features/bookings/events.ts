@@ -1,4 +1,4 @@
-import type { CancelCause } from '@scuba-social/core/bookings';
+import type { Attendance, CancelCause } from '@scuba-social/core/bookings';
 import type { Seat } from './read-seats.ts';
 import type { BookingRow } from './tables.ts';
 
@@ -11,6 +11,7 @@ declare module '../../infra/events.ts' {
   interface DomainEvents {
     'seats.confirmed': About;
     'seats.cancelled': About & { cause: CancelCause; byUserId: string | null };
+    'attendance.changed': About & { attendance: Attendance };
     'booking.joined': { booking: BookingRow; userId: string };
     'booking.seat_claimed': { booking: BookingRow; userId: string };
     'booking.claim_answered': { booking: BookingRow; userId: string; isApproved: boolean };

@@ -9,6 +9,7 @@ import { migrations } from './tables.ts';
 
 export * from './attendance.ts';
 export * from './claims.ts';
+export * from './move-seats.ts';
 export * from './open-booking.ts';
 export { operatorBookingParams } from './operator-routes.ts';
 export * from './read-seats.ts';

@@ -135,3 +135,15 @@ export async function changeDetails(
     .where('id', '=', seat.id)
     .execute();
 }
+
+export async function repriceSeat(
+  tx: Tx,
+  seat: Seat,
+  { extras, priceMinor }: Pick<Seat, 'extras' | 'priceMinor'>,
+): Promise<void> {
+  await tx
+    .updateTable('participants')
+    .set({ extras: JSON.stringify(extras), priceMinor })
+    .where('id', '=', seat.id)
+    .execute();
+}

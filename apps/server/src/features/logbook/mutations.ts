@@ -1,5 +1,6 @@
 import {
   applyEdit,
+  carryStamp,
   type Dive,
   type DiveEdit,
   DuplicateIndex,
@@ -89,7 +90,8 @@ export class MutationApplier {
   #putIfValid(dive: Dive): Outcome {
     const problem = diveSchema.safeParse(dive).error?.issues[0] ?? findBlockingProblem(dive, this.#rules);
     if (problem) return invalid(problem.message);
-    this.#log.put(dive);
+    // A stamp comes only from the dive as the server holds it, never from a device.
+    this.#log.put(carryStamp(this.#log.find(dive.id), dive));
     return APPLIED;
   }
 }

@@ -1,5 +1,14 @@
 import type { Visibility, WallClock } from '@scuba-social/core/common';
-import type { Buddy, Displaced, DiveFields, Origin, Photo, ProfileSummary, Sighting } from '@scuba-social/core/logbook';
+import type {
+  Buddy,
+  Displaced,
+  DiveFields,
+  Origin,
+  Photo,
+  ProfileSummary,
+  Sighting,
+  Stamp,
+} from '@scuba-social/core/logbook';
 import type { Generated } from 'kysely';
 import type { Migrations } from '../../infra/index.ts';
 
@@ -15,6 +24,7 @@ export interface DivesTable extends Omit<DiveFields, 'position' | 'binned'> {
   visibility: Visibility;
   profile: ProfileSummary | null;
   displaced: Displaced[];
+  stamp: Stamp | null;
   binnedAt: Date | null;
 }
 
@@ -75,6 +85,7 @@ export const migrations: Migrations = {
       source text not null,
       profile jsonb,
       displaced jsonb not null,
+      stamp jsonb,
       draft boolean not null,
       hidden boolean not null default false,
       binned_at timestamptz

@@ -8,6 +8,7 @@ import { migrations } from './tables.ts';
 
 export { fetchOfferings, matchesSearch } from './queries.ts';
 export { offeringReviews } from './reviews.ts';
+export { markCancelled, putOnBoat, slotIdsInScope } from './scheduling.ts';
 export { fetchSlots } from './slot-queries.ts';
 
 export const offerings: Feature = {

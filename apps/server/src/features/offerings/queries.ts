@@ -8,7 +8,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Viewer } from '../../access/index.ts';
 import { type Database, type Db, fetchPage, type Page, type PageQuery } from '../../infra/index.ts';
 import type { PhotoParent, PhotoRef } from '../../media/index.ts';
-import { seatsTaken } from '../bookings/index.ts';
+import { seatsLeftOnSlot } from '../bookings/index.ts';
 import { employs, isOpen } from '../operators/index.ts';
 
 type Days = Pick<OfferingSearch, 'from' | 'to'>;
@@ -32,7 +32,7 @@ function nextStart(now: Date, { from, to }: Days): RawBuilder<Date | null> {
     .where('startAt', '>', now)
     .$call((query) => (from ? query.where('startAt', '>=', midnight(from, 0)) : query))
     .$call((query) => (to ? query.where('startAt', '<', midnight(to, 1)) : query))
-    .$if(Boolean(from ?? to), (query) => query.where('capacity', '>', seatsTaken('slots.id', now)))
+    .$if(Boolean(from ?? to), (query) => query.where(seatsLeftOnSlot(now), '>', 0))
     .orderBy('startAt')
     .limit(1);
   return sql`${first}`;

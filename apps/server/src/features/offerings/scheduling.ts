@@ -8,8 +8,16 @@ import {
   type Schedule,
   type SlotInput,
 } from '@scuba-social/core/offerings';
-import { type Clock, MINUTE_S, type Services, type Tx } from '../../infra/index.ts';
-import { countTakenSeats, lockSlot, slotHasBookings } from '../bookings/index.ts';
+import { anyOf, type Db, type Live, MINUTE_S, type Services, type Tx } from '../../infra/index.ts';
+import {
+  countTakenSeats,
+  idsOf,
+  type LockedSlot,
+  lockSlot,
+  lockSlots,
+  requireBoatHolds,
+  slotHasBookings,
+} from '../bookings/index.ts';
 import { requireOperator } from '../operators/index.ts';
 import { hintOffering, lockOffering, type OwnOffering } from './editing.ts';
 
@@ -99,48 +107,68 @@ export async function changeSlot(tx: Tx, { clock, live }: Ports, ref: SlotRef, i
     .set({ startAt: moves ? period.startAt : slot.startAt, endAt: period.endAt, capacity: input.capacity })
     .where('id', '=', slot.id)
     .execute();
+  if (slot.boatId) await requireBoatHolds(tx, slot.boatId, now);
   await hintOffering(tx, live, offering);
 }
 
+/** Ends the slot's sale. It does nothing to its bookings. */
+export async function markCancelled(tx: Tx, { clock, live }: Ports, slot: LockedSlot): Promise<void> {
+  await tx.updateTable('slots').set({ cancelledAt: clock.now() }).where('id', '=', slot.id).execute();
+  live.hint(tx, 'everyone', { topic: 'seats', id: slot.offeringId });
+}
+
 /** False if a seat is taken. A slot that old bookings refer to is cancelled instead of deleted. */
-async function removeIfEmpty(tx: Tx, clock: Clock, slotId: string): Promise<boolean> {
-  await lockSlot(tx, slotId);
-  const now = clock.now();
-  if ((await countTakenSeats(tx, slotId, now)) > 0) return false;
-  if (await slotHasBookings(tx, slotId)) {
-    await tx.updateTable('slots').set({ cancelledAt: now }).where('id', '=', slotId).execute();
-  } else {
-    await tx.deleteFrom('slots').where('id', '=', slotId).execute();
-  }
+async function removeIfEmpty(tx: Tx, ports: Ports, slot: LockedSlot): Promise<boolean> {
+  if ((await countTakenSeats(tx, slot.id, ports.clock.now())) > 0) return false;
+  if (await slotHasBookings(tx, slot.id)) await markCancelled(tx, ports, slot);
+  else await tx.deleteFrom('slots').where('id', '=', slot.id).execute();
   return true;
+}
+
+/** The slot, or it and the later dates of its series, leaving out those that are cancelled. */
+export async function slotIdsInScope(db: Db, slotId: string, scope: 'one' | 'following'): Promise<string[]> {
+  const slots = await db
+    .selectFrom('slots as chosen')
+    .innerJoin('slots', 'slots.offeringId', 'chosen.offeringId')
+    .select('slots.id')
+    .where('chosen.id', '=', slotId)
+    .whereRef('slots.startAt', '>=', 'chosen.startAt')
+    .where('slots.cancelledAt', 'is', null)
+    .where((eb) => {
+      const itself = eb('slots.id', '=', slotId);
+      return scope === 'one' ? itself : itself.or('slots.seriesId', '=', eb.ref('chosen.seriesId'));
+    })
+    .execute();
+  return idsOf(slots);
 }
 
 export async function removeSlots(
   tx: Tx,
-  { clock, live }: Ports,
+  ports: Ports,
   ref: SlotRef,
   scope: 'one' | 'following',
 ): Promise<{ removed: number; kept: number }> {
   const offering = await lockOfferingOf(tx, ref);
-  const slots = await tx
-    .selectFrom('slots as chosen')
-    .innerJoin('slots', 'slots.offeringId', 'chosen.offeringId')
-    .select('slots.id')
-    .where('chosen.id', '=', ref.slotId)
-    .whereRef('slots.startAt', '>=', 'chosen.startAt')
-    .where('slots.cancelledAt', 'is', null)
-    .where((eb) => {
-      const itself = eb('slots.id', '=', ref.slotId);
-      return scope === 'one' ? itself : itself.or('slots.seriesId', '=', eb.ref('chosen.seriesId'));
-    })
-    // Several slots are always locked in the order of their ids.
-    .orderBy('slots.id')
-    .execute();
-
+  const slots = await lockSlots(tx, await slotIdsInScope(tx, ref.slotId, scope));
   let removed = 0;
-  for (const { id } of slots) if (await removeIfEmpty(tx, clock, id)) removed += 1;
+  for (const slot of slots) if (await removeIfEmpty(tx, ports, slot)) removed += 1;
   if (removed === 0 && slots.length > 0)
     throw new AppError('conflict', 'Seats are taken. Cancel those bookings first.');
-  await hintOffering(tx, live, offering);
+  await hintOffering(tx, ports.live, offering);
   return { removed, kept: slots.length - removed };
+}
+
+/** The caller then checks that the boat holds those who are booked. */
+export async function putOnBoat(
+  tx: Tx,
+  live: Live,
+  slots: readonly LockedSlot[],
+  boatId: string | null,
+): Promise<void> {
+  await tx
+    .updateTable('slots')
+    .set({ boatId })
+    .where('id', '=', anyOf(idsOf(slots)))
+    .execute();
+  for (const id of new Set(slots.map((slot) => slot.offeringId))) live.hint(tx, 'everyone', { topic: 'seats', id });
 }

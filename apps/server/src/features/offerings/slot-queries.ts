@@ -3,7 +3,7 @@ import { type DayRange, type Departure, instantIn, type Slot, shiftDay } from '@
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import type { Viewer } from '../../access/index.ts';
 import type { Database, Db } from '../../infra/index.ts';
-import { seatsTaken } from '../bookings/index.ts';
+import { seatsLeftOnSlot, seatsTaken } from '../bookings/index.ts';
 import { requireOperator } from '../operators/index.ts';
 import { readableBy } from './queries.ts';
 
@@ -16,7 +16,13 @@ export async function fetchSlots(db: Db, now: Date, which: Expression<SqlBool>):
     .innerJoin('offerings', 'offerings.id', 'slots.offeringId')
     .innerJoin('operators', 'operators.id', 'slots.operatorId')
     .selectAll('slots')
-    .select(['timeZone', 'title', 'kind', seatsTaken('slots.id', now).as('booked')])
+    .select([
+      'timeZone',
+      'title',
+      'kind',
+      seatsTaken('slots.id', now).as('booked'),
+      seatsLeftOnSlot(now).as('seatsLeft'),
+    ])
     .where(which)
     .orderBy('startAt')
     .orderBy('slots.id')
@@ -26,7 +32,6 @@ export async function fetchSlots(db: Db, now: Date, which: Expression<SqlBool>):
     startAt: startAt.toISOString(),
     endAt: endAt.toISOString(),
     cancelled: cancelledAt !== null,
-    seatsLeft: Math.max(0, slot.capacity - slot.booked),
   }));
 }
 

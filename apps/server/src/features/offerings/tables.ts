@@ -22,6 +22,7 @@ declare module '../../infra/database/tables.ts' {
       offeringId: string;
       operatorId: string;
       seriesId: string | null;
+      boatId: string | null;
       startAt: Date;
       endAt: Date;
       capacity: number;
@@ -57,11 +58,14 @@ export const migrations: Migrations = {
       offering_id uuid not null references offerings on delete cascade,
       operator_id uuid not null references operators,
       series_id uuid,
+      boat_id uuid references boats,
       start_at timestamptz not null,
       end_at timestamptz not null check (end_at > start_at),
       capacity integer not null check (capacity > 0),
       cancelled_at timestamptz
     );
     create index on slots (offering_id, start_at);
+    create index on slots (boat_id, end_at, start_at) where boat_id is not null;
+    create index on slots (operator_id, end_at, start_at);
     create index on slots (operator_id, start_at)`,
 };

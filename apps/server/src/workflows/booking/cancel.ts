@@ -26,6 +26,14 @@ function quoteSeats(seats: readonly Seat[], percent: number): CancellationQuote[
   }));
 }
 
+/** Closes the checkouts that are under way for any of these seats, which are all of one booking. */
+export async function withdrawPaymentsFor(tx: Tx, services: Services, seats: readonly Seat[]): Promise<void> {
+  const parts = seats[0] ? await openPartsOf(tx, seats[0].bookingId) : [];
+  const unwanted = parts.filter((part) => idsOf(seats).includes(part.participantId));
+  for (const paymentId of new Set(unwanted.map((part) => part.paymentId)))
+    await withdrawPayment(tx, services, paymentId);
+}
+
 /** Frees the seats, and returns `percent` of what was paid for each to whoever paid it. Cancelled seats are skipped. */
 export async function cancelSeats(
   tx: Tx,
@@ -36,9 +44,7 @@ export async function cancelSeats(
   const seats = chosen.filter(isLive);
   if (seats.length === 0) return;
   await releaseSeats(tx, services, booking, seats, cancellation);
-  const unwanted = (await openPartsOf(tx, booking.id)).filter((part) => idsOf(seats).includes(part.participantId));
-  for (const paymentId of new Set(unwanted.map((part) => part.paymentId)))
-    await withdrawPayment(tx, services, paymentId);
+  await withdrawPaymentsFor(tx, services, seats);
   await refundSeats(tx, services, quoteSeats(seats, percent), 'cancelled');
   await recordChange(tx, services, booking);
 }

@@ -4,7 +4,7 @@ import { cancellationRoutes, checkoutRoutes, groupRoutes } from './routes.ts';
 import { settlementListeners } from './settle.ts';
 
 export { requireOffer } from './book.ts';
-export { cancelSeats } from './cancel.ts';
+export { cancelSeats, withdrawPaymentsFor } from './cancel.ts';
 export { chargeFor } from './pay.ts';
 export { refundSeats } from './refund-seats.ts';
 

@@ -17,7 +17,7 @@ import {
   readDepartures,
   readSeats,
   recordChange,
-  seatsTaken,
+  seatsLeftOnSlot,
 } from '../../features/bookings/index.ts';
 import { MINUTE_S, type RateLimit, type Services, type Tx, transact } from '../../infra/index.ts';
 import { requireOffer, reserveSeats } from './book.ts';
@@ -37,14 +37,14 @@ async function requireCode(
   const found = await db
     .selectFrom('bookings')
     .innerJoin('slots', 'slots.id', 'bookings.slotId')
-    .select(['bookings.id', 'status', 'capacity', seatsTaken('slots.id', clock.now()).as('taken')])
+    .select(['bookings.id', 'status', seatsLeftOnSlot(clock.now()).as('seatsLeft')])
     .where('groupCode', '=', normalizeCode(code))
     .where('slots.startAt', '>', clock.now())
     .where('slots.cancelledAt', 'is', null)
     .where((eb) => eb('leadUserId', 'is', null).or(seesPerson({ userId }, sql.ref('bookings.leadUserId'))))
     .executeTakeFirst();
   if (!found || isCancelled(found.status)) throw codeNotFound();
-  return { id: found.id, seatsLeft: found.capacity - found.taken };
+  return found;
 }
 
 export async function findGroup(services: Services, userId: string, code: string): Promise<Group> {

@@ -22,7 +22,7 @@ interface Notice {
   renew?: boolean;
 }
 
-const CANCELLED: Record<CancelCause, string> = {
+const CANCELLED: Record<Exclude<CancelCause, 'departure'>, string> = {
   diver: 'Booking cancelled',
   operator: 'The operator cancelled a booking',
   late_payment: 'A payment came after the seats had gone, and is being refunded',
@@ -80,6 +80,8 @@ export function noticeListeners({ events }: Services): Listeners {
       await tellShop(tx, booking, { ...notice, title: 'New booking' });
     },
     async 'seats.cancelled'(tx, { booking, seats, cause, byUserId }) {
+      // A cancelled departure is announced with its reason and the choice that it leaves.
+      if (cause === 'departure') return;
       const notice = {
         key: `cancelled:${idsOf(seats)[0]}`,
         title: CANCELLED[cause],

@@ -17,6 +17,7 @@ import {
   TextField,
 } from '../../../ui/index.ts';
 import { ShopGate } from '../../business/index.ts';
+import { CounterSection } from '../counter/counter-section.tsx';
 import { CancelSheet } from '../parts/cancel-sheet.tsx';
 import { DepartureHero } from '../parts/departure-hero.tsx';
 import { PaymentHistory } from '../parts/payment-history.tsx';
@@ -96,6 +97,7 @@ function ManagedBooking({ booking }: { booking: Booking }): ReactNode {
           {...link('MessageTo', { type: 'booking', id: booking.id, diverId: booking.leadUserId })}
         />
       )}
+      <CounterSection booking={booking} />
       <PaymentHistory booking={booking} />
       <Text variant="small" color="muted" align="center">
         Booked {formatInstant(booking.createdAt, 'dateTime', booking.timeZone)} · Group code {booking.groupCode}

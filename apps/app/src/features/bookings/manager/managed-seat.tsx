@@ -23,6 +23,11 @@ export function useAttendance(
   );
 }
 
+export function askToConfirmCertification(name: string, offeringTitle: string): Promise<boolean> {
+  const message = `You have seen that ${name} is certified for ${offeringTitle}. Your name and the time are recorded.`;
+  return confirm({ title: 'Confirm certification?', message, confirmLabel: 'Confirm' });
+}
+
 function notesOn({ terms, timeZone }: Booking, { state, details }: Participant): (string | false | undefined)[] {
   if (!details) return [];
   const { priceMinor, paidMinor, certConfirmation: confirmed, cancellation } = details;
@@ -49,8 +54,7 @@ export function ManagedSeat({ booking, person }: { booking: Booking; person: Par
   );
 
   async function confirmCertification(): Promise<void> {
-    const message = `You have seen that ${name} is certified for ${booking.terms.title}. Your name and the time are recorded.`;
-    if (await confirm({ title: 'Confirm certification?', message, confirmLabel: 'Confirm' })) certification.mutate();
+    if (await askToConfirmCertification(name, booking.terms.title)) certification.mutate();
   }
   const mark = (next: Attendance) => ({
     compact: true,

@@ -1,5 +1,4 @@
-import { type CancelCause, isCancelled, type MyBooking } from '@scuba-social/core/bookings';
-import { formatMoney } from '@scuba-social/core/money';
+import { isCancelled } from '@scuba-social/core/bookings';
 import type { ReactNode } from 'react';
 import { useNavigator, useParams } from '../../../navigation/index.ts';
 import { useMe } from '../../../session/index.ts';
@@ -12,32 +11,11 @@ import { PaymentHistory } from '../parts/payment-history.tsx';
 import { WithMyBooking } from '../parts/with-my-booking.tsx';
 import { type HeldBooking, useRefreshBookings } from '../queries.ts';
 import { peopleIn } from '../wording.ts';
+import { BoardingSection } from './boarding-section.tsx';
 import { BookingLinks } from './booking-links.tsx';
 import { CancelSection } from './cancel-section.tsx';
+import { CancellationNotice } from './cancellation-notice.tsx';
 import { GroupSection, SeatClaim } from './group-section.tsx';
-
-const CAUSES: Record<CancelCause, string> = {
-  diver: 'This booking was cancelled',
-  operator: 'The operator cancelled this booking',
-  late_payment: 'Your payment arrived after the seats had gone',
-};
-
-function CancellationNotice({ booking }: { booking: MyBooking }): ReactNode {
-  const { share, terms } = booking;
-  const cancellation = peopleIn(booking, share.participantIds).at(-1)?.details?.cancellation;
-  if (!isCancelled(share.status) || !cancellation) return null;
-  const refund =
-    share.refundedMinor > 0
-      ? `${formatMoney(share.refundedMinor, terms.currency)} goes back to whoever paid it.`
-      : 'Nothing is refunded or owed.';
-  return (
-    <Banner
-      tone="neutral"
-      title={CAUSES[cancellation.cause]}
-      message={[cancellation.reason, refund].filter(Boolean).join('\n')}
-    />
-  );
-}
 
 export function BookingView({ booking }: { booking: HeldBooking }): ReactNode {
   const navigator = useNavigator();
@@ -75,6 +53,7 @@ export function BookingView({ booking }: { booking: HeldBooking }): ReactNode {
       {booking.claims.map((claim) => (
         <SeatClaim key={claim.userId} booking={booking} claim={claim} />
       ))}
+      <BoardingSection booking={booking} />
       <GroupSection booking={booking} />
       {!isCancelled(share.status) && booking.asOf < booking.startAt && <GroupCodeCard booking={booking} />}
       <BookingLinks booking={booking} />

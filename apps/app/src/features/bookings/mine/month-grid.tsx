@@ -1,4 +1,4 @@
-import { shiftDay, weekdayOf } from '@scuba-social/core/offerings';
+import { shiftDay, weeksOf } from '@scuba-social/core/offerings';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -14,16 +14,6 @@ import {
   Touchable,
   wallClockOf,
 } from '../../../ui/index.ts';
-
-/** The weeks that touch a month, each from Monday. */
-function weeksOf(month: string): string[][] {
-  const weeks: string[][] = [];
-  const sinceMonday = (weekdayOf(`${month}-01T00:00:00`) + 6) % 7;
-  for (let monday = shiftDay(`${month}-01`, -sinceMonday); monday.slice(0, 7) <= month; monday = shiftDay(monday, 7)) {
-    weeks.push(Array.from({ length: 7 }, (_, index) => shiftDay(monday, index)));
-  }
-  return weeks;
-}
 
 interface MonthGridProps {
   /** YYYY-MM. */

@@ -40,10 +40,13 @@ export function priceLines(
 }
 
 export function bookedLines({ terms }: Booking, people: Participant[]): AmountLine[] {
-  return priceLines(
+  const lines = priceLines(
     terms,
     people.map((person) => person.details?.extras ?? []),
   );
+  // A partial refund lowers a seat's price.
+  const amountMinor = sumMinor(people, (person) => person.details?.priceMinor ?? terms.priceMinor) - totalOf(lines);
+  return amountMinor === 0 ? lines : [...lines, { key: 'discount', label: 'Discount', amountMinor }];
 }
 
 const SUFFIXES: Record<PaymentStatus, string> = { succeeded: '', processing: ' (processing)', failed: ' (failed)' };

@@ -24,7 +24,7 @@ import { ShopGate } from '../shop-gate.tsx';
 import { InvitationNotices } from '../staff/invitation-notices.tsx';
 import { SECTION_GROUPS, SECTIONS } from './sections.ts';
 import { SetupSteps } from './setup-steps.tsx';
-import { NextDepartures, WeekFigures } from './week-ahead.tsx';
+import { NextDepartures, Today, WeekFigures } from './week-ahead.tsx';
 
 function SectionLinks({ shop }: { shop: Operator }): ReactNode {
   const { link } = useNavigator();
@@ -80,6 +80,7 @@ function Home({ shop, memberships }: { shop: Operator; memberships: Membership[]
       <Columns gap="xl" align="stretch">
         <Column grow={wide} gap="xl">
           {shop.role === 'owner' && <SetupSteps shop={shop} />}
+          <Today shop={shop} />
           <NextDepartures shop={shop} />
         </Column>
         <Column gap="xl" style={wide && { width: '42%' }}>

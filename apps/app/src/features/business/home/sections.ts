@@ -1,8 +1,10 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import Ship from 'lucide-react-native/icons/ship';
 import Store from 'lucide-react-native/icons/store';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
@@ -28,12 +30,14 @@ export interface BusinessSection {
 /** The links on the Business tab. Hiding one from staff is a courtesy: its routes' access rules do the refusing. */
 // biome-ignore format: one line for each, so that additions merge
 export const SECTIONS: BusinessSection[] = [
+  { group: 'Day to day', screen: 'ShopCalendar', icon: CalendarDays, title: 'Calendar', subtitle: 'Departures, manifests and walk-ins' },
   { group: 'Day to day', screen: 'CheckIn', icon: ScanLine, title: 'Check in', subtitle: 'Scan a diver’s certification card' },
   { group: 'Day to day', screen: 'BookingManager', icon: Ticket, title: 'Booking manager', subtitle: 'Find a booking, check in, cancel' },
   { group: 'Day to day', screen: 'ShopMessages', icon: MessageCircle, title: 'Customer messages', subtitle: 'One inbox for the whole team' },
   { group: 'Day to day', screen: 'ShopOfferings', icon: CalendarRange, title: 'Offerings', subtitle: 'Trips, courses, rentals and their dates' },
   { group: 'Money and growth', screen: 'PayoutAccount', icon: Landmark, title: 'Payout account', subtitle: 'Where your takings go', ownerOnly: true },
   { group: 'Your shop', screen: 'ShowcasedSites', icon: MapPin, title: 'Showcased sites', subtitle: 'Where you dive, and today’s conditions' },
+  { group: 'Your shop', screen: 'Boats', icon: Ship, title: 'Boats', subtitle: 'Their names and seats' },
   { group: 'Your shop', screen: 'Staff', icon: Users, title: 'Staff', subtitle: 'Who works here' },
   { group: 'Your shop', screen: 'BusinessProfile', icon: Store, title: 'Business profile', subtitle: 'Name, photos, contact and currency', ownerOnly: true },
 ];

@@ -4,11 +4,23 @@ import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { api, dataOf } from '../../../api/index.ts';
 import { useNavigator } from '../../../navigation/index.ts';
-import { Card, Figure, ListGroup, QueryView, Row, Section, SkeletonRows, Text, useIsWide } from '../../../ui/index.ts';
+import {
+  Button,
+  Card,
+  Figure,
+  ListGroup,
+  QueryView,
+  Row,
+  Section,
+  SkeletonRows,
+  Text,
+  useIsWide,
+} from '../../../ui/index.ts';
+import { DayList } from '../../dock/index.ts';
 import { describeSlot, OFFERING_QUERY, SlotRow } from '../../offerings/index.ts';
 
 /** On a phone the sections stand below the list. */
-const SHOWN = { wide: 10, narrow: 4 };
+const SHOWN = { wide: 6, narrow: 3 };
 
 function useWeekAhead({ id: operatorId, timeZone }: Operator): UseQueryResult<Departure[]> {
   const from = dayIn(new Date(), timeZone);
@@ -41,9 +53,23 @@ export function WeekFigures({ shop }: { shop: Operator }): ReactNode {
   );
 }
 
+export function Today({ shop: { id: operatorId, timeZone } }: { shop: Operator }): ReactNode {
+  const { link } = useNavigator();
+  const calendar = (
+    <Button compact variant="ghost" label="This week" {...link('ShopCalendar', { operatorId, view: 'week' })} />
+  );
+  return (
+    <Section title="Today" action={calendar}>
+      <DayList operatorId={operatorId} day={dayIn(new Date(), timeZone)} />
+    </Section>
+  );
+}
+
 export function NextDepartures({ shop }: { shop: Operator }): ReactNode {
   const { link } = useNavigator();
   const shown = SHOWN[useIsWide() ? 'wide' : 'narrow'];
+  const isLater = ({ startAt }: Departure): boolean =>
+    dayIn(new Date(startAt), shop.timeZone) > dayIn(new Date(), shop.timeZone);
   const row = (departure: Departure): ReactNode => {
     const { days, hours } = describeSlot(departure);
     return (
@@ -53,7 +79,7 @@ export function NextDepartures({ shop }: { shop: Operator }): ReactNode {
         audience="shop"
         title={departure.title}
         subtitle={`${days} · ${hours}`}
-        {...link('ManagedOffering', { operatorId: shop.id, offeringId: departure.offeringId })}
+        {...link('Manifest', { operatorId: shop.id, slotId: departure.id })}
       />
     );
   };
@@ -61,13 +87,11 @@ export function NextDepartures({ shop }: { shop: Operator }): ReactNode {
     <Section title="Coming up">
       <QueryView query={useWeekAhead(shop)} skeleton={<SkeletonRows count={3} />}>
         {(departures) =>
-          departures.length > 0 ? (
-            <ListGroup>{departures.slice(0, shown).map(row)}</ListGroup>
+          departures.some(isLater) ? (
+            <ListGroup>{departures.filter(isLater).slice(0, shown).map(row)}</ListGroup>
           ) : (
             <Card>
-              <Text color="muted">
-                Nothing leaves in the next 7 days. The dates of published offerings appear here.
-              </Text>
+              <Text color="muted">Nothing leaves in the days ahead. The dates of published offerings appear here.</Text>
             </Card>
           )
         }

@@ -1,12 +1,11 @@
 import { type Certification, cardTitle, formatCardCode } from '@scuba-social/core/certifications';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { StyleSheet } from 'react-native';
 import { shareText } from '../../../platform/share/index.ts';
-import { Button, Card, Column, errorMessage, radius, Text, toast } from '../../../ui/index.ts';
+import { Button, Card, Column, errorMessage, Text, toast } from '../../../ui/index.ts';
+import { ScannableCode } from '../../scanner/index.ts';
 
-/** The code is black on white in the dark too, with the margin that scanners need. */
 export function CardCode({ card }: { card: Certification }): ReactNode {
   const code = formatCardCode(card.qrToken);
   const share = (): Promise<void> =>
@@ -17,9 +16,7 @@ export function CardCode({ card }: { card: Certification }): ReactNode {
   return (
     <Card>
       <Column gap="sm" align="center">
-        <View role="img" aria-label={`QR code of ${cardTitle(card)}`} style={styles.code}>
-          <QRCode value={card.qrToken} size={220} quietZone={28} />
-        </View>
+        <ScannableCode code={card.qrToken} label={`QR code of ${cardTitle(card)}`} />
         <Text variant="title" align="center" selectable testID="card-code" style={styles.text}>
           {code}
         </Text>
@@ -33,6 +30,5 @@ export function CardCode({ card }: { card: Certification }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  code: { overflow: 'hidden', borderRadius: radius.control },
   text: { letterSpacing: 0.5 },
 });

@@ -1,9 +1,11 @@
 import { newId } from '@scuba-social/core/common';
 import {
+  awaitsDownload,
   type Dive,
   type ImportContext,
   type ImportedDive,
   makeImportedDive,
+  mergeIntoStamped,
   type PlannedDive,
   planImport,
   sparklineOf,
@@ -45,6 +47,12 @@ async function readContext(account: Account): Promise<ImportContext> {
   return contextOf(account, await account.service(logbookModule).readAll());
 }
 
+function describeOverlap(dive: Dive): string {
+  return awaitsDownload(dive)
+    ? `Merges into the dive that ${dive.stamp?.operatorName} stamped.`
+    : 'Overlaps a dive in your log. You can merge the two after importing.';
+}
+
 /** What importing each dive would do to the log. */
 export function reviewDives(dives: readonly InboxDive[], context: ImportContext): ReviewedDive[] {
   const entries = dives.flatMap(({ preview }) => (preview.dive ? makeImportedDive(preview.dive) : []));
@@ -52,7 +60,7 @@ export function reviewDives(dives: readonly InboxDive[], context: ImportContext)
   return dives.map((inboxDive) => {
     if (!inboxDive.preview.dive) return { ...inboxDive, status: 'unreadable', note: inboxDive.preview.damage };
     const { status, problems, overlaps }: PlannedDive = plan.next().value;
-    const overlapNote = overlaps && 'Overlaps a dive in your log. You can merge the two after importing.';
+    const overlapNote = overlaps && describeOverlap(overlaps);
     return { ...inboxDive, status, note: status === 'duplicate' ? null : (problems[0] ?? overlapNote) };
   });
 }
@@ -65,7 +73,7 @@ export async function findDuplicateIds(account: Account): Promise<number[]> {
     .map(({ id }) => id);
 }
 
-/** Adds the dives to the log as drafts and takes them out of the inbox, all in one transaction. */
+/** Adds the dives to the log as drafts, or to the stamped dives that await them, and takes them out of the inbox, all in one transaction. */
 export async function importAsDrafts(
   account: Account,
   dives: readonly InboxDive[],
@@ -79,7 +87,7 @@ export async function importAsDrafts(
   const added = [...planImport([entries], await readContext(account))].filter(({ status }) => status !== 'duplicate');
   await account.service(logbookModule).write(
     {
-      add: added.map(({ dive }) => ({ ...dive, draft: true })),
+      ...mergeIntoStamped(added, { now: account.now(), units: account.units() }),
       profiles: added.flatMap(({ profile }) => profile ?? []),
     },
     (tx) =>

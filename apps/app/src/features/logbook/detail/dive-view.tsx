@@ -14,6 +14,7 @@ import { siteLabel, startLabel } from '../wording.ts';
 import { DiveFacts, DiveLabels } from './dive-facts.tsx';
 import { DiveHero } from './dive-hero.tsx';
 import { DiveNotices } from './dive-notices.tsx';
+import { DiveStamp } from './dive-stamp.tsx';
 import { DiveStory } from './dive-story.tsx';
 import { ShareMenu } from './share-menu.tsx';
 
@@ -63,6 +64,7 @@ function DivePage({ entry, onGone }: { entry: LogEntry } & Pick<DiveViewProps, '
     >
       <DiveNotices entry={entry} />
       <DiveLabels entry={entry} />
+      {dive.stamp && <DiveStamp stamp={dive.stamp} />}
       <DiveFacts dive={dive} />
       <DiveSite dive={dive} />
       <DiveStory dive={dive} ownerId={me.id} />

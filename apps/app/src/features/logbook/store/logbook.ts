@@ -134,7 +134,8 @@ export class Logbook {
     const newProfileIds: string[] = [];
 
     const create = (given: Dive): void => {
-      const dive = withOrderedRows(given);
+      // Only the server stamps a dive, so one that is imported or copied comes without.
+      const dive = withOrderedRows({ ...given, stamp: null });
       written.set(dive.id, { dive, revision: 0, binnedAt: null });
       mutations.push(createMutation(dive));
       newPhotos.push(dive);

@@ -15,7 +15,9 @@ export function MergeSheet({ pair: [first, second], onClose }: { pair: [Dive, Di
   const units = useUnits();
   const device = useDevice();
   const write = useUndoableWrite();
-  const [keptId, setKeptId] = useState(first.draft && !second.draft ? second.id : first.id);
+  // A stamp stays only with the record that leads.
+  const leader = [first, second].find((dive) => dive.stamp) ?? (first.draft && !second.draft ? second : first);
+  const [keptId, setKeptId] = useState(leader.id);
   const [kept, other] = keptId === first.id ? [first, second] : [second, first];
   const merged = mergeRecords(kept, other, rulesOf(device));
   // The other goes to the bin first, so that its origins are never in the log twice.

@@ -1,0 +1,2 @@
+export { DayList } from './calendar/day-list.tsx';
+export { manifestsModule } from './store/module.ts';
