@@ -14,10 +14,19 @@ declare module 'fastify' {
   }
 }
 
+/** An answer that the database has already written as JSON. It is sent unchecked, so a test must hold it to its schema. */
+export class JsonText {
+  readonly json: string;
+
+  constructor(json: string) {
+    this.json = json;
+  }
+}
+
 type Schema = z.ZodType | undefined;
 type Parsed<S extends Schema> = S extends z.ZodType ? z.output<S> : undefined;
 // biome-ignore lint/suspicious/noConfusingVoidType: lets a handler end with a call that returns Promise<void>
-type Returned<S extends Schema> = S extends z.ZodType ? z.output<S> : void;
+type Returned<S extends Schema> = S extends z.ZodType ? z.output<S> | JsonText : void;
 
 export interface RouteSpec<V, Params, Query, Body, Response> {
   summary?: string;
@@ -98,6 +107,7 @@ export function createApi(fastify: FastifyInstance): Api {
           // Fastify has parsed each part with the schema that gives it its type.
           const call = { viewer: request.admitted, params, query, body, request, reply };
           const result = await handler(call as Parameters<typeof handler>[0]);
+          if (result instanceof JsonText) return reply.type('application/json').send(result.json);
           return reply.send(response ? result : undefined);
         },
       });

@@ -1,9 +1,8 @@
-import { AppError } from '@scuba-social/core/errors';
 import type { UseQueryResult } from '@tanstack/react-query';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useNavigator } from '../../navigation/index.ts';
-import { Button, EmptyState, QueryView, Screen } from '../../ui/index.ts';
+import { Button, EmptyState, isMissing, QueryView, Screen } from '../../ui/index.ts';
 
 interface GuardedScreenProps<Data> {
   query: UseQueryResult<Data, unknown>;
@@ -16,7 +15,7 @@ interface GuardedScreenProps<Data> {
 /** A screen for something that the viewer can lose sight of at any moment. A refusal also takes down what was cached. */
 export function GuardedScreen<Data>({ query, noun, children }: GuardedScreenProps<Data>): ReactNode {
   const navigator = useNavigator();
-  const isGone = query.error instanceof AppError && ['not_found', 'invalid_input'].includes(query.error.code);
+  const isGone = isMissing(query.error);
   if (query.data !== undefined && !isGone) return children(query.data);
   return (
     <Screen title={noun}>

@@ -26,7 +26,8 @@ test('a post carries its photos, site and dive, and only its author edits or del
     dive: { id: dive.id, maxDepthM: 18, startAt: dive.startAt },
     createdAt: server.clock.now().toISOString(),
   });
-  expect(await idsIn(ben, `/api/posts?siteId=${site.id}`)).toEqual([id]);
+  // The feed is sent as the database wrote it, and the single post through its schema.
+  expect(await ben.get(`/api/posts?siteId=${site.id}`)).toEqual({ items: [await ben.get(path)], nextCursor: null });
   await expect(ben.put(path, draft)).rejects.toMatchObject({ code: 'not_found' });
   await expect(ben.delete(path)).rejects.toMatchObject({ code: 'not_found' });
 

@@ -3,8 +3,8 @@ import { photoPath } from '@scuba-social/core/media';
 import { type FeedFilter, type FeedQuery, POSTS_PER_PAGE, type Post } from '@scuba-social/core/posts';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { FlaggedContent } from '../../access/index.ts';
-import { areFriends, seesPerson, type UserRef, type Viewer } from '../../access/index.ts';
-import { type Db, type Page, precompile, type Services } from '../../infra/index.ts';
+import { areFriends, JsonText, seesPerson, type UserRef, type Viewer } from '../../access/index.ts';
+import { type Db, precompile, type Services } from '../../infra/index.ts';
 import { commentCountOf } from '../comments/index.ts';
 import { personOf } from '../people/index.ts';
 import { diveSummaryOf } from '../shared-dives/index.ts';
@@ -12,7 +12,7 @@ import { readableBy } from './audience.ts';
 import { type FeedArgs, selectFeed } from './feeds.ts';
 
 type Ports = Pick<Services, 'db' | 'clock'>;
-type Row = { position: string; post: Omit<Post, 'authorId' | 'diveId' | 'photoUrls'> };
+type Row = { position: string; post: Post };
 
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 const MAX_STORIES = 200;
@@ -23,26 +23,22 @@ const isoTime = (column: string): RawBuilder<string> =>
 /** Adds all that a card shows to posts that have been chosen, in the same statement. */
 function dressed(userId: UserRef, chosen: Expression<unknown>): RawBuilder<Row> {
   const viewer = { userId };
+  const photoUrl = sql`format(${sql.lit(photoPath('%s', '%s'))}, author_id, unnest(photo_ids))`;
   return sql`
-    select position, json_build_object(
-      'id', posts.id, 'kind', kind, 'text', text, 'photoIds', photo_ids, 'visibility', visibility, 'siteId', site_id,
-      'hidden', hidden, 'edited', edited, 'createdAt', ${isoTime('createdAt')}, 'expiresAt', ${isoTime('expiresAt')},
-      'author', ${personOf(sql.ref('posts.authorId'))},
-      'siteName', case when site_id is not null then (select name from sites where id = posts.site_id) end,
-      'dive', case when dive_id is not null then ${diveSummaryOf(viewer, sql.ref('posts.diveId'))} end,
-      'likeCount', likes.total, 'liked', likes.mine,
-      'commentCount', ${commentCountOf(viewer, sql.ref('posts.id'))},
-      'saved', exists (select from saved_posts where post_id = posts.id and user_id = ${userId})) as post
-    from ${chosen} posts, lateral (
-      select count(*) as total, coalesce(bool_or(user_id = ${userId}), false) as mine
-      from post_likes where post_id = posts.id and ${seesPerson(viewer, sql.ref('postLikes.userId'))}) likes
+    select position, (select row_to_json(card) from (select
+      posts.id, author_id as "authorId", ${personOf(sql.ref('posts.authorId'))} as author, kind, text, visibility,
+      photo_ids as "photoIds", array(select ${photoUrl}) as "photoUrls",
+      site_id as "siteId", (select name from sites where id = site_id) as "siteName", dive ->> 'id' as "diveId", dive,
+      likes.total as "likeCount", likes.mine as liked, ${commentCountOf(viewer, sql.ref('posts.id'))} as "commentCount",
+      exists (select from saved_posts where post_id = posts.id and user_id = ${userId}) as saved,
+      hidden, edited, ${isoTime('createdAt')} as "createdAt", ${isoTime('expiresAt')} as "expiresAt") card) as post
+    from ${chosen} posts,
+      lateral (
+        select case when dive_id is not null then ${diveSummaryOf(viewer, sql.ref('posts.diveId'))} end as dive offset 0) embedded,
+      lateral (
+        select count(*) as total, coalesce(bool_or(user_id = ${userId}), false) as mine
+        from post_likes where post_id = posts.id and ${seesPerson(viewer, sql.ref('postLikes.userId'))}) likes
     order by position desc`;
-}
-
-function toPost({ post }: Row): Post {
-  const authorId = post.author.id;
-  const photoUrls = post.photoIds.map((id) => photoPath(authorId, id));
-  return Object.assign(post, { authorId, photoUrls, diveId: post.dive?.id ?? null });
 }
 
 /** Runs a statement over a feed's page. Each shape of filter has its own, built the first time that it is needed. */
@@ -59,15 +55,25 @@ function overFeed<Result>(
   };
 }
 
-const fetchFeed = overFeed(dressed);
+const PAGE = sql.lit(POSTS_PER_PAGE);
+
+// Parsing a page and writing it out again took a third of this server's time for each request.
+const fetchFeed = overFeed(
+  (userId, page) => sql<{ json: string }>`
+    select row_to_json(page)::text as json from (
+      select coalesce((array_agg(post order by position desc))[:${PAGE}], '{}') as items,
+        case when count(*) > ${PAGE} then (array_agg(position order by position desc))[${PAGE}] end as "nextCursor"
+      from (${dressed(userId, page)}) cards) page`,
+);
 const fetchNewest = overFeed(
   (_, page) => sql<{ id: string }>`select id from ${page} page order by position desc limit 1`,
 );
 
-export async function readFeed(ports: Ports, viewer: Viewer, query: FeedQuery): Promise<Page<Post>> {
-  const rows = await fetchFeed(ports, viewer, query);
-  const page = rows.slice(0, POSTS_PER_PAGE);
-  return { items: page.map(toPost), nextCursor: rows.length > page.length ? (page.at(-1)?.position ?? null) : null };
+/** A page of posts. */
+export async function readFeed(ports: Ports, viewer: Viewer, query: FeedQuery): Promise<JsonText> {
+  const [page] = await fetchFeed(ports, viewer, query);
+  if (!page) throw new Error('An aggregate returned no row.');
+  return new JsonText(page.json);
 }
 
 export async function findNewestId(ports: Ports, viewer: Viewer, filter: FeedFilter): Promise<string | null> {
@@ -86,7 +92,7 @@ export const postNotFound = (): AppError => new AppError('not_found', 'This post
 export async function requirePost({ db, clock }: Ports, { userId }: Viewer, id: string): Promise<Post> {
   const [row] = await fetchPost(db, { userId, id, now: clock.now() });
   if (!row) throw postNotFound();
-  return toPost(row);
+  return row.post;
 }
 
 /** Keeps the post from being deleted until the transaction ends. */
@@ -117,7 +123,7 @@ const fetchStories = precompile<{ userId: string; now: Date }, Row>((arg) => {
 
 /** The viewer's own, then their friends', then everyone else's, each newest first. */
 export async function listStories({ db, clock }: Ports, { userId }: Viewer): Promise<Post[]> {
-  return (await fetchStories(db, { userId, now: clock.now() })).map(toPost);
+  return (await fetchStories(db, { userId, now: clock.now() })).map(({ post }) => post);
 }
 
 export function findFlaggedPost(db: Db, viewer: Viewer, id: string, now: Date): Promise<FlaggedContent | undefined> {

@@ -3,6 +3,7 @@ import { feedFilterSchema, feedQuerySchema, postInputSchema, postSchema } from '
 import { z } from 'zod';
 import { type Api, signedIn, writer } from '../../access/index.ts';
 import { HOUR_S, pageSchema, type Services } from '../../infra/index.ts';
+import { createAnnouncer } from './announcer.ts';
 import { addMark, removeMark } from './marks.ts';
 import { findNewestId, listStories, readFeed, requirePost } from './queries.ts';
 import { createPost, deletePost, editPost } from './service.ts';
@@ -17,6 +18,8 @@ const poster = writer({
 const params = z.object({ id: idSchema });
 
 export function routes(api: Api, services: Services): void {
+  const announce = createAnnouncer(services);
+
   api.get(
     '/posts',
     {
@@ -52,7 +55,7 @@ export function routes(api: Api, services: Services): void {
   api.post(
     '/posts',
     { summary: 'Write a post or a story', access: poster, body: postInputSchema, response: params, status: 201 },
-    ({ viewer, body }) => createPost(services, viewer, body),
+    ({ viewer, body }) => createPost(services, announce, viewer, body),
   );
 
   api.get(

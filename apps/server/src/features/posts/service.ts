@@ -1,6 +1,6 @@
 import { newId } from '@scuba-social/core/common';
 import { AppError } from '@scuba-social/core/errors';
-import { NEW_POSTS_TOPIC, POSTS_TOPIC, type PostInput, STORY_HOURS } from '@scuba-social/core/posts';
+import { POSTS_TOPIC, type PostInput, STORY_HOURS } from '@scuba-social/core/posts';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Viewer } from '../../access/index.ts';
 import { type Db, HOUR_S, precompile, type Services, secondsFromNow, type Tx, transact } from '../../infra/index.ts';
@@ -8,6 +8,7 @@ import { requirePhotos } from '../../media/index.ts';
 import { deleteCommentsOn } from '../comments/index.ts';
 import { isLoggedDive } from '../logbook/index.ts';
 import { requireListedSite } from '../sites/index.ts';
+import type { Announce } from './announcer.ts';
 import { recipientsOf } from './audience.ts';
 import { postNotFound } from './queries.ts';
 
@@ -43,7 +44,8 @@ const insertPost = precompile<NewPost, { id: string }>(
 );
 
 export async function createPost(
-  { db, clock, live }: Services,
+  { db, clock }: Services,
+  announce: Announce,
   { userId }: Viewer,
   input: PostInput,
 ): Promise<{ id: string }> {
@@ -57,7 +59,7 @@ export async function createPost(
     expiresAt: input.kind === 'story' ? secondsFromNow(clock, STORY_HOURS * HOUR_S) : null,
   });
   if (!post) throw new Error('The insert returned no row.');
-  live.hint(db, await recipientsOf(db, userId, input.visibility), { topic: NEW_POSTS_TOPIC, id: '' });
+  await announce(userId, input.visibility);
   return post;
 }
 
