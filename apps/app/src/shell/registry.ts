@@ -11,9 +11,12 @@ import { networkRoutes } from '../features/network/routes.ts';
 import { notificationRoutes } from '../features/notifications/index.ts';
 import { offeringRoutes } from '../features/offerings/routes.ts';
 import { pageRoutes } from '../features/pages/routes.ts';
+import { rentalRoutes } from '../features/rentals/routes.ts';
 import { reportRoutes } from '../features/reports/routes.ts';
 import { siteRoutes } from '../features/sites/routes.ts';
+import { takingsRoutes } from '../features/takings/routes.ts';
 import { transferRoutes } from '../features/transfer/index.ts';
+import { waiverRoutes } from '../features/waivers/routes.ts';
 import type { Route } from '../navigation/define-routes.ts';
 import { notFoundRoute } from './not-found.tsx';
 
@@ -34,6 +37,9 @@ export const routes: Route[] = [
   businessRoutes,
   dockRoutes,
   messageRoutes,
+  waiverRoutes,
+  rentalRoutes,
+  takingsRoutes,
   moderationRoutes,
   pageRoutes,
   notFoundRoute,

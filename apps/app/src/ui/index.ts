@@ -46,6 +46,7 @@ export { WaterBand } from './layout/water-band.tsx';
 export { Menu, type MenuItem } from './overlays/menu.tsx';
 export { OverlayHost } from './overlays/overlay-host.tsx';
 export { confirm, confirmDiscard, toast } from './overlays/overlay-store.ts';
+export { shareWithToast } from './overlays/share-with-toast.ts';
 export { Sheet } from './overlays/sheet.tsx';
 export { Avatar } from './pictures/avatar.tsx';
 export { Logo } from './pictures/logo.tsx';

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useAccountIfSignedIn } from '../../../account/index.ts';
 import { useNavigator, useParams } from '../../../navigation/index.ts';
 import { Button, Column, EmptyState, Icon, Row, Screen, Text } from '../../../ui/index.ts';
+import { BookingWaivers } from '../../waivers/index.ts';
 import { BookingLinks } from '../mine/booking-links.tsx';
 import { BookingView } from '../mine/booking-screen.tsx';
 import { DepartureHero } from '../parts/departure-hero.tsx';
@@ -40,6 +41,7 @@ function Confirmation({ booking }: { booking: HeldBooking }): ReactNode {
           </Text>
         </Column>
       </Row>
+      <BookingWaivers bookingId={id} />
       {booking.asOf < booking.startAt && <GroupCodeCard booking={booking} />}
       <BookingLinks booking={booking} />
     </Screen>

@@ -1,8 +1,7 @@
 import type { Booking } from '@scuba-social/core/bookings';
-import { useQuery } from '@tanstack/react-query';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, useState } from 'react';
-import { api, dataOf } from '../../../api/index.ts';
+import { api } from '../../../api/index.ts';
 import { useNavigator, useParams } from '../../../navigation/index.ts';
 import {
   Banner,
@@ -21,10 +20,10 @@ import { CounterSection } from '../counter/counter-section.tsx';
 import { CancelSheet } from '../parts/cancel-sheet.tsx';
 import { DepartureHero } from '../parts/departure-hero.tsx';
 import { PaymentHistory } from '../parts/payment-history.tsx';
-import { BOOKINGS, useBookingAction } from '../queries.ts';
+import { useBookingAction } from '../queries.ts';
 import { isSeated } from '../wording.ts';
 import { isReady, ManagedSeat, useAttendance } from './managed-seat.tsx';
-import { pathOf } from './queries.ts';
+import { pathOf, useManagedBooking } from './queries.ts';
 
 function OperatorCancellation({ booking, onClose }: { booking: Booking; onClose: () => void }): ReactNode {
   const [reason, setReason] = useState('');
@@ -112,14 +111,7 @@ function ManagedBooking({ booking }: { booking: Booking }): ReactNode {
 
 export function ManagedBookingScreen(): ReactNode {
   const { operatorId, bookingId } = useParams('ManagedBooking');
-  const query = useQuery({
-    queryKey: [BOOKINGS, 'managed', operatorId, bookingId],
-    queryFn: () =>
-      dataOf(
-        api.GET('/api/operators/{operatorId}/bookings/{bookingId}', { params: { path: { operatorId, bookingId } } }),
-      ),
-    meta: { live: [BOOKINGS] },
-  });
+  const query = useManagedBooking(operatorId, bookingId);
   const waiting = (
     <Screen title="Booking">
       <QueryView query={query}>{() => null}</QueryView>

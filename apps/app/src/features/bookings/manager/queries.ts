@@ -1,5 +1,5 @@
 import type { Booking, BookingFilters } from '@scuba-social/core/bookings';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { api, dataOf } from '../../../api/index.ts';
 import { BOOKINGS, type BookingPages, PAGED } from '../queries.ts';
 
@@ -12,6 +12,15 @@ export function useOperatorBookings(operatorId: string, filters: BookingFilters)
       return dataOf(api.GET('/api/operators/{operatorId}/bookings', { params, signal }));
     },
     placeholderData: keepPreviousData,
+    meta: { live: [BOOKINGS] },
+  });
+}
+
+export function useManagedBooking(operatorId: string, bookingId: string): UseQueryResult<Booking> {
+  const params = { path: { operatorId, bookingId } };
+  return useQuery({
+    queryKey: [BOOKINGS, 'managed', operatorId, bookingId],
+    queryFn: () => dataOf(api.GET('/api/operators/{operatorId}/bookings/{bookingId}', { params })),
     meta: { live: [BOOKINGS] },
   });
 }

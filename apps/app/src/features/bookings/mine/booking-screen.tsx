@@ -4,6 +4,7 @@ import { useNavigator, useParams } from '../../../navigation/index.ts';
 import { useMe } from '../../../session/index.ts';
 import { Banner, Button, Screen } from '../../../ui/index.ts';
 import { ReviewsSection } from '../../reviews/index.ts';
+import { BookingWaivers } from '../../waivers/index.ts';
 import { HoldCountdown, PaymentNotice } from '../checkout/payment-state.tsx';
 import { DepartureHero } from '../parts/departure-hero.tsx';
 import { GroupCodeCard } from '../parts/group-code-card.tsx';
@@ -54,6 +55,7 @@ export function BookingView({ booking }: { booking: HeldBooking }): ReactNode {
         <SeatClaim key={claim.userId} booking={booking} claim={claim} />
       ))}
       <BoardingSection booking={booking} />
+      <BookingWaivers bookingId={id} />
       <GroupSection booking={booking} />
       {!isCancelled(share.status) && booking.asOf < booking.startAt && <GroupCodeCard booking={booking} />}
       <BookingLinks booking={booking} />

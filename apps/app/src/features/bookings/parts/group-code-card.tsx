@@ -4,8 +4,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { serverUrl } from '../../../api/index.ts';
-import { shareText } from '../../../platform/share/index.ts';
-import { Button, Card, Row, Text, toast } from '../../../ui/index.ts';
+import { Button, Card, Row, shareWithToast, Text, toast } from '../../../ui/index.ts';
 import { showFailure } from '../queries.ts';
 import { describeDeparture } from '../wording.ts';
 
@@ -13,8 +12,7 @@ export function GroupCodeCard({ booking }: { booking: Booking }): ReactNode {
   const { groupCode, terms } = booking;
   const invitation = `Join me on ${terms.title}, ${describeDeparture(booking)}. Group code ${groupCode}: ${serverUrl}/join?code=${groupCode}`;
   const copy = (): Promise<void> => setStringAsync(groupCode).then(() => toast('Code copied'), showFailure);
-  const share = (): Promise<void> =>
-    shareText(invitation).then((how) => (how === 'copied' ? toast('Invitation copied') : undefined), showFailure);
+  const share = (): Promise<void> => shareWithToast(invitation, 'Invitation copied');
   return (
     <Card gap="sm">
       <Text variant="overline" color="muted" align="center">

@@ -1,8 +1,13 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import Calculator from 'lucide-react-native/icons/calculator';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import FilePen from 'lucide-react-native/icons/file-pen-line';
 import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Package from 'lucide-react-native/icons/package';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Ship from 'lucide-react-native/icons/ship';
 import Store from 'lucide-react-native/icons/store';
@@ -35,9 +40,14 @@ export const SECTIONS: BusinessSection[] = [
   { group: 'Day to day', screen: 'BookingManager', icon: Ticket, title: 'Booking manager', subtitle: 'Find a booking, check in, cancel' },
   { group: 'Day to day', screen: 'ShopMessages', icon: MessageCircle, title: 'Customer messages', subtitle: 'One inbox for the whole team' },
   { group: 'Day to day', screen: 'ShopOfferings', icon: CalendarRange, title: 'Offerings', subtitle: 'Trips, courses, rentals and their dates' },
+  { group: 'Day to day', screen: 'Inventory', icon: Package, title: 'Inventory', subtitle: 'Rental gear: what is free, out or overdue' },
+  { group: 'Money and growth', screen: 'Dashboard', icon: ChartColumn, title: 'Dashboard', subtitle: 'Revenue, bookings, occupancy and payments', ownerOnly: true },
+  { group: 'Money and growth', screen: 'DayClose', icon: Calculator, title: 'Day close', subtitle: 'Count the drawer, export for the accountant', ownerOnly: true },
+  { group: 'Money and growth', screen: 'Payouts', icon: Banknote, title: 'Payouts', subtitle: 'Your balance, and what has gone to the bank', ownerOnly: true },
   { group: 'Money and growth', screen: 'PayoutAccount', icon: Landmark, title: 'Payout account', subtitle: 'Where your takings go', ownerOnly: true },
   { group: 'Your shop', screen: 'ShowcasedSites', icon: MapPin, title: 'Showcased sites', subtitle: 'Where you dive, and today’s conditions' },
   { group: 'Your shop', screen: 'Boats', icon: Ship, title: 'Boats', subtitle: 'Their names and seats' },
+  { group: 'Your shop', screen: 'ShopWaiver', icon: FilePen, title: 'Waiver', subtitle: 'What divers sign, and the medical questions' },
   { group: 'Your shop', screen: 'Staff', icon: Users, title: 'Staff', subtitle: 'Who works here' },
   { group: 'Your shop', screen: 'BusinessProfile', icon: Store, title: 'Business profile', subtitle: 'Name, photos, contact and currency', ownerOnly: true },
 ];

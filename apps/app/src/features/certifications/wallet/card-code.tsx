@@ -2,17 +2,12 @@ import { type Certification, cardTitle, formatCardCode } from '@scuba-social/cor
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { shareText } from '../../../platform/share/index.ts';
-import { Button, Card, Column, errorMessage, Text, toast } from '../../../ui/index.ts';
+import { Button, Card, Column, shareWithToast, Text } from '../../../ui/index.ts';
 import { ScannableCode } from '../../scanner/index.ts';
 
 export function CardCode({ card }: { card: Certification }): ReactNode {
   const code = formatCardCode(card.qrToken);
-  const share = (): Promise<void> =>
-    shareText(code).then(
-      (how) => (how === 'copied' ? toast('Code copied') : undefined),
-      (error: unknown) => toast(errorMessage(error), { tone: 'danger' }),
-    );
+  const share = (): Promise<void> => shareWithToast(code, 'Code copied');
   return (
     <Card>
       <Column gap="sm" align="center">

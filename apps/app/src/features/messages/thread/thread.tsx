@@ -26,6 +26,7 @@ import {
 import { messagesModule } from '../sender.ts';
 import { messagesMeta } from '../unread.ts';
 import { isForShop, nameOf, UNAVAILABLE } from '../wording.ts';
+import { WithBookingAside } from './booking-aside.tsx';
 import { Composer } from './composer.tsx';
 import { MessageList } from './message-list.tsx';
 import { SubjectLink } from './subject-link.tsx';
@@ -146,7 +147,9 @@ export function Thread({ id }: { id: string }): ReactNode {
     { meta: messagesMeta, staleTime: 0 },
   );
   return query.data && !isRefusal(query.error) ? (
-    <OpenThread conversation={query.data} />
+    <WithBookingAside conversation={query.data}>
+      <OpenThread conversation={query.data} />
+    </WithBookingAside>
   ) : (
     <ThreadFallback query={query} />
   );

@@ -1,0 +1,1 @@
+export { BookingWaivers } from './signing/booking-waivers.tsx';
