@@ -1,4 +1,4 @@
-import { EXPERIENCE_LEVELS } from '@scuba-social/core/accounts';
+import { EXPERIENCE_LEVELS, type ExperienceLevel } from '@scuba-social/core/accounts';
 import { EARTH_RADIUS_KM } from '@scuba-social/core/common';
 import {
   BUDDY_RANGE_KM,
@@ -19,8 +19,8 @@ import { hasAsked } from './directory.ts';
 
 type Candidate = Person & BuddyTraits & { region: string; mutualFriends: number };
 
-/** The most that someone can score who lives out of range and has no friend in common. */
-const BEST_OF_THE_REST = BUDDY_WEIGHTS.experience + BUDDY_WEIGHTS.style + BUDDY_WEIGHTS.certification;
+/** Scores closer than this are equal, and go by id. */
+const TIE = 1e-6;
 /** A band of latitude holds everyone in range, at the poles and across 180° too. */
 const RANGE_DEGREES = (BUDDY_RANGE_KM / EARTH_RADIUS_KM) * (180 / Math.PI);
 
@@ -46,12 +46,8 @@ function scoreAgainst(me: BuddyTraits): Expression<number> {
     + ${lit(BUDDY_WEIGHTS.mutualFriends)} * least(1, mutual_friends::float8 / ${lit(MUTUAL_FRIENDS_COUNTED)})`;
 }
 
-async function findBest(
-  db: Db,
-  viewer: Viewer,
-  me: BuddyTraits,
-  among: 'the likely' | 'everyone',
-): Promise<Candidate[]> {
+/** Among those at a near latitude or with a mutual friend, and everyone at one of `alsoLevels`. */
+async function findBest(db: Db, viewer: Viewer, me: BuddyTraits, alsoLevels: ExperienceLevel[]): Promise<Candidate[]> {
   const { userId } = viewer;
   const likely = sql`users.id in (
     select id from mutual
@@ -66,25 +62,29 @@ async function findBest(
       select users.id, display_name, avatar_photo_id, region, lat, lng, experience_level, style,
         ${highestTier} as tier, coalesce(mutual.friends, 0) as mutual_friends
       from users left join mutual on mutual.id = users.id
-      where ${among === 'everyone' ? sql`true` : likely}
+      where ${alsoLevels.length > 0 ? sql`(${likely} or experience_level = any(${alsoLevels}))` : likely}
         and onboarded and suggest_as_buddy and users.id <> ${userId} and ${seesPerson(viewer, person)}
         and not ${areFriends(userId, person)} and not ${hasAsked(userId, person)} and not ${hasAsked(person, userId)}
       offset 0) candidate
-    order by round(1e6 * (${scoreAgainst(me)})) desc, id limit ${sql.lit(BUDDY_SUGGESTIONS)}`.execute(db);
+    order by round((${scoreAgainst(me)}) / ${sql.lit(TIE)}) desc, id limit ${sql.lit(BUDDY_SUGGESTIONS)}`.execute(db);
   return rows;
 }
 
-/** Exactly the best. Everyone is scored only when someone far away and unconnected could still make the list. */
+/** Exactly the best. People far away and unconnected are scored only if they could still make the list. */
 export async function suggestBuddies(db: Db, viewer: Viewer): Promise<BuddySuggestion[]> {
   const me = await db
     .selectFrom('users')
     .select(['lat', 'lng', 'experienceLevel', 'style', highestTier.as('tier')])
     .where('id', '=', viewer.userId)
     .executeTakeFirstOrThrow();
-  const likely = await findBest(db, viewer, me, 'the likely');
+  const likely = await findBest(db, viewer, me, []);
   const last = likely[BUDDY_SUGGESTIONS - 1];
-  const isSettled = last !== undefined && buddyScore(me, last, last.mutualFriends) > BEST_OF_THE_REST;
-  const best = isSettled ? likely : await findBest(db, viewer, me, 'everyone');
+  const toBeat = last ? buddyScore(me, last, last.mutualFriends) - TIE : -1;
+  // The best of the rest, at each level, is the viewer's double from nowhere.
+  const levels = EXPERIENCE_LEVELS.filter(
+    (experienceLevel) => buddyScore(me, { ...me, experienceLevel, lat: null }, 0) >= toBeat,
+  );
+  const best = levels.length === 0 ? likely : await findBest(db, viewer, me, levels);
   return best.map((candidate) => {
     const { id, displayName, avatarPhotoId, region, experienceLevel, mutualFriends } = candidate;
     const person = { id, displayName, avatarPhotoId, region, experienceLevel, relation: 'none' } as const;
