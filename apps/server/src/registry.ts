@@ -6,6 +6,7 @@ import { commentsOn } from './features/comments/index.ts';
 import { departureMessages } from './features/departure-messages/index.ts';
 import { departures } from './features/departures/index.ts';
 import { logbook } from './features/logbook/index.ts';
+import { marketing } from './features/marketing/index.ts';
 import { messages } from './features/messages/index.ts';
 import { notifications } from './features/notifications/index.ts';
 import { offeringReviews, offerings } from './features/offerings/index.ts';
@@ -57,6 +58,7 @@ export const features: Feature[] = [
   payouts,
   takings,
   bookingNotices,
+  marketing,
   pages,
   telemetry,
 ];

@@ -26,6 +26,7 @@ const kinds = {
   payment: { group: 'Bookings', label: 'Payments and refunds' },
 
   shop_booking: { group: 'Business', label: 'Bookings and payments at your shop' },
+  campaign: { group: 'Business', label: 'A campaign pauses or ends' },
   staff: { group: 'Business', label: 'Invitations and changes to a shop’s staff' },
 
   card_scanned: { group: 'Account', label: 'A shop scans your card' },

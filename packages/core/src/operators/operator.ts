@@ -64,6 +64,8 @@ export const operatorSchema = publicOperatorSchema.extend({
   payoutStatus: payoutStatusSchema,
   /** Null for staff. */
   payoutAccountId: z.string().nullable(),
+  /** The marketing wallet. Null for staff. */
+  walletBalanceMinor: z.int().nullable(),
   /** Why a setting can no longer change, in words for the owner. */
   locked: z.partialRecord(z.enum(['country', 'currency', 'timeZone']), z.string()),
 });

@@ -6,6 +6,7 @@ import { addBrowsingRoutes } from './routes.ts';
 import { addShopRoutes } from './shop-routes.ts';
 import { migrations } from './tables.ts';
 
+export { inShopOf } from './personal-data.ts';
 export { fetchOfferings, matchesSearch } from './queries.ts';
 export { offeringReviews } from './reviews.ts';
 export { markCancelled, putOnBoat, slotIdsInScope } from './scheduling.ts';

@@ -1,7 +1,7 @@
 import { type Expression, type SqlBool, sql } from 'kysely';
 import type { PersonalData } from '../../access/index.ts';
 
-const inShopOf = (ownerId: string): Expression<SqlBool> =>
+export const inShopOf = (ownerId: string): Expression<SqlBool> =>
   sql`operator_id = (select id from operators where owner_id = ${ownerId})`;
 
 export const personalData: PersonalData = {

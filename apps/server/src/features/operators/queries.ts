@@ -5,6 +5,7 @@ import { type Expression, type Selectable, type SqlBool, sql } from 'kysely';
 import { isSuspended, type Viewer } from '../../access/index.ts';
 import type { Database, Db } from '../../infra/index.ts';
 import type { Books } from '../../ledger/index.ts';
+import { balanceOf } from '../../ledger/index.ts';
 import type { PhotoParent, PhotoRef } from '../../media/index.ts';
 import { memberIds, type OperatorViewer } from './members.ts';
 
@@ -51,9 +52,16 @@ export async function requirePublicOperator(db: Db, viewer: Viewer | null, id: s
 
 /** Settings that other records were written in, each with the reason to show. */
 export async function lockedSettings(db: Db, operator: OperatorRow, now: Date): Promise<Operator['locked']> {
-  const { hasPrices, hasDates } = await db
+  const { hasPrices, hasWallet, hasDates } = await db
     .selectNoFrom(({ exists, selectFrom }) => [
       exists(selectFrom('offerings').select('id').where('operatorId', '=', operator.id)).as('hasPrices'),
+      exists(
+        selectFrom('payments')
+          .select('id')
+          .where('operatorId', '=', operator.id)
+          .where('kind', '=', 'top_up')
+          .where('status', '<>', 'failed'),
+      ).as('hasWallet'),
       exists(
         selectFrom('slots')
           .select('id')
@@ -65,6 +73,7 @@ export async function lockedSettings(db: Db, operator: OperatorRow, now: Date): 
     .executeTakeFirstOrThrow();
   return {
     ...(operator.payoutAccountId !== null && { country: 'Your payout account is registered in this country.' }),
+    ...(hasWallet && { currency: 'Your marketing wallet is in this currency.' }),
     ...(hasPrices && { currency: 'Your offerings are priced in this currency.' }),
     ...(hasDates && { timeZone: 'Your upcoming dates are set in this time zone.' }),
   };
@@ -84,6 +93,8 @@ export async function describeOperator(
     siteIds: sites.map(({ id }) => id),
     staffIds: (await memberIds(db, operatorId)).filter((id) => id !== operator.ownerId),
     payoutAccountId: role === 'owner' ? operator.payoutAccountId : null,
+    walletBalanceMinor:
+      role === 'owner' ? await balanceOf(db, { operatorId, currency: operator.currency }, 'wallet') : null,
     locked: await lockedSettings(db, operator, now),
   };
 }

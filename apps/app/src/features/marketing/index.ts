@@ -1,0 +1,2 @@
+export { NewsOptIn } from './news/news-opt-in.tsx';
+export { Placements } from './placements.tsx';
