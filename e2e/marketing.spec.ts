@@ -5,9 +5,14 @@ import { expect, expectAccessible, screenshots, test } from './support/index.ts'
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const link = (page: Page, name: string | RegExp) => page.getByRole('link', { name });
 /** Screens further back in the stack stay in the page, hidden. */
-const shown = (page: Page, text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true }).first();
+const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true }).first();
 
-test('acceptance 12: divers’ clicks spend a wallet of 10.00, and the campaign pauses', async ({ server, signUp, openAs }) => {
+test('acceptance 12: divers’ clicks spend a wallet of 10.00, and the campaign pauses', async ({
+  server,
+  signUp,
+  openAs,
+}) => {
   const shop = await openAdvertiser(server, 0);
   const owner = await openAs(shop.owner, '/business');
   await link(owner, /^Marketing/).click();
@@ -50,7 +55,12 @@ test('acceptance 12: divers’ clicks spend a wallet of 10.00, and the campaign 
   await screenshots(owner, 'marketing-statement');
 });
 
-test('a diver opts in at checkout, gets the e-mail as it was previewed, and unsubscribes', async ({ server, signUp, openAs, page }) => {
+test('a diver opts in at checkout, gets the e-mail as it was previewed, and unsubscribes', async ({
+  server,
+  signUp,
+  openAs,
+  page,
+}) => {
   const shop = await openAdvertiser(server);
   await shop.run({ kind: 'featured' });
   const ana = await signUp();
@@ -83,7 +93,9 @@ test('a diver opts in at checkout, gets the e-mail as it was previewed, and unsu
   await button(owner, 'Send').click();
   await button(owner, 'Send campaign').click();
 
-  await expect.poll(() => server.outbox.mailsTo(ana.email)).toContainEqual(expect.objectContaining({ subject: `Lantern Divers: ${markup}` }));
+  await expect
+    .poll(() => server.outbox.mailsTo(ana.email))
+    .toContainEqual(expect.objectContaining({ subject: `Lantern Divers: ${markup}` }));
   await page.goto(`/unsubscribe?token=${server.outbox.lastToken(ana.email)}`);
   await button(page, 'Unsubscribe').click();
   await expect(shown(page, 'You are unsubscribed')).toBeVisible();

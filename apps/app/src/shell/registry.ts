@@ -5,6 +5,7 @@ import { certificationRoutes } from '../features/certifications/routes.ts';
 import { computerRoutes } from '../features/computers/index.ts';
 import { dockRoutes } from '../features/dock/routes.ts';
 import { logbookRoutes } from '../features/logbook/index.ts';
+import { marketingRoutes } from '../features/marketing/routes.ts';
 import { messageRoutes } from '../features/messages/routes.ts';
 import { moderationRoutes } from '../features/moderation/routes.ts';
 import { networkRoutes } from '../features/network/routes.ts';
@@ -42,5 +43,6 @@ export const routes: Route[] = [
   takingsRoutes,
   moderationRoutes,
   pageRoutes,
+  marketingRoutes,
   notFoundRoute,
 ].flat();

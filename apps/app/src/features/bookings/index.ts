@@ -1,4 +1,6 @@
+export { CHECKOUT_NOTICES } from './checkout/checkout-notices.tsx';
 export { SeatFields } from './checkout/seat-fields.tsx';
+export { TestCardForm, testCardSchema } from './checkout/test-card-form.tsx';
 export { COUNTER_METHOD_OPTIONS } from './counter/choices.tsx';
 export { BookingSummary } from './manager/booking-summary.tsx';
 export { DiverSeats } from './manager/diver-seats.tsx';

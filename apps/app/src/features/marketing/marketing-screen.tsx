@@ -2,7 +2,20 @@ import { CAMPAIGN_KINDS, CAMPAIGN_TERMS, type Campaign } from '@scuba-social/cor
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useNavigator, useParams } from '../../navigation/index.ts';
-import { Badge, Banner, Button, Figure, IconButton, IconDisc, ListGroup, ListRow, QueryView, Screen, Section, Text } from '../../ui/index.ts';
+import {
+  Badge,
+  Banner,
+  Button,
+  Figure,
+  IconButton,
+  IconDisc,
+  ListGroup,
+  ListRow,
+  QueryView,
+  Screen,
+  Section,
+  Text,
+} from '../../ui/index.ts';
 import { type Advertiser, MarketingGate } from './gate.tsx';
 import { useCampaigns } from './queries.ts';
 import { TopUpButton, TopUpNotice } from './wallet/top-up.tsx';
@@ -29,9 +42,11 @@ function Campaigns({ shop, money }: Advertiser): ReactNode {
         {({ pages }) =>
           pages[0]?.items.length ? (
             <ListGroup>
-              {pages.flatMap(({ items }) => items).map((campaign) => (
-                <CampaignRow key={campaign.id} campaign={campaign} money={money} />
-              ))}
+              {pages
+                .flatMap(({ items }) => items)
+                .map((campaign) => (
+                  <CampaignRow key={campaign.id} campaign={campaign} money={money} />
+                ))}
             </ListGroup>
           ) : (
             <Text color="muted">None yet. A new campaign stays a draft, and costs nothing, until you start it.</Text>
@@ -39,7 +54,12 @@ function Campaigns({ shop, money }: Advertiser): ReactNode {
         }
       </QueryView>
       {query.hasNextPage && (
-        <Button label="Show older campaigns" variant="ghost" loading={query.isFetchingNextPage} onPress={() => query.fetchNextPage()} />
+        <Button
+          label="Show older campaigns"
+          variant="ghost"
+          loading={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
       )}
     </Section>
   );
@@ -60,7 +80,8 @@ function NewCampaign({ shop, prices, money }: Advertiser): ReactNode {
       />
     );
   });
-  if (rows.length === 0) return <Banner tone="neutral" message={`This server sells no campaigns in ${shop.currency} at the moment.`} />;
+  if (rows.length === 0)
+    return <Banner tone="neutral" message={`This server sells no campaigns in ${shop.currency} at the moment.`} />;
   return (
     <Section title="New campaign">
       <ListGroup>{rows}</ListGroup>
@@ -74,7 +95,9 @@ function Marketing({ advertiser }: { advertiser: Advertiser }): ReactNode {
   return (
     <Screen
       title="Marketing"
-      actions={<IconButton icon={ReceiptText} label="Wallet statement" {...link('WalletStatement', { operatorId: shop.id })} />}
+      actions={
+        <IconButton icon={ReceiptText} label="Wallet statement" {...link('WalletStatement', { operatorId: shop.id })} />
+      }
       hero={<Figure size="large" label="Wallet balance" value={money(wallet.balanceMinor)} />}
     >
       <TopUpNotice advertiser={advertiser} />

@@ -45,7 +45,9 @@ export function useCampaign(operatorId: string, campaignId: string): UseQueryRes
   return useQuery({
     ...marketingQuery(operatorId, 'campaign', campaignId),
     queryFn: () =>
-      dataOf(api.GET('/api/operators/{operatorId}/campaigns/{campaignId}', { params: { path: { operatorId, campaignId } } })),
+      dataOf(
+        api.GET('/api/operators/{operatorId}/campaigns/{campaignId}', { params: { path: { operatorId, campaignId } } }),
+      ),
     staleTime: 0,
   });
 }

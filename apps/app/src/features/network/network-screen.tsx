@@ -6,6 +6,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useNavigator, useParams, useSetParams } from '../../navigation/index.ts';
 import { Button, Chip, EmptyState, IconButton, Row, Screen, space, Tabs } from '../../ui/index.ts';
+import { Placements } from '../marketing/index.ts';
 import { InboxButton } from '../messages/index.ts';
 import { useWaitingRequestCount } from '../people/index.ts';
 import { useSiteIndex } from '../sites/index.ts';
@@ -93,10 +94,12 @@ export function NetworkScreen(): ReactNode {
           grid
           filter={{ feed: 'explore', siteId }}
           header={
-            siteId && (
+            siteId ? (
               <Filters>
                 <SiteFilter siteId={siteId} />
               </Filters>
+            ) : (
+              <Placements query={{ surface: 'explore' }} style={{ margin: space.md }} />
             )
           }
           empty={<EmptyState title="Nothing to explore yet" message="Public posts from every diver appear here." />}

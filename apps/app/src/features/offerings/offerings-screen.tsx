@@ -4,6 +4,7 @@ import { type ReactNode, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { useParams, useSetParams } from '../../navigation/index.ts';
 import { Button, Chip, Column, EmptyState, PagedList, Row, Screen, SearchField, space } from '../../ui/index.ts';
+import { Placements } from '../marketing/index.ts';
 import { DatesFilter } from './dates-filter.tsx';
 import { OfferingCard } from './offering-card.tsx';
 import { useOfferingSearch } from './queries.ts';
@@ -27,7 +28,8 @@ export function OfferingsScreen(): ReactNode {
   const setParams = useSetParams('Offerings');
   const [typed, setTyped] = useState(search.q ?? '');
   const [columns, setColumns] = useState(1);
-  const query = useOfferingSearch({ ...search, q: useDeferredValue(search.q) });
+  const deferred = { ...search, q: useDeferredValue(search.q) };
+  const query = useOfferingSearch(deferred);
   const first = query.data?.pages[0]?.items[0];
 
   function type(text: string): void {
@@ -86,6 +88,7 @@ export function OfferingsScreen(): ReactNode {
           numColumns={columns}
           ItemSeparatorComponent={null}
           contentContainerStyle={{ padding: space.sm }}
+          ListHeaderComponent={<Placements query={{ ...deferred, surface: 'search' }} style={{ margin: space.sm }} />}
           empty={empty}
           renderItem={(offering) => (
             <OfferingCard offering={offering} from={search.from} style={{ flexGrow: 1, margin: space.sm }} />

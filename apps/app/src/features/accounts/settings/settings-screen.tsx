@@ -56,6 +56,7 @@ export function SettingsScreen(): ReactNode {
       <Section title="Notifications">
         <ListGroup>
           <ListRow icon={Bell} title="Choose what you hear about" {...navigator.link('NotificationSettings')} />
+          <ListRow icon={Mail} title="E-mail from shops" {...navigator.link('ShopNews')} />
         </ListGroup>
       </Section>
 

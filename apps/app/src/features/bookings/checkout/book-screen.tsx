@@ -24,6 +24,7 @@ import {
   Text,
   useSubmit,
 } from '../../../ui/index.ts';
+import { NewsOptIn } from '../../marketing/index.ts';
 import { DepartureHero } from '../parts/departure-hero.tsx';
 import { useRefreshBookings, useSeatDefaults } from '../queries.ts';
 import { PriceSummary } from './price-summary.tsx';
@@ -128,6 +129,7 @@ function PartyForm({
         </Row>
       </Section>
       <PriceSummary terms={offering} people={people} />
+      <NewsOptIn operatorId={offering.operatorId} operatorName={offering.operatorName} />
     </Screen>
   );
 }

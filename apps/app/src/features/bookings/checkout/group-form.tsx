@@ -17,6 +17,7 @@ import {
   Text,
   useSubmit,
 } from '../../../ui/index.ts';
+import { NewsOptIn } from '../../marketing/index.ts';
 import { DepartureHero } from '../parts/departure-hero.tsx';
 import { useRefreshBookings } from '../queries.ts';
 import { PriceSummary } from './price-summary.tsx';
@@ -111,6 +112,7 @@ export function GroupForm({
         />
       </Section>
       {isNew && <PriceSummary terms={terms} people={[fields.value]} />}
+      <NewsOptIn operatorId={group.operatorId} operatorName={group.operatorName} />
     </Screen>
   );
 }

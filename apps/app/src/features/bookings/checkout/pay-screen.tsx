@@ -1,7 +1,6 @@
 import type { BookingPaymentKind, PaymentOption } from '@scuba-social/core/bookings';
-import { type CheckoutStyle, formatMoney, TEST_CARDS } from '@scuba-social/core/money';
+import { formatMoney, TEST_CARDS } from '@scuba-social/core/money';
 import { useMutation } from '@tanstack/react-query';
-import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useEffect, useState } from 'react';
 import { $api, api, dataOf } from '../../../api/index.ts';
 import { useNavigator, useParams } from '../../../navigation/index.ts';
@@ -24,6 +23,7 @@ import { PolicyNote } from '../parts/policy-note.tsx';
 import { WithMyBooking } from '../parts/with-my-booking.tsx';
 import { type HeldBooking, useRefreshBookings } from '../queries.ts';
 import { peopleIn, seatedOrAll } from '../wording.ts';
+import { CHECKOUT_NOTICES } from './checkout-notices.tsx';
 import { HoldCountdown, PaymentNotice } from './payment-state.tsx';
 import { TestCardForm, testCardSchema } from './test-card-form.tsx';
 import { findProcessing } from './use-payment-polling.ts';
@@ -39,17 +39,6 @@ function describeOption(
   const label = amountMinor > 0 ? `${terms.depositPct}% deposit, ${money(amountMinor)}` : 'Reserve now, pay later';
   return { value: kind, label, description };
 }
-
-const NOTICES: Record<Exclude<CheckoutStyle, 'test_card'>, ReactNode> = {
-  hosted: (
-    <Banner
-      tone="neutral"
-      icon={Lock}
-      message="You enter your card on the payment service's own page. We never see it."
-    />
-  ),
-  none: <Banner tone="warning" message="Paying by card is not set up on this server. Nothing will be charged." />,
-};
 
 function PayForm({ booking, firstOption }: { booking: HeldBooking; firstOption: PaymentOption }): ReactNode {
   const { id: bookingId, share, terms } = booking;
@@ -118,7 +107,7 @@ function PayForm({ booking, firstOption }: { booking: HeldBooking; firstOption: 
               style === 'test_card' ? (
                 <TestCardForm value={card} onChange={setCard} error={cardError} />
               ) : (
-                NOTICES[style]
+                CHECKOUT_NOTICES[style]
               )
             }
           </QueryView>

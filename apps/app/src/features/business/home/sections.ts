@@ -6,6 +6,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FilePen from 'lucide-react-native/icons/file-pen-line';
 import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Package from 'lucide-react-native/icons/package';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -44,6 +45,7 @@ export const SECTIONS: BusinessSection[] = [
   { group: 'Money and growth', screen: 'Dashboard', icon: ChartColumn, title: 'Dashboard', subtitle: 'Revenue, bookings, occupancy and payments', ownerOnly: true },
   { group: 'Money and growth', screen: 'DayClose', icon: Calculator, title: 'Day close', subtitle: 'Count the drawer, export for the accountant', ownerOnly: true },
   { group: 'Money and growth', screen: 'Payouts', icon: Banknote, title: 'Payouts', subtitle: 'Your balance, and what has gone to the bank', ownerOnly: true },
+  { group: 'Money and growth', screen: 'Marketing', icon: Megaphone, title: 'Marketing', subtitle: 'Your wallet and campaigns', ownerOnly: true },
   { group: 'Money and growth', screen: 'PayoutAccount', icon: Landmark, title: 'Payout account', subtitle: 'Where your takings go', ownerOnly: true },
   { group: 'Your shop', screen: 'ShowcasedSites', icon: MapPin, title: 'Showcased sites', subtitle: 'Where you dive, and today’s conditions' },
   { group: 'Your shop', screen: 'Boats', icon: Ship, title: 'Boats', subtitle: 'Their names and seats' },

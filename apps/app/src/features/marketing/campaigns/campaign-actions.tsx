@@ -10,17 +10,28 @@ import { useRefreshMarketing } from '../queries.ts';
 import { describeRate } from '../wording.ts';
 
 /** What starting at today's price will cost. */
-export function describeQuote({ wallet, today, money }: Advertiser, campaign: CampaignDetail, unitPriceMinor: number): string {
+export function describeQuote(
+  { wallet, today, money }: Advertiser,
+  campaign: CampaignDetail,
+  unitPriceMinor: number,
+): string {
   const { kind, budgetMinor, spentMinor, recipientsLeft, startAt } = campaign;
   const rate = describeRate(kind, money(unitPriceMinor));
   const from = startAt > today ? ` It starts on ${formatWallClock(startAt)}.` : '';
   if (kind !== 'email') return `${rate}, up to ${money(budgetMinor - spentMinor)}.${from}`;
   const covered = affordableUnits({ ...campaign, unitPriceMinor }, wallet.balanceMinor);
-  const shortfall = covered < recipientsLeft ? ` Your budget and wallet cover ${covered.toLocaleString()} of them.` : '';
+  const shortfall =
+    covered < recipientsLeft ? ` Your budget and wallet cover ${covered.toLocaleString()} of them.` : '';
   return `${counted(recipientsLeft, 'customer')} at ${rate}: ${money(recipientsLeft * unitPriceMinor)}.${shortfall}${from}`;
 }
 
-export function CampaignActions({ advertiser, campaign }: { advertiser: Advertiser; campaign: CampaignDetail }): ReactNode {
+export function CampaignActions({
+  advertiser,
+  campaign,
+}: {
+  advertiser: Advertiser;
+  campaign: CampaignDetail;
+}): ReactNode {
   const { id: campaignId, operatorId, kind, status, recipientsLeft: recipients } = campaign;
   const params = { path: { operatorId, campaignId } };
   const navigator = useNavigator();
@@ -34,13 +45,20 @@ export function CampaignActions({ advertiser, campaign }: { advertiser: Advertis
   async function start(): Promise<void> {
     if (unitPriceMinor === undefined) return;
     const message = describeQuote(advertiser, campaign, unitPriceMinor);
-    if (!(await confirm({ title: `${startLabel} this campaign?`, message, confirmLabel: `${startLabel} campaign` }))) return;
-    acting.mutate(() => api.POST('/api/operators/{operatorId}/campaigns/{campaignId}/start', { params, body: { unitPriceMinor, recipients } }));
+    if (!(await confirm({ title: `${startLabel} this campaign?`, message, confirmLabel: `${startLabel} campaign` })))
+      return;
+    acting.mutate(() =>
+      api.POST('/api/operators/{operatorId}/campaigns/{campaignId}/start', {
+        params,
+        body: { unitPriceMinor, recipients },
+      }),
+    );
   }
 
   async function end(): Promise<void> {
     const message = 'It cannot be resumed. What it has not spent stays in your wallet.';
-    if (!(await confirm({ title: 'End this campaign?', message, confirmLabel: 'End campaign', destructive: true }))) return;
+    if (!(await confirm({ title: 'End this campaign?', message, confirmLabel: 'End campaign', destructive: true })))
+      return;
     acting.mutate(() => api.POST('/api/operators/{operatorId}/campaigns/{campaignId}/end', { params }));
   }
 
@@ -52,17 +70,29 @@ export function CampaignActions({ advertiser, campaign }: { advertiser: Advertis
     });
   }
 
-  const pause = (): void => acting.mutate(() => api.POST('/api/operators/{operatorId}/campaigns/{campaignId}/pause', { params }));
+  const pause = (): void =>
+    acting.mutate(() => api.POST('/api/operators/{operatorId}/campaigns/{campaignId}/pause', { params }));
   const main = { style: { flex: 1 }, loading: acting.isPending };
   return (
     <>
       {acting.error && <Banner tone="danger" message={errorMessage(acting.error)} />}
       <Row gap="md">
-        <Button label={isDraft ? 'Delete' : 'End'} variant="dangerGhost" disabled={acting.isPending} onPress={isDraft ? discard : end} />
+        <Button
+          label={isDraft ? 'Delete' : 'End'}
+          variant="dangerGhost"
+          disabled={acting.isPending}
+          onPress={isDraft ? discard : end}
+        />
         {status === 'active' ? (
           <Button {...main} label="Pause" icon={Pause} onPress={pause} />
         ) : (
-          <Button {...main} label={startLabel} variant="primary" disabled={unitPriceMinor === undefined} onPress={start} />
+          <Button
+            {...main}
+            label={startLabel}
+            variant="primary"
+            disabled={unitPriceMinor === undefined}
+            onPress={start}
+          />
         )}
       </Row>
     </>

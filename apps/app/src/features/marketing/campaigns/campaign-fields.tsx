@@ -6,7 +6,15 @@ import { Banner, Chip, Column, FormSelect, QueryView, Row, Skeleton } from '../.
 import { COUNTRY_OPTIONS, SearchSelect, useShopOfferings } from '../../business/index.ts';
 import type { CampaignForm } from './campaign-form.ts';
 
-export function OfferingField({ form, operatorId, kind }: { form: CampaignForm; operatorId: string; kind: CampaignKind }): ReactNode {
+export function OfferingField({
+  form,
+  operatorId,
+  kind,
+}: {
+  form: CampaignForm;
+  operatorId: string;
+  kind: CampaignKind;
+}): ReactNode {
   const query = useShopOfferings(operatorId);
   const { hasNextPage, isFetching, isError, fetchNextPage } = query;
   useEffect(() => {
@@ -21,8 +29,12 @@ export function OfferingField({ form, operatorId, kind }: { form: CampaignForm; 
           .filter(({ status }) => status === 'published')
           .map(({ id, title }) => ({ value: id, label: title }));
         const field = { control: form.control, name: 'offeringId' } as const;
-        if (kind === 'email') return <FormSelect {...field} label="Link to" options={[{ value: '', label: 'The shop’s page' }, ...options]} />;
-        if (options.length === 0) return <Banner tone="warning" message="Publish an offering first, and then promote it here." />;
+        if (kind === 'email')
+          return (
+            <FormSelect {...field} label="Link to" options={[{ value: '', label: 'The shop’s page' }, ...options]} />
+          );
+        if (options.length === 0)
+          return <Banner tone="warning" message="Publish an offering first, and then promote it here." />;
         return <FormSelect {...field} label="Offering" options={options} />;
       }}
     </QueryView>
@@ -36,7 +48,11 @@ export function CountriesField({ form: { control } }: { form: CampaignForm }): R
     <Column gap="xs">
       <SearchSelect
         label="Add a country"
-        hint={chosen.length === 0 ? 'With none, it is shown to divers everywhere.' : 'Shown only to divers whose home town is in one of these.'}
+        hint={
+          chosen.length === 0
+            ? 'With none, it is shown to divers everywhere.'
+            : 'Shown only to divers whose home town is in one of these.'
+        }
         error={fieldState.error?.message}
         options={COUNTRY_OPTIONS.filter(({ value }) => !chosen.includes(value))}
         value=""
@@ -44,7 +60,11 @@ export function CountriesField({ form: { control } }: { form: CampaignForm }): R
       />
       <Row gap="sm" wrap>
         {chosen.map((code) => (
-          <Chip key={code} label={COUNTRY_NAMES[code] ?? code} onRemove={() => field.onChange(chosen.filter((other) => other !== code))} />
+          <Chip
+            key={code}
+            label={COUNTRY_NAMES[code] ?? code}
+            onRemove={() => field.onChange(chosen.filter((other) => other !== code))}
+          />
         ))}
       </Row>
     </Column>

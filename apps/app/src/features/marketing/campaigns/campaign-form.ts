@@ -1,5 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Campaign, type CampaignInput, type CampaignKind, campaignInputSchema } from '@scuba-social/core/marketing';
+import {
+  type Campaign,
+  type CampaignInput,
+  type CampaignKind,
+  campaignInputSchema,
+} from '@scuba-social/core/marketing';
 import { parseTypedAmount, plainAmount } from '@scuba-social/core/money';
 import { type UseFormReturn, useForm } from 'react-hook-form';
 import * as z from 'zod';
@@ -17,10 +22,24 @@ export type CampaignForm = UseFormReturn<TypedCampaign, unknown, CampaignInput>;
 function blank({ shop, wallet, prices, today }: Advertiser, kind: CampaignKind): TypedCampaign {
   const quoteMinor = kind === 'email' ? wallet.subscriberCount * (prices.email ?? 0) : 0;
   const budgetMinor = quoteMinor > 0 ? plainAmount(quoteMinor, shop.currency) : '';
-  return { kind, name: '', budgetMinor, startAt: today, endAt: '', offeringId: '', countries: [], subject: '', body: '' };
+  return {
+    kind,
+    name: '',
+    budgetMinor,
+    startAt: today,
+    endAt: '',
+    offeringId: '',
+    countries: [],
+    subject: '',
+    body: '',
+  };
 }
 
-export function useCampaignForm(advertiser: Advertiser, kind: CampaignKind, campaign: Campaign | undefined): CampaignForm {
+export function useCampaignForm(
+  advertiser: Advertiser,
+  kind: CampaignKind,
+  campaign: Campaign | undefined,
+): CampaignForm {
   const { currency } = advertiser.shop;
   const schema = z
     .custom<TypedCampaign>()
@@ -35,7 +54,12 @@ export function useCampaignForm(advertiser: Advertiser, kind: CampaignKind, camp
     )
     .pipe(campaignInputSchema);
   const defaultValues = campaign
-    ? { ...campaign, budgetMinor: plainAmount(campaign.budgetMinor, currency), endAt: campaign.endAt ?? '', offeringId: campaign.offeringId ?? '' }
+    ? {
+        ...campaign,
+        budgetMinor: plainAmount(campaign.budgetMinor, currency),
+        endAt: campaign.endAt ?? '',
+        offeringId: campaign.offeringId ?? '',
+      }
     : blank(advertiser, kind);
   return useForm({ resolver: zodResolver(schema), defaultValues });
 }

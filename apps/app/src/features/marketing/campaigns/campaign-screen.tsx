@@ -3,7 +3,21 @@ import { COUNTRY_NAMES } from '@scuba-social/core/sites';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useNavigator, useParams } from '../../../navigation/index.ts';
-import { Badge, Banner, Column, counted, Figure, formatWallClock, IconButton, ListGroup, ListRow, ProgressBar, Row, Screen, Section } from '../../../ui/index.ts';
+import {
+  Badge,
+  Banner,
+  Column,
+  counted,
+  Figure,
+  formatWallClock,
+  IconButton,
+  ListGroup,
+  ListRow,
+  ProgressBar,
+  Row,
+  Screen,
+  Section,
+} from '../../../ui/index.ts';
 import { type Advertiser, CampaignGate, MarketingGate } from '../gate.tsx';
 import { TopUpButton, TopUpNotice } from '../wallet/top-up.tsx';
 import { describeDates, describeRate, STATUS_BADGES } from '../wording.ts';
@@ -30,13 +44,16 @@ function Standing({ advertiser, campaign }: CampaignProps): ReactNode {
   const { kind, status, stopReason, startAt, paidDay, recipientsLeft } = campaign;
   const priceMinor = prices[kind];
   if (status === 'ended') return <Banner tone="neutral" message={ENDINGS[stopReason ?? 'owner']} />;
-  if (priceMinor === undefined) return <Banner tone="warning" message="This kind of campaign is switched off, so nothing is shown or charged." />;
+  if (priceMinor === undefined)
+    return <Banner tone="warning" message="This kind of campaign is switched off, so nothing is shown or charged." />;
   if (status === 'active') {
     if (startAt > today) return <Banner message={`It starts on ${formatWallClock(startAt)}.`} />;
     return kind === 'email' && <Banner message={`Sending. ${counted(recipientsLeft, 'message')} to go.`} />;
   }
-  if (wallet.balanceMinor >= priceMinor) return <Banner title="Quote" message={describeQuote(advertiser, campaign, priceMinor)} />;
-  const paidFor = stopReason === 'wallet' && paidDay === today ? ' Today is paid for, so it stays up until midnight.' : '';
+  if (wallet.balanceMinor >= priceMinor)
+    return <Banner title="Quote" message={describeQuote(advertiser, campaign, priceMinor)} />;
+  const paidFor =
+    stopReason === 'wallet' && paidDay === today ? ' Today is paid for, so it stays up until midnight.' : '';
   return (
     <>
       <Banner
@@ -70,7 +87,11 @@ function CampaignPage({ advertiser, campaign }: CampaignProps): ReactNode {
       title={name}
       subtitle={CAMPAIGN_TERMS[kind].label}
       hero={hero}
-      actions={isOpen && <IconButton icon={Pencil} label="Edit campaign" {...link('CampaignEditor', { operatorId, campaignId })} />}
+      actions={
+        isOpen && (
+          <IconButton icon={Pencil} label="Edit campaign" {...link('CampaignEditor', { operatorId, campaignId })} />
+        )
+      }
       footer={isOpen && <CampaignActions advertiser={advertiser} campaign={campaign} />}
     >
       <Standing advertiser={advertiser} campaign={campaign} />
@@ -79,7 +100,12 @@ function CampaignPage({ advertiser, campaign }: CampaignProps): ReactNode {
       <Section title="Details">
         <ListGroup>
           <ListRow title="Dates" subtitle={describeDates(campaign)} />
-          {kind === 'payg' && <ListRow title="Shown to divers in" subtitle={countries.map((code) => COUNTRY_NAMES[code]).join(', ') || 'Every country'} />}
+          {kind === 'payg' && (
+            <ListRow
+              title="Shown to divers in"
+              subtitle={countries.map((code) => COUNTRY_NAMES[code]).join(', ') || 'Every country'}
+            />
+          )}
           {priceMinor !== undefined && <ListRow title="Price" value={describeRate(kind, money(priceMinor))} />}
           <ListRow title="Wallet balance" value={money(wallet.balanceMinor)} />
         </ListGroup>

@@ -4,7 +4,18 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { api, dataOf } from '../../../api/index.ts';
 import { useLeaveGuard, useNavigator, useParams } from '../../../navigation/index.ts';
-import { Button, counted, FormDateField, FormNumberField, FormTextField, Row, Screen, Section, Text, useSubmit } from '../../../ui/index.ts';
+import {
+  Button,
+  counted,
+  FormDateField,
+  FormNumberField,
+  FormTextField,
+  Row,
+  Screen,
+  Section,
+  Text,
+  useSubmit,
+} from '../../../ui/index.ts';
 import { type Advertiser, CampaignGate, MarketingGate } from '../gate.tsx';
 import { useRefreshMarketing } from '../queries.ts';
 import { describeRate, KIND_LOOKS } from '../wording.ts';
@@ -17,24 +28,40 @@ function budgetHint({ shop, prices, money }: Advertiser, kind: CampaignKind, typ
   if (priceMinor === undefined) return undefined;
   const rate = describeRate(kind, money(priceMinor));
   const units = Math.floor((parseTypedAmount(typed, shop.currency) ?? 0) / priceMinor);
-  return units > 0 ? `Up to ${counted(units, CAMPAIGN_TERMS[kind].unit)} at ${rate}.` : `The most that it may spend, at ${rate}.`;
+  return units > 0
+    ? `Up to ${counted(units, CAMPAIGN_TERMS[kind].unit)} at ${rate}.`
+    : `The most that it may spend, at ${rate}.`;
 }
 
-function Editor({ advertiser, kind, campaign }: { advertiser: Advertiser; kind: CampaignKind; campaign?: Campaign }): ReactNode {
+function Editor({
+  advertiser,
+  kind,
+  campaign,
+}: {
+  advertiser: Advertiser;
+  kind: CampaignKind;
+  campaign?: Campaign;
+}): ReactNode {
   const { shop, wallet } = advertiser;
   const operatorId = shop.id;
   const navigator = useNavigator();
   const refresh = useRefreshMarketing();
   const form = useCampaignForm(advertiser, kind, campaign);
   const { control } = form;
-  const [offeringId, subject, body, budget] = useWatch({ control, name: ['offeringId', 'subject', 'body', 'budgetMinor'] });
+  const [offeringId, subject, body, budget] = useWatch({
+    control,
+    name: ['offeringId', 'subject', 'body', 'budgetMinor'],
+  });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const isDraft = !campaign || campaign.status === 'draft';
 
   const { submit, busy, failure } = useSubmit(form, async (input) => {
     const { id: campaignId } = await dataOf(
       campaign
-        ? api.PUT('/api/operators/{operatorId}/campaigns/{campaignId}', { params: { path: { operatorId, campaignId: campaign.id } }, body: input })
+        ? api.PUT('/api/operators/{operatorId}/campaigns/{campaignId}', {
+            params: { path: { operatorId, campaignId: campaign.id } },
+            body: input,
+          })
         : api.POST('/api/operators/{operatorId}/campaigns', { params: { path: { operatorId } }, body: input }),
     );
     await refresh();
@@ -67,7 +94,13 @@ function Editor({ advertiser, kind, campaign }: { advertiser: Advertiser; kind: 
       {isDraft && <OfferingField form={form} operatorId={operatorId} kind={kind} />}
       {kind === 'payg' && <CountriesField form={form} />}
       <Section title="Budget and dates">
-        <FormNumberField control={control} name="budgetMinor" label="Budget" unit={shop.currency} hint={budgetHint(advertiser, kind, budget)} />
+        <FormNumberField
+          control={control}
+          name="budgetMinor"
+          label="Budget"
+          unit={shop.currency}
+          hint={budgetHint(advertiser, kind, budget)}
+        />
         <Row gap="md" align="flex-start">
           <FormDateField grow control={control} name="startAt" label="First day" />
           <FormDateField grow control={control} name="endAt" label="Last day" hint="Optional" />

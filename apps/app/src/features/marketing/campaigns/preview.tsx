@@ -32,7 +32,11 @@ export function CampaignPreview({ shop, content }: { shop: Operator; content: Co
   if (kind === 'email' ? subject + body === '' : !offeringId) return null;
   return (
     <Section title="Preview">
-      {kind === 'email' ? <MailPreview shop={shop} content={content} /> : offeringId && <OfferingPreview kind={kind} offeringId={offeringId} />}
+      {kind === 'email' ? (
+        <MailPreview shop={shop} content={content} />
+      ) : (
+        offeringId && <OfferingPreview kind={kind} offeringId={offeringId} />
+      )}
     </Section>
   );
 }

@@ -2,7 +2,17 @@ import type { CampaignDay, CampaignDetail } from '@scuba-social/core/marketing';
 import { ATTRIBUTION_DAYS } from '@scuba-social/core/marketing';
 import { sumMinor } from '@scuba-social/core/money';
 import { type ReactNode, useState } from 'react';
-import { BarChart, Card, type ChartPoint, Figure, formatWallClock, Row, Section, SegmentedControl, Text } from '../../../ui/index.ts';
+import {
+  BarChart,
+  Card,
+  type ChartPoint,
+  Figure,
+  formatWallClock,
+  Row,
+  Section,
+  SegmentedControl,
+  Text,
+} from '../../../ui/index.ts';
 import type { Advertiser } from '../gate.tsx';
 
 type Measure = Exclude<keyof CampaignDay, 'day'>;
@@ -26,9 +36,20 @@ function toBars(days: CampaignDay[], measure: Measure): ChartPoint[] {
   }));
 }
 
-export function CampaignResults({ campaign: { kind, days }, money }: { campaign: CampaignDetail; money: Advertiser['money'] }): ReactNode {
+export function CampaignResults({
+  campaign: { kind, days },
+  money,
+}: {
+  campaign: CampaignDetail;
+  money: Advertiser['money'];
+}): ReactNode {
   const [measure, setMeasure] = useState<Measure>('clicks');
-  const labels = { views: kind === 'email' ? 'Sent' : 'Views', clicks: 'Clicks', bookings: 'Bookings', spentMinor: 'Spend' };
+  const labels = {
+    views: kind === 'email' ? 'Sent' : 'Views',
+    clicks: 'Clicks',
+    bookings: 'Bookings',
+    spentMinor: 'Spend',
+  };
   const options = (Object.keys(labels) as Measure[]).map((value) => ({ value, label: labels[value] }));
   const format = (of: Measure, value: number): string => (of === 'spentMinor' ? money(value) : value.toLocaleString());
   return (
@@ -40,11 +61,23 @@ export function CampaignResults({ campaign: { kind, days }, money }: { campaign:
           <Card gap="lg">
             <Row gap="md" wrap justify="space-between">
               {options.map(({ value, label }) => (
-                <Figure key={value} size="small" label={label} value={format(value, sumMinor(days, (day) => day[value]))} />
+                <Figure
+                  key={value}
+                  size="small"
+                  label={label}
+                  value={format(
+                    value,
+                    sumMinor(days, (day) => day[value]),
+                  )}
+                />
               ))}
             </Row>
             <SegmentedControl hideLabel label="Chart" options={options} value={measure} onChange={setMeasure} />
-            <BarChart label={`${labels[measure]} over time`} data={toBars(days, measure)} formatValue={(value) => format(measure, value)} />
+            <BarChart
+              label={`${labels[measure]} over time`}
+              data={toBars(days, measure)}
+              formatValue={(value) => format(measure, value)}
+            />
           </Card>
           <Text variant="caption" color="muted">
             {`Each diver counts once a day, and your own team never. A booking counts if it came within ${ATTRIBUTION_DAYS} days of a click.`}

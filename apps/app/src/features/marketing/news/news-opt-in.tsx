@@ -9,7 +9,11 @@ export function NewsOptIn({ operatorId, operatorName }: { operatorId: string; op
   if (!useMe().email) return null;
   return (
     <ListGroup>
-      <CheckboxRow label={`E-mail me news and offers from ${operatorName}`} hint="Optional. You can unsubscribe at any time." {...toggle} />
+      <CheckboxRow
+        label={`E-mail me news and offers from ${operatorName}`}
+        hint="Optional. You can unsubscribe at any time."
+        {...toggle}
+      />
     </ListGroup>
   );
 }

@@ -16,11 +16,20 @@ export function ShopNewsScreen(): ReactNode {
       <QueryView query={useShopNews()}>
         {(shops) =>
           shops.length === 0 ? (
-            <EmptyState icon={Mail} title="No shop can e-mail you" message="After you book with a shop, you can ask for its news here." />
+            <EmptyState
+              icon={Mail}
+              title="No shop can e-mail you"
+              message="After you book with a shop, you can ask for its news here."
+            />
           ) : (
             <>
-              <Text color="muted">These shops may send you news and offers while their switch is on. We send the messages, so your choice gives no shop your address.</Text>
-              {!emailConfirmed && <Banner tone="warning" message="Nothing is sent until you have a confirmed e-mail address." />}
+              <Text color="muted">
+                These shops may send you news and offers while their switch is on. We send the messages, so your choice
+                gives no shop your address.
+              </Text>
+              {!emailConfirmed && (
+                <Banner tone="warning" message="Nothing is sent until you have a confirmed e-mail address." />
+              )}
               <ListGroup>
                 {shops.map((shop) => (
                   <ShopSwitch key={shop.operatorId} {...shop} />

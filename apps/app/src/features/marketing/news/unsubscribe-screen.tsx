@@ -21,18 +21,35 @@ export function UnsubscribeScreen(): ReactNode {
     <Screen title="Unsubscribe">
       {leaving.error && <Banner tone="danger" message={errorMessage(leaving.error)} />}
       {isGarbled || isMissing(query.error) ? (
-        <EmptyState icon={MailX} title="This link does not work" message="Open the whole link, or sign in to unsubscribe.">
+        <EmptyState
+          icon={MailX}
+          title="This link does not work"
+          message="Open the whole link, or sign in to unsubscribe."
+        >
           {settings}
         </EmptyState>
       ) : (
         <QueryView query={query}>
           {({ name, optedIn }) =>
             optedIn && !leaving.isSuccess ? (
-              <EmptyState icon={MailX} title={`Stop e-mail from ${name}?`} message="You will still hear about your bookings.">
-                <Button label="Unsubscribe" variant="primary" loading={leaving.isPending} onPress={() => leaving.mutate()} />
+              <EmptyState
+                icon={MailX}
+                title={`Stop e-mail from ${name}?`}
+                message="You will still hear about your bookings."
+              >
+                <Button
+                  label="Unsubscribe"
+                  variant="primary"
+                  loading={leaving.isPending}
+                  onPress={() => leaving.mutate()}
+                />
               </EmptyState>
             ) : (
-              <EmptyState icon={MailCheck} title="You are unsubscribed" message={`${name} will send you no more news or offers.`}>
+              <EmptyState
+                icon={MailCheck}
+                title="You are unsubscribed"
+                message={`${name} will send you no more news or offers.`}
+              >
                 {settings}
               </EmptyState>
             )

@@ -4,7 +4,19 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 import { api, dataOf } from '../../../api/index.ts';
 import { useParams } from '../../../navigation/index.ts';
-import { Card, EmptyState, Figure, formatWallClock, IconButton, ListGroup, ListRow, QueryView, Row, Screen, Text } from '../../../ui/index.ts';
+import {
+  Card,
+  EmptyState,
+  Figure,
+  formatWallClock,
+  IconButton,
+  ListGroup,
+  ListRow,
+  QueryView,
+  Row,
+  Screen,
+  Text,
+} from '../../../ui/index.ts';
 import { type Advertiser, MarketingGate } from '../gate.tsx';
 import { marketingQuery } from '../queries.ts';
 
@@ -19,7 +31,10 @@ function Statement({ shop: { id: operatorId }, today, money }: Advertiser): Reac
   const month = monthBefore(today, monthsBack);
   const query = useQuery({
     ...marketingQuery(operatorId, 'statement', month),
-    queryFn: () => dataOf(api.GET('/api/operators/{operatorId}/wallet/statement', { params: { path: { operatorId }, query: { month } } })),
+    queryFn: () =>
+      dataOf(
+        api.GET('/api/operators/{operatorId}/wallet/statement', { params: { path: { operatorId }, query: { month } } }),
+      ),
   });
   return (
     <Screen title="Wallet statement">
@@ -28,7 +43,12 @@ function Statement({ shop: { id: operatorId }, today, money }: Advertiser): Reac
         <Text variant="heading" heading={2}>
           {formatWallClock(month, 'monthYear')}
         </Text>
-        <IconButton icon={ChevronRight} label="Next month" disabled={monthsBack === 0} onPress={() => setMonthsBack(monthsBack - 1)} />
+        <IconButton
+          icon={ChevronRight}
+          label="Next month"
+          disabled={monthsBack === 0}
+          onPress={() => setMonthsBack(monthsBack - 1)}
+        />
       </Row>
       <QueryView query={query}>
         {({ openingMinor, closingMinor, lines }) => (
@@ -36,11 +56,18 @@ function Statement({ shop: { id: operatorId }, today, money }: Advertiser): Reac
             <Card>
               <Row gap="lg" wrap justify="space-between">
                 <Figure size="small" label="Opening balance" value={money(openingMinor)} />
-                <Figure size="small" label={monthsBack === 0 ? 'Balance now' : 'Closing balance'} value={money(closingMinor)} />
+                <Figure
+                  size="small"
+                  label={monthsBack === 0 ? 'Balance now' : 'Closing balance'}
+                  value={money(closingMinor)}
+                />
               </Row>
             </Card>
             {lines.length === 0 ? (
-              <EmptyState title="Nothing in this month" message="Money that enters or leaves the wallet appears here, day by day." />
+              <EmptyState
+                title="Nothing in this month"
+                message="Money that enters or leaves the wallet appears here, day by day."
+              />
             ) : (
               <ListGroup>
                 {lines.map(({ day, campaignId, campaignName, changeMinor }) => (

@@ -19,8 +19,14 @@ export function TopUpSheet({ advertiser, onClose }: { advertiser: Advertiser; on
   const refresh = useRefreshMarketing();
   const checkout = $api.useQuery('get', '/api/payments/checkout');
   const amountOf = (typed: string): number => parseTypedAmount(typed, shop.currency) ?? Number.NaN;
-  const schema = z.object({ amountMinor: z.string().transform(amountOf).pipe(topUpAmountSchema), card: testCardSchema });
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { amountMinor: '', card: TEST_CARDS.accepted as string } });
+  const schema = z.object({
+    amountMinor: z.string().transform(amountOf).pipe(topUpAmountSchema),
+    card: testCardSchema,
+  });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { amountMinor: '', card: TEST_CARDS.accepted as string },
+  });
   const { control } = form;
   const typedMinor = amountOf(useWatch({ control, name: 'amountMinor' }));
   // biome-ignore lint/correctness/useExhaustiveDependencies: trying the same amount again is the same top-up
@@ -58,7 +64,9 @@ export function TopUpSheet({ advertiser, onClose }: { advertiser: Advertiser; on
               key={amountMinor}
               label={money(amountMinor)}
               selected={amountMinor === typedMinor}
-              onPress={() => form.setValue('amountMinor', plainAmount(amountMinor, shop.currency), { shouldValidate: true })}
+              onPress={() =>
+                form.setValue('amountMinor', plainAmount(amountMinor, shop.currency), { shouldValidate: true })
+              }
             />
           ))}
         </Row>

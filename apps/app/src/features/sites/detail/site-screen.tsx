@@ -18,6 +18,7 @@ import {
   Skeleton,
   Text,
 } from '../../../ui/index.ts';
+import { Placements } from '../../marketing/index.ts';
 import { SitePosts } from '../../network/index.ts';
 import { OfferingShelf } from '../../offerings/index.ts';
 import { PhotoStrip } from '../../photos/index.ts';
@@ -97,6 +98,7 @@ function SitePage({ site, query }: { site: KnownSite; query: ReturnType<typeof u
         />
       )}
       {!isOwn(site) && <SiteReports siteId={id} />}
+      {!isOwn(site) && <Placements query={{ surface: 'site', siteId: id }} />}
       {!isOwn(site) && <OfferingShelf title="Dive it with a shop" search={{ siteId: id }} />}
       <MarineLifeSection site={site} detail={detail} />
       {detail && <TemperatureSection months={detail.monthlyTemperatures} />}
