@@ -7,7 +7,7 @@ import {
   type Wallet,
 } from '@scuba-social/core/marketing';
 import { formatMoney } from '@scuba-social/core/money';
-import { wallClockIn } from '@scuba-social/core/offerings';
+import { dayIn } from '@scuba-social/core/offerings';
 import type { Operator } from '@scuba-social/core/operators';
 import type { ReactNode } from 'react';
 import { $api } from '../../api/index.ts';
@@ -49,7 +49,7 @@ function WithWallet({ shop, title, children }: GateProps & { shop: Operator }): 
     shop,
     wallet: wallet.data,
     prices: list ? Object.fromEntries(kinds.map((kind) => [kind, unitPriceOf(list, kind)])) : {},
-    today: wallClockIn(new Date(), shop.timeZone).slice(0, 10),
+    today: dayIn(new Date(), shop.timeZone),
     money: (amountMinor) => formatMoney(amountMinor, shop.currency),
   });
 }

@@ -1,5 +1,6 @@
 import { idSchema, tokenSchema } from '@scuba-social/core/common';
 import { placementQuerySchema, placementSchema, shopNewsSchema } from '@scuba-social/core/marketing';
+import { dayIn } from '@scuba-social/core/offerings';
 import { z } from 'zod';
 import { type Api, anyone, anyoneOrSignedIn, createApi, signedIn } from '../../access/index.ts';
 import { type Services, transact } from '../../infra/index.ts';
@@ -7,7 +8,6 @@ import { operatorParams, requireOperator } from '../operators/index.ts';
 import { listShopNews, requireMailLink, setConsent } from './consents.ts';
 import { choosePlacements, recordClick, recordView } from './placements.ts';
 import { countVisit } from './results.ts';
-import { dayIn } from './spending.ts';
 
 export function addPlacementRoutes(api: Api, services: Services): void {
   const params = z.object({ campaignId: idSchema });

@@ -1,6 +1,7 @@
 import { newId } from '@scuba-social/core/common';
 import { affordableUnits, type CampaignKind, type Placement, type PlacementQuery } from '@scuba-social/core/marketing';
 import type { OfferingSearch } from '@scuba-social/core/offerings';
+import { dayIn } from '@scuba-social/core/offerings';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Viewer } from '../../access/index.ts';
 import { anyOf, type Db, type Services, transact } from '../../infra/index.ts';
@@ -8,7 +9,7 @@ import { fetchOfferings, matchesSearch } from '../offerings/index.ts';
 import { findMemberRole } from '../operators/index.ts';
 import { countVisit } from './results.ts';
 import { enabledKinds } from './settings.ts';
-import { dayIn, hintOwner, lockWallet, requireCampaign, reviewCampaigns, spend } from './spending.ts';
+import { hintOwner, lockWallet, requireCampaign, reviewCampaigns, spend } from './spending.ts';
 
 /** How many of each kind a surface shows. Where more are running, they take turns at random. */
 const PLACES: Record<PlacementQuery['surface'], Record<Placement['kind'], number>> = {

@@ -1,9 +1,9 @@
 import { ATTRIBUTION_DAYS, type CampaignDay } from '@scuba-social/core/marketing';
+import { dayIn } from '@scuba-social/core/offerings';
 import { sql } from 'kysely';
 import { type Clock, DAY_S, type Database, type Db, secondsFromNow, type Tx } from '../../infra/index.ts';
 import type { BookingRow } from '../bookings/index.ts';
 import { requireOperator } from '../operators/index.ts';
-import { dayIn } from './spending.ts';
 
 const VISITS_KEPT_DAYS = 30;
 

@@ -1,6 +1,6 @@
 import { AppError } from '@scuba-social/core/errors';
 import { findStop, MARKETING_TOPIC, type Stop } from '@scuba-social/core/marketing';
-import { wallClockIn } from '@scuba-social/core/offerings';
+import { dayIn } from '@scuba-social/core/offerings';
 import type { Db, Services, Tx } from '../../infra/index.ts';
 import { type Books, balanceOf, lockAccounts, postEntry } from '../../ledger/index.ts';
 import { type OperatorRow, requireOperator } from '../operators/index.ts';
@@ -13,10 +13,6 @@ export interface LockedWallet extends Books {
   today: string;
   /** Kept up to date by `spend`. */
   balanceMinor: number;
-}
-
-export function dayIn(instant: Date, timeZone: string): string {
-  return wallClockIn(instant, timeZone).slice(0, 10);
 }
 
 export async function lockWallet(tx: Tx, { clock }: Services, operatorId: string): Promise<LockedWallet> {

@@ -13,6 +13,7 @@ import { lockWallet } from './spending.ts';
 
 const TOP_UP_PURPOSE = 'wallet';
 
+/** PostgreSQL reads 32 hexadecimal digits as a UUID. */
 const derivedId = (seed: string): string => hash('sha256', seed).slice(0, 32);
 
 /** Asks the provider about a top-up that is under way, so polling this is enough to see it arrive. */

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { newId } from '@scuba-social/core/common';
 import { topUpAmountSchema } from '@scuba-social/core/marketing';
 import { parseTypedAmount, plainAmount, TEST_CARDS } from '@scuba-social/core/money';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { $api, api, dataOf } from '../../../api/index.ts';
@@ -29,11 +29,12 @@ export function TopUpSheet({ advertiser, onClose }: { advertiser: Advertiser; on
   });
   const { control } = form;
   const typedMinor = amountOf(useWatch({ control, name: 'amountMinor' }));
-  // biome-ignore lint/correctness/useExhaustiveDependencies: trying the same amount again is the same top-up
-  const id = useMemo(newId, [typedMinor]);
+  const attempt = useRef<{ id: string; amountMinor: number }>(undefined);
 
   const { submit, busy, failure } = useSubmit(form, async ({ amountMinor, card }) => {
-    const body = { id, amountMinor, testCardLast4: checkout.data?.style === 'test_card' ? card : undefined };
+    // Trying the same amount again is the same top-up, since the first request may have arrived.
+    if (attempt.current?.amountMinor !== amountMinor) attempt.current = { id: newId(), amountMinor };
+    const body = { ...attempt.current, testCardLast4: checkout.data?.style === 'test_card' ? card : undefined };
     const params = { path: { operatorId: shop.id } };
     const { checkoutUrl } = await dataOf(api.POST('/api/operators/{operatorId}/wallet/top-ups', { params, body }));
     await refresh();

@@ -1,10 +1,10 @@
 import { newId } from '@scuba-social/core/common';
 import { type CampaignDetail, type CampaignInput, unitPriceOf } from '@scuba-social/core/marketing';
+import { dayIn } from '@scuba-social/core/offerings';
 import { LOCAL_CONFIRMATION_DELAY_S } from '../../../infra/index.ts';
 import type { TestServer, TestUser } from '../../../testing/index.ts';
 import { holdSeats, startPayment } from '../../../workflows/booking/testing/index.ts';
 import { publishTrip } from '../../offerings/testing/index.ts';
-import { dayIn } from '../spending.ts';
 
 export type Advertiser = Awaited<ReturnType<typeof openAdvertiser>>;
 
