@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { formatCardCode } from '@scuba-social/core/certifications';
 import { addCard } from '../apps/server/src/features/certifications/testing/index.ts';
 import { publishTrip } from '../apps/server/src/features/offerings/testing/index.ts';
@@ -7,15 +6,7 @@ import { holdSeats, payShare } from '../apps/server/src/workflows/booking/testin
 import { drawCardPhoto } from '../scripts/demo/pictures/card.ts';
 import { photographCode, showToCamera } from './support/camera.ts';
 import { expect, expectAccessible, goOffline, screenshots, test } from './support/index.ts';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true }).first();
-
-async function choose(page: Page, field: string, option: string | RegExp) {
-  await page.getByRole('button', { name: new RegExp(`^${field}`) }).click();
-  await page.getByRole('radio', { name: option }).click();
-}
+import { button, choose, shown } from './support/locators.ts';
 
 test('acceptance 11: staff scan a card’s QR code and see its holder, and "Not found" once it is deleted', async ({
   server,
@@ -95,8 +86,10 @@ test('a diver adds a card with its photo and has it verified, and staff with no 
 
   const moderator = await server.signUp();
   await server.db.updateTable('users').set({ isModerator: true }).where('id', '=', moderator.id).execute();
-  const [request] = (await moderator.get('/api/verification-requests')).items;
-  await moderator.post(`/api/verification-requests/${request.id}/approve`);
+  const queue = await openAs(moderator, '/moderation?tab=certifications');
+  await expect(shown(queue, 'No. POR/F00/P2/1207')).toBeVisible();
+  await screenshots(queue, 'card-queue');
+  await button(queue, 'Verify').click();
   await expect(shown(page, 'Verified')).toBeVisible();
   await screenshots(page, 'card');
   await expectAccessible(page);

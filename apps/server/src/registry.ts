@@ -5,6 +5,7 @@ import { certifications } from './features/certifications/index.ts';
 import { commentsOn } from './features/comments/index.ts';
 import { departureMessages } from './features/departure-messages/index.ts';
 import { departures } from './features/departures/index.ts';
+import { jobBoard } from './features/job-board/index.ts';
 import { logbook } from './features/logbook/index.ts';
 import { marketing } from './features/marketing/index.ts';
 import { messages } from './features/messages/index.ts';
@@ -52,6 +53,7 @@ export const features: Feature[] = [
   dockWorkflows,
   counterWorkflows,
   messages,
+  jobBoard,
   waivers,
   rentals,
   departureMessages,

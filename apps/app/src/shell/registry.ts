@@ -4,6 +4,7 @@ import { businessRoutes } from '../features/business/routes.ts';
 import { certificationRoutes } from '../features/certifications/routes.ts';
 import { computerRoutes } from '../features/computers/index.ts';
 import { dockRoutes } from '../features/dock/routes.ts';
+import { jobRoutes } from '../features/jobs/routes.ts';
 import { logbookRoutes } from '../features/logbook/index.ts';
 import { marketingRoutes } from '../features/marketing/routes.ts';
 import { messageRoutes } from '../features/messages/routes.ts';
@@ -34,6 +35,7 @@ export const routes: Route[] = [
   bookingRoutes,
   offeringRoutes,
   certificationRoutes,
+  jobRoutes,
   accountRoutes,
   businessRoutes,
   dockRoutes,

@@ -1,14 +1,17 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccountIfSignedIn } from '../account/index.ts';
+import { SEEKER_SCREENS } from '../features/jobs/routes.ts';
 import { useUnreadCount } from '../features/notifications/index.ts';
 import type { TabDefinition } from '../navigation/define-routes.ts';
 import { actionFor, useRouteTable } from '../navigation/use-navigator.ts';
 import { CountBadge, fonts, Icon, Logo, makeStyles, Row, Text, Touchable, WaterBand } from '../ui/index.ts';
 
+const JOBS: TabDefinition = { label: 'Jobs', icon: Briefcase };
 const INBOX: TabDefinition = { label: 'Notifications', icon: Bell, useBadge: useUnreadCount };
 
 interface TabFace {
@@ -121,6 +124,7 @@ export function Sidebar({ screen }: { screen: string }): ReactNode {
       </Row>
       <View role="navigation" aria-label="Main" style={styles.sideLinks}>
         <TabLinks screen={screen} Face={SideFace} />
+        <TabLink name="Jobs" tab={JOBS} active={SEEKER_SCREENS.includes(screen)} Face={SideFace} grow={false} />
         {signedIn && (
           <TabLink name="Notifications" tab={INBOX} active={screen === 'Notifications'} Face={SideFace} grow={false} />
         )}

@@ -1,4 +1,4 @@
-export const NOTIFICATION_GROUPS = ['Sites', 'People', 'Bookings', 'Business', 'Account'] as const;
+export const NOTIFICATION_GROUPS = ['Sites', 'People', 'Bookings', 'Jobs', 'Business', 'Account'] as const;
 export type NotificationGroup = (typeof NOTIFICATION_GROUPS)[number];
 
 export interface KindRules {
@@ -28,6 +28,9 @@ const kinds = {
   shop_booking: { group: 'Business', label: 'Bookings and payments at your shop' },
   campaign: { group: 'Business', label: 'A campaign pauses or ends' },
   staff: { group: 'Business', label: 'Invitations and changes to a shop’s staff' },
+
+  job_match: { group: 'Jobs', label: 'New jobs for your saved searches' },
+  job_application: { group: 'Jobs', label: 'Changes to an application' },
 
   card_scanned: { group: 'Account', label: 'A shop scans your card' },
   moderation: { group: 'Account', label: 'Decisions by moderators', required: true },

@@ -7,24 +7,24 @@ import { DecisionButton, QueueList, useDecision } from '../moderation/index.ts';
 import { PhotoGallery } from '../photos/index.ts';
 import { ShownCardView } from './shown-card.tsx';
 
-function Request({ id, card }: VerificationRequest): ReactNode {
+function Request({ request: { id, card } }: { request: VerificationRequest }): ReactNode {
   const wide = useIsWide();
   const Sides = wide ? Row : Column;
   const params = { path: { id } };
   const approval = useDecision(() => api.POST('/api/verification-requests/{id}/approve', { params }), 'Card verified');
   return (
-    <Column role="group" aria-label={`${cardTitle(card)} of ${card.holder.displayName}`} gap="md">
+    <>
       <Sides gap="lg" align="stretch">
         <Column grow={wide}>
           <ShownCardView card={{ ...card, photoId: null }} />
         </Column>
         <Column grow={wide}>{card.photoId && <PhotoGallery ownerId={card.holder.id} ids={[card.photoId]} />}</Column>
       </Sides>
-      <Row gap="sm">
+      <Row gap="sm" wrap>
         <Button
-          compact
           label="Verify"
           icon={BadgeCheck}
+          compact
           loading={approval.isPending}
           onPress={() => approval.mutate()}
         />
@@ -33,7 +33,7 @@ function Request({ id, card }: VerificationRequest): ReactNode {
           variant="dangerGhost"
           decision={{
             title: `Reject ${cardTitle(card)}`,
-            effect: `It stays in ${card.holder.displayName}’s wallet, marked as rejected.`,
+            effect: `It counts for nothing until ${card.holder.displayName} corrects it.`,
             confirmLabel: 'Reject card',
             destructive: true,
             done: 'Card rejected',
@@ -41,18 +41,18 @@ function Request({ id, card }: VerificationRequest): ReactNode {
           }}
         />
       </Row>
-    </Column>
+    </>
   );
 }
 
-/** For a moderator: each card as it was typed, beside its photo. It scrolls itself. */
+/** For a moderator: each card as it was typed, beside its photo. */
 export function VerificationQueue(): ReactNode {
   return (
     <QueueList
       name="certifications"
-      fetchPage={(query) => dataOf(api.GET('/api/verification-requests', { params: { query } }))}
-      renderItem={(request) => <Request {...request} />}
       emptyTitle="No cards to verify"
+      fetchPage={(query) => dataOf(api.GET('/api/verification-requests', { params: { query } }))}
+      renderItem={(request) => <Request request={request} />}
     />
   );
 }

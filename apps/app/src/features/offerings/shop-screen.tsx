@@ -9,6 +9,7 @@ import { Linking } from 'react-native';
 import { $api } from '../../api/index.ts';
 import { useNavigator, useParams } from '../../navigation/index.ts';
 import { Button, ListGroup, ListRow, radius, Screen, Section, Text, toast } from '../../ui/index.ts';
+import { HiringSection } from '../jobs/index.ts';
 import { FlagButton } from '../moderation/index.ts';
 import { PhotoGallery } from '../photos/index.ts';
 import { OfferingCover } from './offering-card.tsx';
@@ -73,6 +74,7 @@ function ShopPage({ shop }: { shop: PublicOperator }): ReactNode {
           <PhotoGallery ownerId={ownerId} ids={photoIds} />
         </Section>
       )}
+      <HiringSection operatorId={id} />
       <Contacts shop={shop} />
     </Screen>
   );

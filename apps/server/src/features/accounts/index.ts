@@ -10,6 +10,7 @@ import { migrations } from './tables.ts';
 
 export { createAuthenticator } from './authenticator.ts';
 export { signUpWithEmail } from './email-accounts.ts';
+export { lockUser } from './lock.ts';
 export { deleteUser, requireOwnSecret } from './personal-data.ts';
 export { requireMe, updateProfile } from './profile.ts';
 export { endAllSessions, hashToken } from './sessions.ts';

@@ -4,15 +4,16 @@ import { AppError } from '@scuba-social/core/errors';
 import { sql } from 'kysely';
 import type { Viewer } from '../../access/index.ts';
 import { type Db, type Page, type PageQuery, type Services, type Tx, toPage } from '../../infra/index.ts';
+import { lockUser } from '../accounts/index.ts';
 import { hintModerators } from '../moderation/index.ts';
 import { shownCard } from './shown-card.ts';
-import { findOwnCard, hintHolder, lockWallet, type OwnCard } from './wallet.ts';
+import { findOwnCard, hintHolder, type OwnCard } from './wallet.ts';
 
 export type Verdict = { verifyStatus: 'verified' } | { verifyStatus: 'rejected'; reason: string };
 
 /** Asking again while it is pending, or once it is verified, changes nothing. */
 export async function requestVerification(tx: Tx, { live }: Services, own: OwnCard): Promise<void> {
-  await lockWallet(tx, own.userId);
+  await lockUser(tx, own.userId);
   const card = await findOwnCard(tx, own);
   if (!card) throw new AppError('not_found');
   if (card.verifyStatus === 'rejected') throw new AppError('conflict', 'Correct the card before you ask again.');

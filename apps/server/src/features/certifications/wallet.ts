@@ -11,6 +11,7 @@ import { AppError } from '@scuba-social/core/errors';
 import { dayIn } from '@scuba-social/core/offerings';
 import type { Db, Live, Services, Tx } from '../../infra/index.ts';
 import { requirePhotos } from '../../media/index.ts';
+import { lockUser } from '../accounts/index.ts';
 import { hintModerators } from '../moderation/index.ts';
 
 /** Where each day starts first. */
@@ -41,11 +42,6 @@ export function findOwnCard(db: Db, { id, userId }: OwnCard): Promise<Certificat
     .executeTakeFirst();
 }
 
-/** Changes to one wallet take turns, so that its limit holds and a request is for the card as it stands. */
-export async function lockWallet(tx: Tx, userId: string): Promise<void> {
-  await tx.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
-}
-
 export function hintHolder(tx: Tx, live: Live, { id, userId }: OwnCard): void {
   live.hint(tx, [userId], { topic: CERTIFICATIONS_TOPIC, id });
 }
@@ -64,7 +60,7 @@ export async function saveCard(
     const message = 'The issue date cannot be in the future.';
     throw new AppError('invalid_input', message, { fields: { issuedOn: message } });
   }
-  await lockWallet(tx, own.userId);
+  await lockUser(tx, own.userId);
   const wallet = await listCards(tx, own.userId);
   const earlier = wallet.find((card) => card.id === own.id);
   if (earlier && isUnchanged(earlier, input)) return earlier;

@@ -7,7 +7,13 @@ import { requirePhotos } from '../../media/index.ts';
 import { hintMembers, type OperatorViewer } from './members.ts';
 import { lockedSettings, type OperatorRow } from './queries.ts';
 
-type Ports = Pick<Services, 'clock' | 'live'>;
+declare module '../../infra/events.ts' {
+  interface DomainEvents {
+    'operator.renamed': { id: string; name: string };
+  }
+}
+
+type Ports = Pick<Services, 'clock' | 'events' | 'live'>;
 
 const toRow = (input: OperatorInput): OperatorInput & { searchText: string } => ({
   ...input,
@@ -44,7 +50,7 @@ export async function createOperator(
 
 export async function updateOperator(
   tx: Tx,
-  { clock, live }: Ports,
+  { clock, events, live }: Ports,
   { operatorId, userId }: OperatorViewer,
   input: OperatorInput,
 ): Promise<void> {
@@ -54,5 +60,6 @@ export async function updateOperator(
   if (refused.length > 0) throw new AppError('invalid_input', undefined, { fields: Object.fromEntries(refused) });
   await requirePhotos(tx, userId, input.photoIds);
   await tx.updateTable('operators').set(toRow(input)).where('id', '=', operatorId).execute();
+  if (input.name !== operator.name) await events.emit(tx, 'operator.renamed', { id: operatorId, name: input.name });
   await hintMembers(tx, live, operatorId);
 }

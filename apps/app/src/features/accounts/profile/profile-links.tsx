@@ -1,3 +1,4 @@
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Settings from 'lucide-react-native/icons/settings';
 import Store from 'lucide-react-native/icons/store';
@@ -18,6 +19,7 @@ export function ProfileLinks(): ReactNode {
       <WalletLink />
       <ListRow icon={Newspaper} title="My posts and dives" {...link('Person', { id })} />
       <ListRow icon={Users} title="Friends" {...link('People', { tab: 'friends' })} />
+      <ListRow icon={Briefcase} title="Jobs" subtitle="Work in diving, and your applications" {...link('Jobs')} />
       {role !== 'operator_owner' && (
         <ListRow
           icon={Store}

@@ -21,6 +21,7 @@ export function SignInScreen(): ReactNode {
         <Button label="Continue with phone" icon={Smartphone} {...navigator.link('PhoneSignIn')} />
         <Button label="Browse dive sites" variant="ghost" {...navigator.link('Sites')} />
         <Button label="Find trips and courses" variant="ghost" {...navigator.link('Offerings')} />
+        <Button label="Jobs in diving" variant="ghost" {...navigator.link('Jobs')} />
       </Column>
     </WelcomeFrame>
   );

@@ -1,4 +1,5 @@
 import Banknote from 'lucide-react-native/icons/banknote';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Calculator from 'lucide-react-native/icons/calculator';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
@@ -51,5 +52,6 @@ export const SECTIONS: BusinessSection[] = [
   { group: 'Your shop', screen: 'Boats', icon: Ship, title: 'Boats', subtitle: 'Their names and seats' },
   { group: 'Your shop', screen: 'ShopWaiver', icon: FilePen, title: 'Waiver', subtitle: 'What divers sign, and the medical questions' },
   { group: 'Your shop', screen: 'Staff', icon: Users, title: 'Staff', subtitle: 'Who works here' },
+  { group: 'Your shop', screen: 'ShopJobs', icon: Briefcase, title: 'Job posts', subtitle: 'Vacancies and applicants', ownerOnly: true },
   { group: 'Your shop', screen: 'BusinessProfile', icon: Store, title: 'Business profile', subtitle: 'Name, photos, contact and currency', ownerOnly: true },
 ];

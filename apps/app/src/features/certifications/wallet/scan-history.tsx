@@ -24,6 +24,8 @@ export function ScanHistory({ id }: { id: string }): ReactNode {
     select: ({ pages }) => pages.flatMap((page) => page.items),
     meta: { live: [CERTIFICATIONS_TOPIC], offline: true },
   });
+  // With no signal, the code is all that matters on this screen.
+  if (!query.data && query.isPaused) return null;
   return (
     <Section title="Who scanned it">
       <QueryView query={query} skeleton={<SkeletonRows count={1} />}>

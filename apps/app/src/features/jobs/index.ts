@@ -1,0 +1,1 @@
+export { HiringSection } from './board/hiring-section.tsx';
