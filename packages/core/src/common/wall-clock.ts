@@ -5,7 +5,9 @@ export type WallClock = string;
 
 export const wallClockSchema = z.iso
   .datetime({ local: true, precision: 0, error: 'Enter a valid date and time.' })
-  .length(19, 'Enter a valid date and time.');
+  .length(19, 'Enter a valid date and time.')
+  // ISO 8601 has a year 0, and PostgreSQL has none.
+  .refine((wallClock) => !wallClock.startsWith('0000'), 'Enter a valid date and time.');
 
 /** Seconds on a time line with no zones, for differences and ordering. */
 export function wallClockSeconds(wallClock: WallClock): number {

@@ -4,6 +4,7 @@ import {
   type Dive,
   type DiveEdit,
   DuplicateIndex,
+  diffDives,
   diveSchema,
   findBlockingProblem,
   type Mutation,
@@ -26,6 +27,18 @@ export function invalid(reason: string): Outcome {
 function withoutBinning(edit: DiveEdit): DiveEdit {
   const { binned: _binned, ...to } = edit.to;
   return { ...edit, to };
+}
+
+/** A copy starts out private, so what the diver wrote in it must not appear unasked on a dive that they have shared. */
+function editThroughCopy(twin: Dive, edit: DiveEdit, editId: string): Dive {
+  const edited = applyEdit(twin, withoutBinning(edit), editId);
+  return edit.to.visibility || !diffDives(twin, edited) ? edited : { ...edited, visibility: 'private' };
+}
+
+/** The narrower visibility wins, unless the copy brings nothing: reading a dive again must not unshare it. */
+function mergeCopy(twin: Dive, copy: Dive): Dive {
+  const merged = { ...mergeDives(twin, copy), origins: twin.origins };
+  return diffDives(twin, { ...merged, visibility: twin.visibility }) ? merged : twin;
 }
 
 /** Applies mutations to a log that has their dives loaded, and any dives that they might duplicate. */
@@ -56,8 +69,11 @@ export class MutationApplier {
       this.#index(dive.id, dive.origins);
       return this.#putIfValid(dive);
     }
-    // Whatever the diver had already added to their copy is kept.
-    this.#putIfValid({ ...mergeDives(twin, dive), visibility: twin.visibility, origins: twin.origins });
+    // Whatever the diver had already added to their copy is kept, so a copy that does not fit stays on their device.
+    const outcome = this.#putIfValid(mergeCopy(twin, dive));
+    if (outcome.status === 'rejected') {
+      return invalid(`This dive is already in your log, and the two cannot be joined. ${outcome.reason}`);
+    }
     if (twin.id === dive.id) this.#log.resend(dive.id);
     else this.#log.remove(dive.id, twin.id);
     return DUPLICATE;
@@ -71,7 +87,7 @@ export class MutationApplier {
     const twin = this.#log.findTwin(diveId);
     if (!twin) return { status: 'rejected', code: 'missing', reason: 'This dive was deleted on another device.' };
     // Edits to a copy go to the dive that it duplicates, but deleting the copy must not delete that dive.
-    const outcome = this.#putIfValid(applyEdit(twin, withoutBinning(edit), editId));
+    const outcome = this.#putIfValid(editThroughCopy(twin, edit, editId));
     if (outcome.status === 'applied') this.#log.resend(diveId);
     return outcome;
   }

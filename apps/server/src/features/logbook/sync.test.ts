@@ -1,4 +1,4 @@
-import { newId } from '@scuba-social/core/common';
+import { newId, newToken } from '@scuba-social/core/common';
 import { diffDives } from '@scuba-social/core/logbook';
 import { aDive, anOrigin } from '@scuba-social/core/logbook/testing';
 import { photoPath } from '@scuba-social/core/media';
@@ -76,6 +76,45 @@ test("a second device's copy of a computer dive is a duplicate, whose edits reac
     [copy.id]: null,
     [next.id]: next,
   });
+});
+
+test('a copy that cannot be joined to its dive is refused, so that its photos are not lost', async () => {
+  const ana = await server.signUp();
+  const [first, copy] = [12, 9].map((length) =>
+    aDive({ origins: [anOrigin()], photos: Array.from({ length }, (_, order) => ({ id: newToken(), order })) }),
+  );
+
+  const { results, changes } = await sync(ana, [create(first), create(copy)]);
+
+  expect(results[1]).toMatchObject({ status: 'rejected', reason: expect.stringContaining('up to 20 photos') });
+  expect(changes.map(({ dive }) => dive)).toEqual([first]);
+});
+
+test.each([
+  ['a bare copy', 'public', (copy) => [create(copy)]],
+  ['deleting the copy', 'public', (copy) => [create(copy), edit(copy, { binned: true })]],
+  ['a copy with notes', 'private', (copy) => [create({ ...copy, notes: 'I panicked' })]],
+  ['notes added to the copy', 'private', (copy) => [create(copy), edit(copy, { notes: 'I panicked' })]],
+])('%s leaves a public dive %s', async (_, visibility, mutationsOf) => {
+  const ana = await server.signUp();
+  const shared = aDive({ origins: [anOrigin()], visibility: 'public' });
+
+  const { changes } = await sync(ana, [create(shared), ...mutationsOf(aDive({ origins: [anOrigin()] }))]);
+
+  expect(changes.find(({ id }) => id === shared.id).dive.visibility).toBe(visibility);
+});
+
+test('a draft from the year 0 is refused on its own, and the earliest and latest years are kept', async () => {
+  const ana = await server.signUp();
+  const drafts = ['0000', '0001', '9999'].map((year) => {
+    const startAt = `${year}-01-01T00:00:00`;
+    return aDive({ draft: true, startAt, origins: [anOrigin({ startAt })] });
+  });
+
+  const reply = await sync(ana, drafts.map(create));
+
+  expect(statusesOf(reply)).toEqual(['rejected', 'applied', 'applied']);
+  expect(reply.changes.map(({ dive }) => dive)).toEqual(drafts.slice(1));
 });
 
 test('a reader that follows the cursor misses nothing while a dozen writers race', async () => {

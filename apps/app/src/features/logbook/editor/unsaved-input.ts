@@ -1,6 +1,8 @@
+import { newId } from '@scuba-social/core/common';
 import type { Dive } from '@scuba-social/core/logbook';
 import type { Units } from '@scuba-social/core/units';
-import { type DeviceStore, findSavedValue, saveValue, type Transaction } from '../../../account/index.ts';
+import type { DeviceStore, Transaction } from '../../../account/device-store.ts';
+import { findSavedValue, saveValue } from '../../../account/saved-values.ts';
 import type { DiveForm } from './dive-form.ts';
 
 export interface EditorState {
@@ -15,16 +17,20 @@ export interface EditorState {
 export class UnsavedInput {
   readonly #store: DeviceStore;
   readonly #key: string;
+  readonly #isNew: boolean;
   #waiting: EditorState | null = null;
 
   /** `diveId` is undefined for a new dive. */
   constructor(store: DeviceStore, diveId: string | undefined) {
     this.#store = store;
     this.#key = `logbook.editor.${diveId ?? 'new'}`;
+    this.#isNew = diveId === undefined;
   }
 
-  find(): Promise<EditorState | null> {
-    return findSavedValue<EditorState>(this.#store, this.#key);
+  /** A new dive gets another id: its editor may still be open in another window, and each could save a different dive. */
+  async find(): Promise<EditorState | null> {
+    const kept = await findSavedValue<EditorState>(this.#store, this.#key);
+    return kept && this.#isNew ? { ...kept, base: { ...kept.base, id: newId() } } : kept;
   }
 
   /** Keystrokes that come while a write waits its turn share that write. */
