@@ -1,7 +1,7 @@
 import { AppError } from '@scuba-social/core/errors';
 import type { TestServer, TestUser } from '@scuba-social/server/testing';
 import createClient from 'openapi-fetch';
-import { Account } from '../../apps/app/src/account/account.ts';
+import { Account, type DeviceModule } from '../../apps/app/src/account/account.ts';
 import { logbookModule } from '../../apps/app/src/features/logbook/store/logbook.ts';
 import { openMemoryDriver } from '../../apps/app/src/platform/sql/testing/memory-driver.ts';
 
@@ -13,6 +13,7 @@ export async function openDevice(
   server: Pick<TestServer, 'url' | 'clock'>,
   user: Pick<TestUser, 'id' | 'headers'>,
   clockErrorMs = 0,
+  modules: DeviceModule[] = [logbookModule],
 ) {
   const driver = await openMemoryDriver();
   const network = { nextFault: (_url: string): Fault => 'none', bytes: 0 };
@@ -45,7 +46,7 @@ export async function openDevice(
       },
       now: () => new Date(server.clock.now().getTime() + clockErrorMs),
       units: () => 'metric',
-      modules: [logbookModule],
+      modules,
     });
 
   let account = await start();

@@ -2,6 +2,7 @@ import type { SeedStep } from '../world.ts';
 import { seedAccounts } from './accounts.ts';
 import { seedBookings } from './bookings.ts';
 import { seedCertifications } from './certifications.ts';
+import { seedDock } from './dock.ts';
 import { seedLogbook } from './logbook.ts';
 import { seedMessages } from './messages.ts';
 import { seedModeration } from './moderation.ts';
@@ -18,6 +19,7 @@ export const SEED_STEPS: Record<string, SeedStep> = {
   shops: seedShops,
   bookings: seedBookings,
   logbook: seedLogbook,
+  dock: seedDock,
   network: seedNetwork,
   reports: seedReports,
   messages: seedMessages,
