@@ -24,7 +24,9 @@ test.each([
 });
 
 test('offers no deposit that is the whole price', () => {
-  expect(paymentOptions([seat({ state: 'held' })], 100)).toEqual([{ kind: 'full', amountMinor: 200 }]);
+  expect(paymentOptions([seat({ state: 'held' })], { depositPct: 100, currency: 'USD' })).toEqual([
+    { kind: 'full', amountMinor: 200 },
+  ]);
 });
 
 test('refunds in full at exactly 48 hours, and not a moment later', () => {

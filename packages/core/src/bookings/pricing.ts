@@ -38,22 +38,28 @@ export function seatBalanceMinor(seat: SeatStanding): number {
   return seat.state === 'cancelled' ? 0 : seat.priceMinor - seat.paidMinor;
 }
 
+type DepositTerms = Pick<BookingTerms, 'depositPct' | 'currency'>;
+
 /** What one payment asks for each seat. The deposit is rounded once, on the total, and then shared out. */
-export function amountsDue(kind: BookingPaymentKind, seats: readonly SeatStanding[], depositPct: number): number[] {
+export function amountsDue(
+  kind: BookingPaymentKind,
+  seats: readonly SeatStanding[],
+  { depositPct, currency }: DepositTerms,
+): number[] {
   if (kind !== 'deposit') return seats.map(seatBalanceMinor);
   const prices = seats.map((seat) => (seat.state === 'held' ? seat.priceMinor : 0));
   const totalMinor = sumMinor(prices, (price) => price);
-  return splitAmount(percentOf(totalMinor, depositPct), prices);
+  return splitAmount(percentOf(totalMinor, depositPct, currency), prices, currency);
 }
 
 export const paymentOptionSchema = z.object({ kind: bookingPaymentKindSchema, amountMinor: z.int() });
 export type PaymentOption = z.infer<typeof paymentOptionSchema>;
 
 /** The payments that may be made for these seats now. */
-export function paymentOptions(seats: readonly SeatStanding[], depositPct: number): PaymentOption[] {
+export function paymentOptions(seats: readonly SeatStanding[], terms: DepositTerms): PaymentOption[] {
   const option = (kind: BookingPaymentKind): PaymentOption => ({
     kind,
-    amountMinor: sumMinor(amountsDue(kind, seats, depositPct), (amount) => amount),
+    amountMinor: sumMinor(amountsDue(kind, seats, terms), (amount) => amount),
   });
   if (!seats.some((seat) => seat.state === 'held')) return [option('balance')].filter((due) => due.amountMinor > 0);
   const [deposit, full] = [option('deposit'), option('full')];

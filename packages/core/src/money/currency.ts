@@ -17,3 +17,8 @@ export function currencyDecimals(currency: string): number {
 export function minorPerUnit(currency: string): number {
   return 10 ** currencyDecimals(currency);
 }
+
+/** Cards carry only two of a currency's three decimals, so whatever is paid or refunded in one is a multiple of 10. */
+export function smallestStepMinor(currency: string): number {
+  return currencyDecimals(currency) === 3 ? 10 : 1;
+}

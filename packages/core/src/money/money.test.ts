@@ -45,21 +45,27 @@ test('reads back any amount that it writes', () => {
 });
 
 test('rounds a percentage half up', () => {
-  expect([percentOf(1, 50), percentOf(1001, 25), percentOf(1002, 25), percentOf(10_000, 25)]).toEqual([
-    1, 250, 251, 2500,
-  ]);
+  const quarters = (currency, amounts) => amounts.map((amountMinor) => percentOf(amountMinor, 25, currency));
+
+  expect(quarters('USD', [2, 1001, 1002, 10_000])).toEqual([1, 250, 251, 2500]);
+  expect(quarters('OMR', [10_010, 10_020, 37_500])).toEqual([2500, 2510, 9380]);
 });
 
-test('splits an amount into parts that add up and never pass their weight', () => {
+test.each([
+  ['USD', 1],
+  ['OMR', 10],
+])('splits %s into steps of %i that add up and never pass their weight', (currency, step) => {
   fc.assert(
-    fc.property(fc.array(amounts, { minLength: 1, maxLength: 50 }), fc.nat(100), (prices, percent) => {
+    fc.property(fc.array(amounts, { minLength: 1, maxLength: 50 }), fc.nat(100), (steps, percent) => {
+      const prices = steps.map((count) => count * step);
       const amountMinor = percentOf(
         prices.reduce((a, b) => a + b),
         percent,
+        currency,
       );
-      const parts = splitAmount(amountMinor, prices);
+      const parts = splitAmount(amountMinor, prices, currency);
       expect(parts.reduce((a, b) => a + b)).toBe(amountMinor);
-      expect(parts.every((part, index) => part >= 0 && part <= prices[index])).toBe(true);
+      expect(parts.every((part, index) => part >= 0 && part <= prices[index] && part % step === 0)).toBe(true);
     }),
   );
 });

@@ -12,7 +12,7 @@ import { describePrice } from './wording.ts';
 function describeDeposit({ priceMinor, depositPct, currency }: Offering): string {
   if (depositPct === 0) return 'No deposit. Book now and pay later.';
   if (depositPct === 100) return 'In full, when you book.';
-  return `${formatMoney(percentOf(priceMinor, depositPct), currency)} (${depositPct}%) holds a seat. Pay the rest later.`;
+  return `${formatMoney(percentOf(priceMinor, depositPct, currency), currency)} (${depositPct}%) holds a seat. Pay the rest later.`;
 }
 
 function describeLevel(tier: number | null): string {

@@ -96,7 +96,7 @@ function toShare(booking: Booking, seats: Seat[], userId: string): MyBooking['sh
     ...standingOf(mine),
     participantIds: idsOf(mine),
     heldUntil: mine.find((seat) => seat.state === 'held')?.heldUntil?.toISOString() ?? null,
-    options: hasMissedIt ? [] : paymentOptions(payable, booking.terms.depositPct),
+    options: hasMissedIt ? [] : paymentOptions(payable, booking.terms),
   };
 }
 

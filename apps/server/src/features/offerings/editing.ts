@@ -1,5 +1,6 @@
 import { newId, wordKey } from '@scuba-social/core/common';
 import { AppError } from '@scuba-social/core/errors';
+import { requireWholeSteps } from '@scuba-social/core/money';
 import { OFFERING_TOPIC, type OfferingInput, type OfferingStatus } from '@scuba-social/core/offerings';
 import { sitePlace } from '@scuba-social/core/sites';
 import type { Insertable } from 'kysely';
@@ -35,6 +36,9 @@ export async function hintOffering(tx: Tx, live: Live, { id, operatorId, status 
 type Values = Omit<Insertable<Database['offerings']>, 'id' | 'operatorId' | 'createdAt'>;
 
 async function checkedValues(tx: Tx, owner: OperatorViewer, input: OfferingInput): Promise<Values> {
+  const { currency } = await requireOperator(tx, owner.operatorId);
+  const extraPrices = input.extras.map(({ priceMinor }, index) => [`extras.${index}.priceMinor`, priceMinor]);
+  requireWholeSteps({ priceMinor: input.priceMinor, ...Object.fromEntries(extraPrices) }, currency);
   await requirePhotos(tx, owner.userId, input.photoIds);
   const site = input.siteId === null ? null : await requireListedSite(tx, input.siteId);
   return {

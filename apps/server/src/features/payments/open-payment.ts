@@ -45,7 +45,7 @@ export async function openCardPayment(
       ...charge,
       id: newId(),
       method: 'card',
-      feeMinor: shareOf(charge.amountMinor, feeBasisPoints, 10_000),
+      feeMinor: shareOf(charge.amountMinor, feeBasisPoints, 10_000, charge.currency),
       status: 'processing',
       provider: provider.name,
       returnUrl: config.publicUrl + returnPath,

@@ -21,7 +21,8 @@ export async function refundPayment(
     throw new AppError('conflict', 'A refund cannot be more than what was paid.');
   }
   await tx.updateTable('payments').set({ refundedMinor }).where('id', '=', paymentId).execute();
-  const feeOn = (partMinor: number): number => shareOf(payment.feeMinor, partMinor, payment.amountMinor);
+  const feeOn = (partMinor: number): number =>
+    shareOf(payment.feeMinor, partMinor, payment.amountMinor, payment.currency);
   const feeMinor = feeOn(refundedMinor) - feeOn(payment.refundedMinor);
   const refund = await tx
     .insertInto('refunds')

@@ -18,11 +18,11 @@ import { withdrawPayment } from '../../features/payments/index.ts';
 import { type Services, type Tx, transact } from '../../infra/index.ts';
 import { refundSeats } from './refund-seats.ts';
 
-function quoteSeats(seats: readonly Seat[], percent: number): CancellationQuote['seats'] {
+function quoteSeats(seats: readonly Seat[], percent: number, currency: string): CancellationQuote['seats'] {
   return seats.map(({ id, paidMinor }) => ({
     participantId: id,
     paidMinor,
-    refundMinor: percentOf(paidMinor, percent),
+    refundMinor: percentOf(paidMinor, percent, currency),
   }));
 }
 
@@ -45,7 +45,7 @@ export async function cancelSeats(
   if (seats.length === 0) return;
   await releaseSeats(tx, services, booking, seats, cancellation);
   await withdrawPaymentsFor(tx, services, seats);
-  await refundSeats(tx, services, quoteSeats(seats, percent), 'cancelled');
+  await refundSeats(tx, services, quoteSeats(seats, percent, booking.terms.currency), 'cancelled');
   await recordChange(tx, services, booking);
 }
 
@@ -69,8 +69,9 @@ export function quoteCancellation(
   bookingId: string,
 ): Promise<CancellationQuote> {
   return transact(db, async (tx) => {
-    const { seats, percent } = diversTerms(await openBooking(tx, bookingId, { userId }), userId, clock.now());
-    return { seats: quoteSeats(seats, percent) };
+    const open = await openBooking(tx, bookingId, { userId });
+    const { seats, percent } = diversTerms(open, userId, clock.now());
+    return { seats: quoteSeats(seats, percent, open.booking.terms.currency) };
   });
 }
 
@@ -91,9 +92,10 @@ export function cancelAsDiver(
     if (!seats.every((seat) => allowed.includes(seat))) {
       throw new AppError('conflict', 'It is too late to cancel here. Message the operator.');
     }
-    const refundMinor = sumMinor(quoteSeats(seats, percent), (seat) => seat.refundMinor);
+    const { currency } = open.booking.terms;
+    const refundMinor = sumMinor(quoteSeats(seats, percent, currency), (seat) => seat.refundMinor);
     if (refundMinor < expectedRefundMinor) {
-      const shown = formatMoney(refundMinor, open.booking.terms.currency, 'en');
+      const shown = formatMoney(refundMinor, currency, 'en');
       throw new AppError('conflict', `The refund is now ${shown}. Nothing was cancelled.`);
     }
     await cancelSeats(tx, services, open, { seats, percent, cause: 'diver', reason: '', byUserId: userId });

@@ -54,7 +54,7 @@ async function startPayment(
   const { slot, booking } = open;
   const now = services.clock.now();
   const seats = payableSeats(open.seats, userId);
-  const due = paymentOptions(seats, booking.terms.depositPct).find((option) => option.kind === kind);
+  const due = paymentOptions(seats, booking.terms).find((option) => option.kind === kind);
   if (!due) throw new AppError('conflict', 'This payment is not due. The booking may have been paid or cancelled.');
 
   // A payer has one payment under way. Asking again gives the same one, and asking for another replaces it.
@@ -79,7 +79,7 @@ async function startPayment(
   const expiresAt = (await readSeats(tx, [bookingId])).find((seat) => seat.id === held[0]?.id)?.heldUntil ?? undefined;
   const checkout = { payoutAccountId, expiresAt, testCardLast4, returnPath: `/bookings/${bookingId}/confirmation` };
   const payment = await openCardPayment(tx, services, { ...charge, ...checkout });
-  await planPayment(tx, payment.id, seats, amountsDue(kind, seats, booking.terms.depositPct));
+  await planPayment(tx, payment.id, seats, amountsDue(kind, seats, booking.terms));
   await recordChange(tx, services, booking);
   return payment;
 }

@@ -1,7 +1,7 @@
 import { priceSeat } from '@scuba-social/core/bookings';
 import type { PartialRefund } from '@scuba-social/core/departures';
 import { AppError } from '@scuba-social/core/errors';
-import { formatMoney, splitAmount, sumMinor } from '@scuba-social/core/money';
+import { formatMoney, requireWholeSteps, splitAmount, sumMinor } from '@scuba-social/core/money';
 import { openBooking, recordChange, repriceSeat, requireSeats } from '../../features/bookings/index.ts';
 import type { OperatorViewer } from '../../features/operators/index.ts';
 import type { Services, Tx } from '../../infra/index.ts';
@@ -40,8 +40,10 @@ export async function refundInPart(
 ): Promise<void> {
   const open = await openBooking(tx, bookingId, { operatorId });
   const seats = requireSeats(open, participantIds);
+  const { currency } = open.booking.terms;
+  requireWholeSteps({ amountMinor }, currency);
   const heldMinor = sumMinor(seats, (seat) => seat.paidMinor);
-  const paid = formatMoney(heldMinor, open.booking.terms.currency, 'en');
+  const paid = formatMoney(heldMinor, currency, 'en');
   if (heldMinor !== paidMinor) throw new AppError('conflict', `${paid} now stands as paid. Nothing was refunded.`);
   if (amountMinor > heldMinor) {
     throw new AppError('invalid_input', `Only ${paid} was paid.`, {
@@ -51,6 +53,7 @@ export async function refundInPart(
   const parts = splitAmount(
     amountMinor,
     seats.map((seat) => seat.paidMinor),
+    currency,
   );
   const refunds = seats.map((seat, index) => ({ seat, participantId: seat.id, refundMinor: parts[index] ?? 0 }));
   await refundSeats(tx, services, refunds, 'goodwill');

@@ -1,7 +1,7 @@
 import { seatBalanceMinor } from '@scuba-social/core/bookings';
 import type { CounterMethod, CounterPayment, WalkIn } from '@scuba-social/core/departures';
 import { AppError } from '@scuba-social/core/errors';
-import { formatMoney, splitAmount, sumMinor } from '@scuba-social/core/money';
+import { formatMoney, requireWholeSteps, splitAmount, sumMinor } from '@scuba-social/core/money';
 import {
   addSeats,
   type BookingRow,
@@ -29,6 +29,8 @@ async function takeMoney(
   booking: BookingRow,
   { seats, amountMinor, ...taken }: { seats: Seat[]; amountMinor: number; method: CounterMethod; takenById: string },
 ): Promise<void> {
+  const { currency } = booking.terms;
+  requireWholeSteps({ amountMinor }, currency);
   const payerIds = [...new Set(seats.map((seat) => seat.payerId))];
   const isWholePrice = amountMinor === sumMinor(seats, (seat) => seat.priceMinor);
   const { charge } = await chargeFor(tx, booking, {
@@ -36,7 +38,7 @@ async function takeMoney(
     amountMinor,
     payerId: payerIds.length === 1 ? (payerIds[0] ?? null) : null,
   });
-  const parts = splitAmount(amountMinor, seats.map(seatBalanceMinor));
+  const parts = splitAmount(amountMinor, seats.map(seatBalanceMinor), currency);
   await recordCounterPayment(tx, services, { ...charge, ...taken }, (payment) =>
     planPayment(tx, payment.id, seats, parts),
   );

@@ -1,5 +1,5 @@
 import { AppError } from '@scuba-social/core/errors';
-import { currencyDecimals, formatMoney } from '@scuba-social/core/money';
+import { formatMoney, smallestStepMinor } from '@scuba-social/core/money';
 
 // From https://docs.stripe.com/currencies.
 
@@ -22,7 +22,7 @@ export function requireChargeable(amountMinor: number, currency: string): void {
   if (amountMinor < smallestMinor) {
     throw new AppError('invalid_input', `The smallest card payment is ${formatMoney(smallestMinor, currency, 'en')}.`);
   }
-  if (currencyDecimals(currency) === 3 && amountMinor % 10 !== 0) {
+  if (amountMinor % smallestStepMinor(currency) !== 0) {
     throw new AppError('invalid_input', `A card payment in ${currency} can have only two decimals.`);
   }
 }
