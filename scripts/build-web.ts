@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
+import { POLICY_MARK } from '../apps/server/src/http/content-policy.ts';
 import { ASSETS, bundleWeb } from './bundle-web.ts';
 import { APP_FOLDER } from './support/expo.ts';
 import { ROOT } from './support/install.js';
@@ -42,6 +43,7 @@ export async function buildSideFiles(): Promise<void> {
 async function writeServiceWorker(folder: string): Promise<void> {
   const { warnings } = await generateSW({
     swDest: join(folder, 'sw.js'),
+    cacheId: POLICY_MARK,
     globDirectory: folder,
     globPatterns: ['**/*'],
     maximumFileSizeToCacheInBytes: MAX_CACHED_FILE_BYTES,

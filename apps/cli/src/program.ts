@@ -62,5 +62,26 @@ export function createProgram(): Command {
     .argument('<file>', 'plain text, with "# " before a heading and "- " before a list item')
     .action(async (name, file) => (await import('./commands/page.ts')).setPage(name, file));
 
+  program
+    .command('backup')
+    .description("copy the database and the photos into a new folder, also while serving (settings: the server's)")
+    .argument('<folder>')
+    .action(async (folder) => (await import('./commands/backup.ts')).backup(folder));
+
+  program
+    .command('restore')
+    .description("put a backup back, and list the payments taken since (settings: the server's)")
+    .argument('<folder>')
+    .option('--replace', 'allow it on a database that has accounts, losing all that happened since the backup')
+    .action(async (folder, options) => (await import('./commands/backup.ts')).restore(folder, options));
+
+  program
+    .command('after-restore')
+    .description(
+      "after PostgreSQL's own recovery: have devices give back their dives, and list the payments taken since",
+    )
+    .argument('<time>', 'what the database went back to, such as 2027-01-31T08:00:00Z')
+    .action(async (time) => (await import('./commands/backup.ts')).afterRestore(time));
+
   return program;
 }

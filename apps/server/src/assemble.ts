@@ -1,14 +1,15 @@
-import type { FastifyInstance, FastifyServerFactory } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { Feature } from './feature.ts';
 import { createAuthenticator } from './features/accounts/index.ts';
 import { moderationOf } from './features/moderation/index.ts';
-import { buildApp } from './http/app.ts';
+import { buildApp, type Hosting } from './http/app.ts';
 import {
   type Config,
   createServices,
   HOUR_S,
   type Log,
+  type Migrations,
   migrate,
   type NoticeChannel,
   onSchedule,
@@ -30,6 +31,7 @@ export interface Assembly {
   app: FastifyInstance;
   services: Services;
   notices: NoticeChannel;
+  migrations: Migrations;
   /** Migrates the database and loads what ships with the product. */
   prepareDatabase(): Promise<void>;
 }
@@ -53,7 +55,7 @@ export async function assemble(
   config: Config,
   log: Log,
   options: AssemblyOptions = {},
-  serverFactory?: FastifyServerFactory,
+  hosting: Hosting = {},
 ): Promise<Assembly> {
   const { services, notices } = createServices(config, log, options);
   const features = allFeatures(options.features);
@@ -66,7 +68,7 @@ export async function assemble(
     notices,
     features,
     authenticate: createAuthenticator(services),
-    serverFactory,
+    ...hosting,
   });
   const migrations = Object.assign({}, ...features.map((feature) => feature.migrations));
   async function prepareDatabase(): Promise<void> {
@@ -76,5 +78,5 @@ export async function assemble(
     await migrate(services.db, migrations);
     for (const feature of features) await feature.prepare?.(services);
   }
-  return { app, services, notices, prepareDatabase };
+  return { app, services, notices, migrations, prepareDatabase };
 }

@@ -1,3 +1,4 @@
+export { catchUpAfterRestore, restoreBackup, takeBackup } from './backups.ts';
 export { setModerator } from './features/accounts/index.ts';
 export { readPage, replacePage } from './features/pages/index.ts';
 export { importDirectory } from './features/sites/index.ts';

@@ -1,7 +1,17 @@
+import { setTimeout } from 'node:timers/promises';
 import { type AssemblyOptions, assemble } from './assemble.ts';
+import type { Metrics } from './http/metrics.ts';
 import { bindPort } from './http/port.ts';
 import { startEmbeddedDatabase } from './infra/embedded-database/index.ts';
-import { createLog, type Environment, type Log, loadSecret, readSettings, type Services } from './infra/index.ts';
+import {
+  createLog,
+  type Environment,
+  type Log,
+  loadSecret,
+  readSettings,
+  type Services,
+  type Settings,
+} from './infra/index.ts';
 
 export interface ServerOverrides extends AssemblyOptions {
   log?: Log;
@@ -12,6 +22,8 @@ export interface ServerOverrides extends AssemblyOptions {
 export interface RunningServer {
   /** Where it listens. */
   url: string;
+  /** Where it serves `/metrics`, if it does. */
+  metricsUrl: string | undefined;
   services: Services;
   /** Finishes the requests and jobs under way, then stops everything that was started. */
   close(): Promise<void>;
@@ -23,6 +35,18 @@ type Stop = () => Promise<unknown>;
 async function unwind(stops: Stop[]): Promise<void> {
   const stop = stops.pop();
   if (stop) await stop().finally(() => unwind(stops));
+}
+
+async function serveMetrics(
+  { metricsHost, metricsPort }: Settings,
+  stops: Stop[],
+): Promise<(Metrics & { url: string }) | undefined> {
+  if (metricsPort === undefined) return undefined;
+  const port = await bindPort(metricsHost, metricsPort, 'METRICS_');
+  stops.push(port.close);
+  const metrics = (await import('./http/metrics.ts')).createMetrics();
+  port.serve(metrics.listener);
+  return { ...metrics, url: port.url };
 }
 
 async function start(
@@ -38,6 +62,8 @@ async function start(
   const port = await bindPort(settings.host, settings.port);
   stops.push(port.close);
 
+  const metrics = await serveMetrics(settings, stops);
+
   let { databaseUrl } = settings;
   if (databaseUrl === undefined) {
     const database = await startEmbeddedDatabase({ dataDir, log });
@@ -47,7 +73,9 @@ async function start(
 
   const secret = settings.secret ?? (await loadSecret(dataDir));
   const config = { ...settings, databaseUrl, secret, publicUrl: settings.publicUrl ?? port.url };
-  const { app, services, notices, prepareDatabase } = await assemble(config, log, overrides, () => port.server);
+  const stopping = new AbortController();
+  const hosting = { serverFactory: () => port.server, metrics, stopping: stopping.signal };
+  const { app, services, notices, prepareDatabase } = await assemble(config, log, overrides, hosting);
   const { pool, jobs } = services;
   stops.push(() => pool.end());
 
@@ -60,7 +88,12 @@ async function start(
 
   port.serve((request, response) => app.routing(request, response));
   stops.push(() => Promise.all([port.close(), app.close()]));
-  return { url: port.url, services };
+  stops.push(async () => {
+    // Still serving, but no longer ready, so that a load balancer turns away first.
+    stopping.abort();
+    if (settings.shutdownDelayS > 0) await setTimeout(settings.shutdownDelayS * 1000);
+  });
+  return { url: port.url, metricsUrl: metrics?.url, services };
 }
 
 /** Resolves when the server is ready. If it cannot start, it leaves nothing running. */

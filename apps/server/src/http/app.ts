@@ -16,23 +16,32 @@ import {
 import { type Authenticator, anyone, createApi, guardRoutes } from '../access/index.ts';
 import type { Feature } from '../feature.ts';
 import type { NoticeChannel, Services } from '../infra/index.ts';
+import { contentPolicy } from './content-policy.ts';
 import { sendError } from './errors.ts';
-import { addHealthRoute } from './health.ts';
+import { addHealthRoutes } from './health.ts';
 import { acceptSockets, addLiveRoute } from './live-socket.ts';
+import type { Metrics } from './metrics.ts';
 import { addSettingsRoute } from './settings.ts';
 import { serveWebApp } from './web-app.ts';
 
-export interface AppParts {
+/** What only a server that listens has. */
+export interface Hosting {
+  serverFactory?: FastifyServerFactory;
+  metrics?: Metrics | undefined;
+  /** Aborted when the server begins to stop. */
+  stopping?: AbortSignal;
+}
+
+export interface AppParts extends Hosting {
   services: Services;
   notices: NoticeChannel;
   features: Feature[];
   authenticate: Authenticator;
-  serverFactory?: FastifyServerFactory;
 }
 
 /** Everything that answers HTTP. Building it reaches no database. */
 export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
-  const { services, notices, features, authenticate, serverFactory } = parts;
+  const { services, notices, features, authenticate, serverFactory, metrics, stopping } = parts;
   const { config, log, db } = services;
   const app = Fastify({
     loggerInstance: log as FastifyBaseLogger,
@@ -58,6 +67,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
       req.log.debug({ req, statusCode, ms: Math.round(elapsedTime) }, 'Answered');
     });
   }
+  metrics?.observe(app, services);
   await acceptSockets(app);
   guardRoutes(app, services, authenticate);
 
@@ -67,7 +77,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
     transformObject: jsonSchemaTransformObject,
   });
   app.get('/api/openapi.json', { config: { access: anyone }, schema: { hide: true } }, async () => app.swagger());
-  addHealthRoute(createApi(app), db);
+  addHealthRoutes(createApi(app), db, stopping);
   addSettingsRoute(
     createApi(app),
     config,
@@ -76,7 +86,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   addLiveRoute(app, notices, authenticate);
   for (const feature of features) await app.register(async (scope) => feature.routes?.(createApi(scope), services));
   const { webDir } = config;
-  if (webDir) await app.register((scope) => serveWebApp(scope, webDir));
+  if (webDir) await app.register((scope) => serveWebApp(scope, webDir, contentPolicy(config)));
   await app.ready();
   return app;
 }

@@ -23,19 +23,20 @@ const answerStarting: RequestListener = (_request, response) => {
   response.end(JSON.stringify(body));
 };
 
-function explain(error: NodeJS.ErrnoException, host: string, port: number): Error {
+function explain(error: NodeJS.ErrnoException, host: string, port: number, prefix: string): Error {
   const messages: Record<string, string> = {
-    EADDRINUSE: `Port ${port} is already in use. Stop what is using it, or set PORT to another.`,
-    EACCES: `This user may not listen on port ${port}. Set PORT to 1024 or above.`,
+    EADDRINUSE: `Port ${port} is already in use. Stop what is using it, or set ${prefix}PORT to another.`,
+    EACCES: `This user may not listen on port ${port}. Set ${prefix}PORT to 1024 or above.`,
   };
-  return new StartupError(messages[error.code ?? ''] ?? `Cannot listen on HOST ${host}: ${error.message}`);
+  return new StartupError(messages[error.code ?? ''] ?? `Cannot listen on ${prefix}HOST ${host}: ${error.message}`);
 }
 
-export async function bindPort(host: string, port: number): Promise<Port> {
+/** `prefix` starts the names of the two settings, for messages. */
+export async function bindPort(host: string, port: number, prefix = ''): Promise<Port> {
   let listener = answerStarting;
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => listener(request, response));
   await once(server.listen(port, host), 'listening').catch((error) => {
-    throw explain(error, host, port);
+    throw explain(error, host, port, prefix);
   });
   const shownHost = host === '0.0.0.0' || host === '::' ? 'localhost' : host;
   return {

@@ -2,8 +2,9 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../testing/index.ts';
+import { POLICY_MARK } from './content-policy.ts';
 
 const BUNDLE = '/assets/app-ZW6NRZOA.js';
 const folder = await mkdtemp(join(tmpdir(), 'scuba-web-'));
@@ -13,7 +14,7 @@ await mkdir(join(webDir, 'assets'), { recursive: true });
 for (const [path, content] of Object.entries({
   '../outside.txt': 'outside',
   'index.html': 'page',
-  'sw.js': 'worker',
+  'sw.js': `cache ${POLICY_MARK}`,
   [BUNDLE]: 'plain',
   [`${BUNDLE}.br`]: brotliCompressSync('brotli'),
   [`${BUNDLE}.gz`]: gzipSync('gzip'),
@@ -61,4 +62,20 @@ test.each([
 ])('answers %s with a 404 that is not cached', async (path) => {
   const { status, body, headers } = await get(path);
   expect([status, body.error?.code, headers.get('cache-control')]).toEqual([404, 'not_found', 'no-store']);
+});
+
+test("lets the app reach the map's hosts and run only its own code, and updates installed apps when that changes", async () => {
+  const map = { MAP_STYLE_URL: 'https://maps.example/style.json?key=1', MAP_ORIGINS: 'https://*.tiles.example' };
+  const withMap = await startTestServer({ env: { ...server.env, ...map } });
+  onTestFinished(withMap.close);
+
+  const { headers, body } = await withMap.signedOut.request('GET', '/sw.js');
+  expect(headers.get('content-security-policy').split(';')).toEqual(
+    expect.arrayContaining([
+      "default-src 'self'",
+      "script-src 'self' 'wasm-unsafe-eval'",
+      "connect-src 'self' blob: data: https://maps.example https://*.tiles.example",
+    ]),
+  );
+  expect(String(body)).not.toBe(String((await get('/sw.js')).body));
 });

@@ -1,6 +1,7 @@
 export * from './clock.ts';
 export * from './config/index.ts';
 export * from './database/index.ts';
+export * from './durable-file.ts';
 export * from './events.ts';
 export * from './jobs/index.ts';
 export * from './live/index.ts';

@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { AppError } from '@scuba-social/core/errors';
+import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import { type Clock, secondsFromNow } from './clock.ts';
 import { type Db, type Migrations, precompile } from './database/index.ts';
@@ -63,4 +64,10 @@ export function createRateLimiter(db: Db, clock: Clock, secret: string): RateLim
       await db.deleteFrom('rateLimits').where('resetsAt', '<=', clock.now()).execute();
     },
   };
+}
+
+/** The key for a limit by address. One IPv6 customer holds a whole /64, so that is what is counted. */
+export function peerKey(ip: string): string {
+  if (!ipaddr.isValid(ip)) return ip;
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
 }

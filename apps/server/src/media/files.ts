@@ -1,7 +1,7 @@
 import { idSchema } from '@scuba-social/core/common';
 import { type PhotoSize, photoSizeSchema } from '@scuba-social/core/media';
 import { z } from 'zod';
-import { type Db, defineJob, type Storage } from '../infra/index.ts';
+import { anyOf, type Db, defineJob, type Storage } from '../infra/index.ts';
 
 const photoFilesSchema = z.object({ ownerId: idSchema, fileId: idSchema });
 export type PhotoFiles = z.infer<typeof photoFilesSchema>;
@@ -18,4 +18,9 @@ export async function discardFiles(db: Db, storage: Storage, photos: PhotoFiles[
     if (await db.selectFrom('media').select('id').where('fileId', '=', photo.fileId).executeTakeFirst()) continue;
     await Promise.all(photoSizeSchema.options.map((size) => storage.delete(fileKey(photo, size))));
   }
+}
+
+/** For photos whose files are gone: they are then answered as missing, and not as a fault. */
+export async function forgetPhotos(db: Db, fileIds: string[]): Promise<void> {
+  await db.deleteFrom('media').where('fileId', '=', anyOf(fileIds)).execute();
 }

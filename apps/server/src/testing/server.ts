@@ -30,7 +30,7 @@ export async function startTestServer({ env: given, clock = createTestClock(), .
     await database?.drop();
     if (dataDir) await rm(dataDir, { recursive: true, force: true });
   }
-  const { url, services, close } = await startServer(env, { jobs: 'manual', clock, ...overrides }).catch(
+  const { url, metricsUrl, services, close } = await startServer(env, { jobs: 'manual', clock, ...overrides }).catch(
     async (error) => {
       await cleanUp();
       throw error;
@@ -39,6 +39,7 @@ export async function startTestServer({ env: given, clock = createTestClock(), .
 
   return {
     url,
+    metricsUrl,
     env,
     clock,
     services,

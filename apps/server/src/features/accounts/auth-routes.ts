@@ -17,7 +17,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { formatIncompletePhoneNumber } from 'libphonenumber-js/mobile';
 import { z } from 'zod';
 import { type Api, anyone, anyoneOrSignedIn, signedIn } from '../../access/index.ts';
-import type { RateLimit, Services } from '../../infra/index.ts';
+import { peerKey, type RateLimit, type Services } from '../../infra/index.ts';
 import {
   confirmEmail,
   requestConfirmation,
@@ -26,7 +26,7 @@ import {
   signUpWithEmail,
   verifyPassword,
 } from './email-accounts.ts';
-import { peerKey, SIGN_IN_LIMITS } from './limits.ts';
+import { SIGN_IN_LIMITS } from './limits.ts';
 import { requireMobileNumber, sendPhoneCode, verifyPhoneCode } from './phone-accounts.ts';
 import { requireMe } from './profile.ts';
 import { sessionCookies } from './session-cookies.ts';

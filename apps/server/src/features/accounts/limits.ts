@@ -1,5 +1,4 @@
 import { PHONE_CODE } from '@scuba-social/core/accounts';
-import ipaddr from 'ipaddr.js';
 import { DAY_S, HOUR_S, MINUTE_S, type RateLimit } from '../../infra/index.ts';
 
 /** Those for a peer are wide, because a whole boat or resort shares one address. */
@@ -33,9 +32,3 @@ export const SIGN_IN_LIMITS = {
     message: 'Too many codes were sent to this number. Try again tomorrow.',
   },
 } satisfies Record<string, RateLimit>;
-
-/** One IPv6 customer holds a whole /64, so that is what is counted. */
-export function peerKey(ip: string): string {
-  if (!ipaddr.isValid(ip)) return ip;
-  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
-}

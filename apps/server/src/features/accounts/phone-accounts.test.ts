@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { peerKey } from '../../infra/index.ts';
 import { startTestServer, type TestServer } from '../../testing/index.ts';
-import { peerKey } from './limits.ts';
 import { requireMobileNumber } from './phone-accounts.ts';
 import { createOutbox } from './testing/outbox.ts';
 

@@ -42,7 +42,7 @@ declare module '../../infra/database/tables.ts' {
     diveTombstones: { userId: string; id: string; seq: number; revision: number; duplicateOf: string | null };
     diveProfiles: { userId: string; id: string; bytes: Buffer; createdAt: Date };
     syncCounters: { userId: string; counter: Generated<number>; epoch: Generated<string> };
-    syncMutations: { userId: string; id: string };
+    syncMutations: { userId: string; id: string; settledAt: Generated<Date> };
   }
 }
 
@@ -56,6 +56,7 @@ export const migrations: Migrations = {
     create table sync_mutations (
       user_id uuid not null references users on delete cascade,
       id uuid not null,
+      settled_at timestamptz not null default now(),
       primary key (user_id, id)
     );
     create table dives (

@@ -186,3 +186,7 @@ export async function removeStaff(tx: Tx, { live, events }: Ports, operatorId: s
   // Those name the shop's customers.
   await events.emit(tx, 'notification.withdrawn', { about: operatorId, userIds: [userId] });
 }
+
+export async function sweepInvitations(db: Db, now: Date): Promise<void> {
+  await db.deleteFrom('operatorInvitations').where('expiresAt', '<=', now).execute();
+}

@@ -24,6 +24,7 @@ export {
 export { refundPayment, retryFailedRefunds, unsentRefundsMinor } from './refunds.ts';
 export { pollPayment, settlePayment } from './settle-payment.ts';
 export type { PaymentRow, RefundReason, RefundRow } from './tables.ts';
+export { listUnrecordedPayments } from './unrecorded.ts';
 
 export const payments: Feature = {
   migrations: { ...ledgerMigrations, ...migrations },

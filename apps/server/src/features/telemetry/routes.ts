@@ -1,6 +1,6 @@
 import { telemetryBatchSchema } from '@scuba-social/core/telemetry';
 import { type Api, anyone } from '../../access/index.ts';
-import { HOUR_S, type RateLimit, type Services } from '../../infra/index.ts';
+import { HOUR_S, peerKey, type RateLimit, type Services } from '../../infra/index.ts';
 import { recordTelemetry } from './service.ts';
 
 export const BATCHES_PER_ADDRESS: RateLimit = { name: 'telemetry', max: 120, windowS: HOUR_S };
@@ -16,7 +16,7 @@ export function routes(api: Api, { db, clock, limiter }: Services): void {
       bodyLimit: MAX_BATCH_BYTES,
     },
     async ({ body, request }) => {
-      await limiter.consume(BATCHES_PER_ADDRESS, request.ip);
+      await limiter.consume(BATCHES_PER_ADDRESS, peerKey(request.ip));
       await recordTelemetry(db, clock, body);
     },
   );

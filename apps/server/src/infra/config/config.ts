@@ -16,10 +16,19 @@ const origin = z
   .refine((url) => new URL(url).pathname === '/', 'must have no path')
   .transform((url) => new URL(url).origin);
 
+const port = z.coerce.number(PORT_MESSAGE).int(PORT_MESSAGE).min(0, PORT_MESSAGE).max(65_535, PORT_MESSAGE);
+const origins = list.refine(
+  (entries) => entries.every((entry) => /^https?:\/\/(\*\.)?[\w.-]+(:\d+)?$/.test(entry)),
+  'must list addresses with no path, such as https://tiles.example.org or https://*.example.org',
+);
+
 const settingsSchema = z
   .object({
-    PORT: z.coerce.number(PORT_MESSAGE).int(PORT_MESSAGE).min(0, PORT_MESSAGE).max(65_535, PORT_MESSAGE).default(8080),
+    PORT: port.default(8080),
     HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: port.optional(),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    SHUTDOWN_DELAY_S: z.coerce.number().min(0).max(8).default(0),
     DATA_DIR: path.prefault('data'),
     DATABASE_URL: z
       .string()
@@ -30,6 +39,8 @@ const settingsSchema = z
     TRUST_PROXY: proxies.default([]),
     SECRET: z.string().min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`).optional(),
     WEB_DIR: path.optional(),
+    MAP_STYLE_URL: z.url({ protocol: /^https?$/, error: 'must be the address of a MapLibre style' }).optional(),
+    MAP_ORIGINS: origins.default([]),
     FLAGS_OFF: list.default([]),
     PLATFORM_FEE_PCT: z.coerce.number().min(0).max(100).multipleOf(0.01).default(0),
     DEMO: z.stringbool().default(false),
@@ -38,6 +49,9 @@ const settingsSchema = z
   .transform((env) => ({
     port: env.PORT,
     host: env.HOST,
+    metricsPort: env.METRICS_PORT,
+    metricsHost: env.METRICS_HOST,
+    shutdownDelayS: env.SHUTDOWN_DELAY_S,
     dataDir: env.DATA_DIR,
     databaseUrl: env.DATABASE_URL,
     databasePoolSize: env.DATABASE_POOL_SIZE,
@@ -45,6 +59,8 @@ const settingsSchema = z
     trustedProxies: env.TRUST_PROXY,
     secret: env.SECRET,
     webDir: env.WEB_DIR,
+    mapStyleUrl: env.MAP_STYLE_URL,
+    mapOrigins: env.MAP_ORIGINS,
     flagsOff: env.FLAGS_OFF,
     platformFeePct: env.PLATFORM_FEE_PCT,
     demo: env.DEMO,

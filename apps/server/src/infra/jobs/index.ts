@@ -1,2 +1,3 @@
 export * from './job.ts';
 export * from './job-queue.ts';
+export * from './saved-jobs.ts';

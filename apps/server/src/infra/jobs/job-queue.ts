@@ -23,12 +23,14 @@ type Outcome = { status: 'done' } | { status: 'failed'; error: unknown };
 
 export class JobQueue {
   readonly #boss: PgBoss;
+  readonly #pool: pg.Pool;
   readonly #clock: Clock;
   readonly #log: Log;
   readonly #workers = new Map<string, Worker>();
   readonly #pollers = new Map<Poller, Lane | 'schedules'>();
 
   constructor(pool: pg.Pool, clock: Clock, log: Log) {
+    this.#pool = pool;
     this.#clock = clock;
     this.#log = log;
     this.#boss = new PgBoss({
@@ -103,6 +105,17 @@ export class JobQueue {
     }
     await this.#boss.complete(lane, job.id);
     return { status: 'done' };
+  }
+
+  /** `due` jobs wait for a worker, `retrying` ones have failed before, and `failed` ones gave up in the last day. */
+  async countByState(): Promise<Record<string, number>> {
+    const { rows } = await this.#pool.query(`select
+      count(*) filter (where state = 'created' and start_after <= now()) as due,
+      count(*) filter (where state = 'active') as running,
+      count(*) filter (where state = 'retry') as retrying,
+      count(*) filter (where state = 'failed') as failed
+      from pgboss.job`);
+    return rows[0];
   }
 
   /** Waits for the jobs that are running. */

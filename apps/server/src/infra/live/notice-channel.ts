@@ -1,11 +1,13 @@
 import { EventEmitter } from 'node:events';
+import { sql } from 'kysely';
 import pg from 'pg';
-import { connectionOptions } from '../database/index.ts';
+import { connectionOptions, type Db } from '../database/index.ts';
 import { type Poller, startPoller } from '../jobs/poller.ts';
 import type { Log } from '../log.ts';
 import { type Notice, packNotices } from './notice.ts';
 
 const CHANNEL = 'live';
+const CONNECTION_NAME = 'scuba-social live';
 const CHECK_MS = 1000;
 const QUERY_TIMEOUT_MS = 20_000;
 const MAX_UNSENT = 50_000;
@@ -25,6 +27,14 @@ export class NoticeChannel extends EventEmitter<{ notice: [Notice]; reconnected:
     super();
     this.#url = url;
     this.#log = log;
+  }
+
+  /** Cuts every server's channel. Each then has its clients reconnect, and so read everything afresh. */
+  static async reconnectAll(db: Db): Promise<void> {
+    await sql`select pg_terminate_backend(pid) from pg_stat_activity
+      where application_name = ${CONNECTION_NAME} and datname = current_database() and usename = current_user`.execute(
+      db,
+    );
   }
 
   async open(): Promise<void> {
@@ -74,7 +84,7 @@ export class NoticeChannel extends EventEmitter<{ notice: [Notice]; reconnected:
   async #connect(): Promise<pg.Client> {
     const client = new pg.Client({
       ...connectionOptions(this.#url),
-      application_name: 'scuba-social live',
+      application_name: CONNECTION_NAME,
       query_timeout: QUERY_TIMEOUT_MS,
     });
     client.on('error', () => this.#poller?.wake());

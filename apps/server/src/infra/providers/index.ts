@@ -1,18 +1,17 @@
-import { join } from 'node:path';
 import type { Clock } from '../clock.ts';
 import type { Config } from '../config/index.ts';
 import { chooseMailer, type Mailer } from './mail/index.ts';
 import { choosePaymentProvider, type PaymentProvider } from './payments/index.ts';
 import { choosePushSender, type PushSender } from './push/index.ts';
 import { chooseSmsSender, type SmsSender } from './sms/index.ts';
-import { createDiskStorage, type Storage } from './storage/index.ts';
+import { chooseStorage, type Storage } from './storage/index.ts';
 
 export { requireProvider } from './choose-provider.ts';
 export type { Mail, Mailer } from './mail/index.ts';
 export * from './payments/index.ts';
 export * from './push/push-sender.ts';
 export type { Sms, SmsSender } from './sms/index.ts';
-export type { Storage };
+export { createDiskStorage, type Storage } from './storage/index.ts';
 
 /** The outside services. One that is null is not set up on this server: see `chooseProvider`. */
 export interface Providers {
@@ -29,6 +28,6 @@ export function createProviders(config: Config, clock: Clock): Providers {
     payments: choosePaymentProvider(config, clock),
     push: choosePushSender(config),
     sms: chooseSmsSender(config),
-    storage: createDiskStorage(join(config.dataDir, 'media')),
+    storage: chooseStorage(config),
   };
 }

@@ -5,17 +5,13 @@ import { type Species, speciesSchema } from '@scuba-social/core/species';
 import { STARTER_SPECIES } from '@scuba-social/core/starter-species';
 import { z } from 'zod';
 import { type Api, anyone, anyoneOrSignedIn, createApi } from '../../../access/index.ts';
-import { type Db, pageQuerySchema, parseEnvironment, type Services } from '../../../infra/index.ts';
+import { type Db, pageQuerySchema, type Services } from '../../../infra/index.ts';
 import { listedSites } from '../queries.ts';
 import { sitesWithSightings } from '../species-seen.ts';
 import { allSpecies } from './import-species.ts';
 import { cachedByRevision, type Revised, readRevision } from './revisions.ts';
 
 const MAX_FILTER_SPECIES = 50;
-
-const mapSettingsSchema = z.object({
-  MAP_STYLE_URL: z.url({ protocol: /^https?$/, error: 'must be the address of a MapLibre style' }).optional(),
-});
 
 /** A query parameter that may be given several times. */
 const repeated = <Item extends z.ZodType>(item: Item, max: number) =>
@@ -92,7 +88,7 @@ function addListRoutes(api: Api, db: Db, readIndex: () => Promise<Revised<SiteIn
 }
 
 export function addDirectoryRoutes(api: Api, { db, config }: Services): void {
-  const mapStyleUrl = parseEnvironment(mapSettingsSchema, config.env).MAP_STYLE_URL ?? null;
+  const mapStyleUrl = config.mapStyleUrl ?? null;
   const readIndex = cachedByRevision(db, 'sites', async () => new SiteIndex(await listedSites(db)));
 
   api.get(

@@ -39,6 +39,17 @@ export interface Outcome {
   failure?: string;
 }
 
+/** A payment as the provider remembers it, with what a person needs to find the payer. */
+export interface TakenPayment {
+  paymentId: string;
+  providerRef: string;
+  amountMinor: number;
+  currency: string;
+  description: string | null;
+  payerEmail: string | null;
+  createdAt: Date;
+}
+
 export type PayoutAccountStatus = 'pending' | 'active';
 
 /** What a webhook is about. It never says what happened: we ask, so repeats and disorder do no harm. */
@@ -61,6 +72,8 @@ export interface PaymentProvider {
   getStatus(providerRef: string): Promise<Outcome>;
   /** Stops a payment for which no card has been given. One that is under way carries on: ask for its status after. */
   cancelPayment(providerRef: string): Promise<void>;
+  /** The payments that were created from `since` on and have succeeded. */
+  listTaken(since: Date): Promise<TakenPayment[]>;
   createRefund(request: RefundRequest): Promise<{ providerRef: string }>;
   getRefundStatus(providerRef: string): Promise<Outcome>;
   createPayoutAccount(operator: { operatorId: string; country: string }): Promise<{ payoutAccountId: string }>;

@@ -17,6 +17,10 @@ export function toStripeAmount(amountMinor: number, currency: string): number {
   return SENT_IN_HUNDREDTHS.includes(currency) ? amountMinor * 100 : amountMinor;
 }
 
+export function fromStripeAmount(amount: number, currency: string): number {
+  return amount / toStripeAmount(1, currency);
+}
+
 export function requireChargeable(amountMinor: number, currency: string): void {
   const smallestMinor = SMALLEST_CHARGE_MINOR[currency] ?? 1;
   if (amountMinor < smallestMinor) {

@@ -1,8 +1,9 @@
+import { idSchema } from '@scuba-social/core/common';
 import { AppError } from '@scuba-social/core/errors';
 import Stripe from 'stripe';
 import { MINUTE_S } from '../../clock.ts';
-import type { Outcome, PaymentProvider, PaymentRequest, ProviderNotice } from './payment-provider.ts';
-import { requireChargeable, toStripeAmount } from './stripe-amounts.ts';
+import type { Outcome, PaymentProvider, PaymentRequest, ProviderNotice, TakenPayment } from './payment-provider.ts';
+import { fromStripeAmount, requireChargeable, toStripeAmount } from './stripe-amounts.ts';
 
 export interface StripeSettings {
   secretKey: string;
@@ -16,6 +17,7 @@ export interface StripeSettings {
  * So we close it ourselves, and this is only the backstop. It counts from our row, so a retry sends the same request.
  */
 const CHECKOUT_LIFETIME_S = 60 * MINUTE_S;
+const MAX_METADATA_LENGTH = 500;
 const TIMEOUT_MS = 10_000;
 
 function checkoutParams(request: PaymentRequest): Stripe.Checkout.SessionCreateParams {
@@ -28,6 +30,7 @@ function checkoutParams(request: PaymentRequest): Stripe.Checkout.SessionCreateP
   return {
     mode: 'payment',
     client_reference_id: paymentId,
+    metadata: { description: request.description.slice(0, MAX_METADATA_LENGTH) },
     line_items: [{ quantity: 1, price_data: price }],
     // Cards answer at once. A bank debit takes days, and no seat is held that long.
     allowed_payment_method_types: ['card'],
@@ -48,6 +51,22 @@ function checkoutOutcome(session: Stripe.Checkout.Session): Outcome {
   if (session.status !== 'expired') return { status: 'processing' };
   const intent = typeof session.payment_intent === 'object' ? session.payment_intent : null;
   return { status: 'failed', failure: intent?.last_payment_error?.message ?? 'The payment was not completed in time.' };
+}
+
+/** The account may also sell other things. Those checkouts do not carry one of our ids. */
+function takenPaymentOf(session: Stripe.Checkout.Session): TakenPayment | null {
+  const paymentId = idSchema.safeParse(session.client_reference_id).data;
+  if (!paymentId || session.payment_status !== 'paid') return null;
+  const currency = session.currency?.toUpperCase() ?? '';
+  return {
+    paymentId,
+    providerRef: session.id,
+    amountMinor: fromStripeAmount(session.amount_total ?? 0, currency),
+    currency,
+    description: session.metadata?.description ?? null,
+    payerEmail: session.customer_details?.email ?? null,
+    createdAt: new Date(session.created * 1000),
+  };
 }
 
 /** Refunds and payouts share their statuses, but for the word for success. */
@@ -101,6 +120,15 @@ export function createStripePaymentProvider({ secretKey, webhookSecrets, apiUrl 
         // Stripe refuses to expire a checkout that has already been paid or has expired.
         if ((await stripe.checkout.sessions.retrieve(providerRef)).status === 'open') throw error;
       });
+    },
+    async listTaken(since) {
+      const created = { gte: Math.floor(since.getTime() / 1000) };
+      const taken: TakenPayment[] = [];
+      for await (const session of stripe.checkout.sessions.list({ created, status: 'complete', limit: 100 })) {
+        const payment = takenPaymentOf(session);
+        if (payment) taken.push(payment);
+      }
+      return taken;
     },
     async createRefund({ refundId, paymentRef, amountMinor, currency, fromPayoutAccount }) {
       const { payment_intent: intent } = await stripe.checkout.sessions.retrieve(paymentRef);

@@ -42,10 +42,26 @@ export async function startFakeStripe() {
       const destination = params['payment_intent_data[transfer_data][destination]'];
       if (destination && !find(destination).charges_enabled) throw new Refusal('The account cannot take charges.');
       const amount_total = Number(params['line_items[0][price_data][unit_amount]']);
-      const fields = { amount_total, status: 'open', payment_status: 'unpaid', payment_intent: null };
+      const fields = {
+        amount_total,
+        currency: params['line_items[0][price_data][currency]'],
+        client_reference_id: params.client_reference_id,
+        metadata: { description: params['metadata[description]'] },
+        created: Math.floor(Date.now() / 1000),
+        status: 'open',
+        payment_status: 'unpaid',
+        payment_intent: null,
+      };
       const session = create('cs', { object: 'checkout.session', ...fields });
       return Object.assign(session, { url: `https://checkout.example/${session.id}` });
     },
+    'GET /v1/checkout/sessions': (params) => ({
+      object: 'list',
+      has_more: false,
+      data: all('checkout.session').filter(
+        ({ status, created }) => status === params.status && created >= Number(params['created[gte]']),
+      ),
+    }),
     'GET /v1/checkout/sessions/:id'(params, id) {
       const session = find(id);
       const isExpanded = params['expand[0]'] === 'payment_intent' && session.payment_intent;
