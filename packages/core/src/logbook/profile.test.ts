@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { findFastAscents, makeProfile, sparklineDepths } from './profile.ts';
-import { packSamples, unpackSamples } from './sample-packing.ts';
+import { canUnpackSamples, packSamples, unpackSamples } from './sample-packing.ts';
 import { someSamples } from './testing/index.ts';
 
 const at = (...points: [number, number][]) => points.map(([tSec, depthM]) => ({ tSec, depthM, tempC: null }));
@@ -49,4 +49,12 @@ test('marks an ascent over 18 m a minute, but not one at the limit or a moment o
   ]);
   expect(findFastAscents(at([0, 20], [10, 17], [20, 14]))).toEqual([]);
   expect(findFastAscents(at([0, 5], [10, 5], [11, 4], [12, 5]))).toEqual([]);
+});
+
+test('tells bytes that unpack from those that are cut short, of another format, or hold an endless number', () => {
+  const whole = packSamples([{ tSec: 1e300, depthM: -1e300, tempC: 20, pressuresBar: [200] }]);
+  const damaged = [[], whole.slice(0, -1), [2, 0, 0], [1, 1, 0, 1, ...Array(200).fill(255), 1, 1]];
+
+  expect(canUnpackSamples(whole)).toBe(true);
+  expect(damaged.filter((bytes) => canUnpackSamples(Uint8Array.from(bytes)))).toEqual([]);
 });

@@ -8,6 +8,9 @@ const FORMAT_VERSION = 1;
 const STEPS = { perSecond: 1000, perMetre: 1000, perDegree: 100, perBar: 100 };
 /** Keeps a sensor's error code from overflowing the integer arithmetic. */
 const MAX_STEPS = 2 ** 48;
+/** Eight bytes hold the widest difference between two readings. */
+const MAX_VARINT_SCALE = 128 ** 7;
+const FIXED_COLUMNS = 3;
 
 function writeVarint(bytes: number[], value: number): void {
   let rest = value;
@@ -45,12 +48,13 @@ export function packSamples(samples: readonly Sample[]): Uint8Array {
   return Uint8Array.from(bytes);
 }
 
-export function unpackSamples(bytes: Uint8Array): Sample[] {
+function openPacked(bytes: Uint8Array): { count: number; tankCount: number; readVarint(): number } {
   let at = 0;
   const readVarint = (): number => {
     for (let value = 0, scale = 1; ; scale *= 128) {
       const byte = bytes[at++];
       if (byte === undefined) throw new RangeError('The dive profile is cut short.');
+      if (scale > MAX_VARINT_SCALE) throw new RangeError('The dive profile is damaged.');
       value += (byte % 128) * scale;
       if (byte < 128) return value;
     }
@@ -60,7 +64,22 @@ export function unpackSamples(bytes: Uint8Array): Sample[] {
   const count = readVarint();
   const tankCount = readVarint();
   if (count > bytes.length || tankCount > MAX_TANKS) throw new RangeError('The dive profile is damaged.');
+  return { count, tankCount, readVarint };
+}
 
+/** Whether `unpackSamples` would succeed, found without building the samples. */
+export function canUnpackSamples(bytes: Uint8Array): boolean {
+  try {
+    const { count, tankCount, readVarint } = openPacked(bytes);
+    for (let cell = 0; cell < count * (FIXED_COLUMNS + tankCount); cell++) readVarint();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function unpackSamples(bytes: Uint8Array): Sample[] {
+  const { count, tankCount, readVarint } = openPacked(bytes);
   const readColumn = (stepsPerUnit: number): (number | null)[] => {
     let steps = 0;
     return Array.from({ length: count }, () => {

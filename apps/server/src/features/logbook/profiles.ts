@@ -1,4 +1,5 @@
-import { MAX_PROFILE_BYTES, type ProfileBatch } from '@scuba-social/core/logbook';
+import { AppError } from '@scuba-social/core/errors';
+import { canUnpackSamples, MAX_PROFILE_BYTES, type ProfileBatch } from '@scuba-social/core/logbook';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import { anyOf, type Clock, DAY_S, type Db, secondsFromNow } from '../../infra/index.ts';
 
@@ -11,6 +12,10 @@ const isUnused: Expression<SqlBool> = sql<SqlBool>`not exists (
 
 /** A profile never changes, so sending one again does nothing. */
 export async function saveProfiles(db: Db, clock: Clock, userId: string, { profiles }: ProfileBatch): Promise<void> {
+  // Stored, it would break the dive's chart for everyone who sees it, and its owner's download of their data.
+  if (!profiles.every(({ data }) => canUnpackSamples(Buffer.from(data, 'base64')))) {
+    throw new AppError('invalid_input', 'A dive profile is damaged.');
+  }
   await sql`
     insert into dive_profiles (user_id, id, bytes, created_at)
     select ${userId}, id, decode(data, 'base64'), ${clock.now()}

@@ -31,10 +31,13 @@ export function accountWorkflowsOf(features: Feature[]): Feature {
         async (request, reply) => {
           const { userId } = viewerOf(request, signedIn);
           await limiter.consume(EXPORTS, userId);
+          const zip = exportAccount(services, declared, userId);
+          // Once the answer has begun, a failure only cuts the connection.
+          zip.on('error', (err) => request.log.error({ err, req: request }, 'A request failed'));
           return reply
             .type(DATA_EXPORT.mimeType)
             .header('content-disposition', `attachment; filename="${DATA_EXPORT.name}"`)
-            .send(exportAccount(services, declared, userId));
+            .send(zip);
         },
       );
 
