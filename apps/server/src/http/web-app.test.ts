@@ -53,7 +53,7 @@ test('has a file with no hash checked on each use', async () => {
 test.each([
   '/api/nothing',
   '/media/nothing',
-  BUNDLE.replace('entry', 'gone'),
+  BUNDLE.replace('app-', 'gone-'),
   '/..%2Foutside.txt',
   '/js/..%2F..%2Foutside.txt',
   '/%00.js',

@@ -14,7 +14,7 @@ const TIMEOUTS = { connectionTimeout: 5000, socketTimeout: 20_000 };
 
 /** The SDK is large, so a server that keeps photos on its disk never loads it. */
 async function connect({ region, endpoint, accessKeyId, secretAccessKey }: S3Settings): Promise<S3> {
-  const { S3 } = await import('@aws-sdk/client-s3');
+  const { S3 } = await import('./s3-sdk.ts');
   return new S3({
     region,
     credentials: { accessKeyId, secretAccessKey },
