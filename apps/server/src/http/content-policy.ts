@@ -26,7 +26,6 @@ export function contentPolicy({
     imgSrc: [SELF, ...madeOnDevice, ...map],
     connectSrc: [SELF, ...madeOnDevice, ...map],
     formAction: [SELF],
-    frameSrc: [NONE],
     frameAncestors: [NONE],
     objectSrc: [NONE],
     baseUri: [NONE],
