@@ -94,6 +94,28 @@ test('after a restore, a device gives back the dives, edits and samples that the
   expect((await tablet.logbook.readSamples([packed.id])).get(packed.id)).toHaveLength(271);
 });
 
+test('an edit that a restore lost is not hidden by another made since', async () => {
+  const { ana, phone, tablet } = await diverWithTwoDevices();
+  const dive = aDive();
+  await phone.logbook.write({ add: [dive] });
+  for (const device of [phone, tablet]) await device.sync();
+  await phone.logbook.change([dive.id], (current) => ({ ...current, notes: 'After the backup' }));
+  await phone.sync();
+
+  await server.db.updateTable('dives').set({ notes: '', revision: 1 }).where('id', '=', dive.id).execute();
+  await server.db
+    .updateTable('syncCounters')
+    .set({ epoch: sql`gen_random_uuid()` })
+    .where('userId', '=', ana.id)
+    .execute();
+  await tablet.logbook.change([dive.id], (current) => ({ ...current, notes: 'After the restore' }));
+  for (const device of [tablet, phone, tablet]) await device.sync();
+
+  expect(await tablet.logbook.readAll()).toMatchObject([
+    { notes: 'After the backup', displaced: [{ values: { notes: 'After the restore' } }] },
+  ]);
+});
+
 test('a dive edited offline outlives its deletion for good on another device', async () => {
   const { phone, tablet } = await diverWithTwoDevices();
   const dive = aDive();

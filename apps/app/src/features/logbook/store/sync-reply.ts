@@ -1,4 +1,11 @@
-import { type Dive, type DiveChange, diffDives, type Mutation, type MutationResult } from '@scuba-social/core/logbook';
+import {
+  type Dive,
+  type DiveChange,
+  type DiveEdit,
+  diffDives,
+  type Mutation,
+  type MutationResult,
+} from '@scuba-social/core/logbook';
 import { dequal } from 'dequal';
 import type { Transaction } from '../../../account/device-store.ts';
 import type { PhotoStore } from '../../../account/photo-store.ts';
@@ -52,21 +59,29 @@ export async function applyResults(
   tx.changed(LOGBOOK_TOPIC);
 }
 
+/** With no old values and no removals, an edit displaces whatever it overwrites and takes no row away. */
+function asConflict({ to, rows }: DiveEdit): DiveEdit {
+  const kept = Object.entries(rows).map(([kind, change]) => [kind, { ...change, remove: [] }]);
+  return { from: {}, to, rows: Object.fromEntries(kept) };
+}
+
 /**
- * A restored server can hold an older revision of a dive than this device has seen. What it lacks becomes an edit, in
- * place of the pending ones, which it includes.
+ * A restored server can hold an older revision of a dive than this device has seen, or another device's later edit
+ * under the same revision. What it lacks becomes an edit, in place of the pending ones, which it includes.
  */
-async function offerNewerRevision(
+async function offerLostEdits(
   tx: Transaction,
   photos: PhotoStore,
-  onServer: Dive,
-  onDevice: Dive,
-  pending: readonly Mutation[],
+  onServer: Pick<StoredDive, 'dive' | 'revision'>,
+  onDevice: StoredDive,
+  pending: Mutation[],
 ): Promise<Mutation[]> {
-  const edit = diffDives(onServer, onDevice);
-  const offered = edit ? [editMutation(onDevice.id, edit)] : [];
+  const isSameRevision = onServer.revision === onDevice.revision;
+  if (isSameRevision && dequal(replay(onServer.dive, pending), onDevice.dive)) return pending;
+  const edit = diffDives(onServer.dive, onDevice.dive);
+  const offered = edit ? [editMutation(onDevice.dive.id, isSameRevision ? asConflict(edit) : edit)] : [];
   await replaceMutations(tx, pending, offered);
-  await resendAttachments(tx, photos, [onDevice]);
+  await resendAttachments(tx, photos, [onDevice.dive]);
   return offered;
 }
 
@@ -87,9 +102,9 @@ export async function applyChanges(
   for (const { id, dive: onServer, revision, binnedAt } of changes) {
     const onDevice = stored.get(id);
     let pending = pendingById.get(id) ?? [];
-    if (recovering && onDevice && onDevice.revision > revision) {
-      if (onServer) pending = await offerNewerRevision(tx, photos, onServer, onDevice.dive, pending);
-      else {
+    if (recovering && onDevice && onDevice.revision >= revision) {
+      if (onServer) pending = await offerLostEdits(tx, photos, { dive: onServer, revision }, onDevice, pending);
+      else if (onDevice.revision > revision) {
         await offerDives(tx, photos, [id]);
         continue;
       }
