@@ -117,6 +117,10 @@ test('the device and the server refuse the same check-ins, in the same words', a
       reason,
     ]);
   }
+  const inManager = { participantIds: [lead.id], attendance: 'checked_in' };
+  await expect(shop.owner.post(`${shop.path}/bookings/${booking.id}/attendance`, inManager)).rejects.toThrow(
+    'clearance',
+  );
   expect(await sendActions(shop, slot, participants.map(checkIn))).toHaveLength(1);
 });
 

@@ -7,19 +7,15 @@ import {
   rentalSizesSchema,
   seatStateSchema,
 } from '../bookings/index.ts';
-import { idSchema, textSchema } from '../common/index.ts';
+import { idSchema } from '../common/index.ts';
+import { emergencyContactSchema } from '../waivers/index.ts';
 import { boatDiveSchema } from './closing.ts';
-import { personNameSchema, plannedDepartureSchema } from './departure.ts';
+import { plannedDepartureSchema } from './departure.ts';
 
 /** How long after its end a departure's manifest stays on a device. */
 export const MANIFEST_KEPT_HOURS = 24;
 
-export const emergencyContactSchema = z.object({
-  name: personNameSchema,
-  phone: textSchema(40)
-    .trim()
-    .regex(/(\d\D*){5}/, 'Enter a phone number, with its country code.'),
-});
+export { emergencyContactSchema };
 export type EmergencyContact = z.infer<typeof emergencyContactSchema>;
 
 export const CHECK_KINDS = ['payment', 'certification', 'waiver', 'medical', 'rental', 'contact'] as const;

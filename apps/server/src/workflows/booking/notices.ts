@@ -77,7 +77,8 @@ export function noticeListeners({ events }: Services): Listeners {
     async 'seats.confirmed'(tx, { booking, seats }) {
       const notice = { key: `confirmed:${idsOf(seats)[0]}`, body: `${booking.terms.title}: ${namesOf(seats)}` };
       await tell(tx, 'booking', booking, diverIdsOf(seats), { ...notice, title: "You're booked" });
-      await tellShop(tx, booking, { ...notice, title: 'New booking' });
+      // A walk-in has no payer, and the shop made that booking itself.
+      if (seats.some((seat) => seat.payerId)) await tellShop(tx, booking, { ...notice, title: 'New booking' });
     },
     async 'seats.cancelled'(tx, { booking, seats, cause, byUserId }) {
       // A cancelled departure is announced with its reason and the choice that it leaves.

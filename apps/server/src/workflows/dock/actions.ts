@@ -1,4 +1,4 @@
-import { type DockAction, type DockSyncResponse, findBoardingRefusal } from '@scuba-social/core/departures';
+import type { DockAction, DockSyncResponse } from '@scuba-social/core/departures';
 import { AppError } from '@scuba-social/core/errors';
 import {
   confirmCertifications,
@@ -11,16 +11,9 @@ import { recordScan } from '../../features/certifications/index.ts';
 import { hintDepartures, lockDeparture, noteAction, recordRollCall } from '../../features/departures/index.ts';
 import type { OperatorViewer } from '../../features/operators/index.ts';
 import { type Services, type Tx, transact } from '../../infra/index.ts';
-import { isOneOf, readCards, readManifests } from './manifests.ts';
+import { readCards } from './manifests.ts';
 
 type SeatAction = Exclude<DockAction, { type: 'roll_call' }>;
-
-async function requireMayBoard(tx: Tx, { clock }: Services, operatorId: string, action: SeatAction): Promise<void> {
-  const [manifest] = await readManifests(tx, clock, operatorId, isOneOf([action.slotId]));
-  const passenger = manifest?.passengers.find(({ id }) => id === action.participantId);
-  const refusal = manifest && passenger && findBoardingRefusal(manifest, passenger);
-  if (refusal) throw new AppError('conflict', refusal);
-}
 
 async function applyToSeat(
   tx: Tx,
@@ -50,7 +43,6 @@ async function applyToSeat(
   const seats = requireSeats(open, [action.participantId]);
   if (!seats.every(isLive)) throw new AppError('conflict', `${found.name}'s seat was cancelled.`);
   if (action.type === 'certification') return confirmCertifications(tx, services, open, { seats, byUserId, at });
-  if (action.attendance === 'checked_in') await requireMayBoard(tx, services, operatorId, action);
   await setAttendance(tx, services, open, { seats, attendance: action.attendance, byUserId, at });
 }
 

@@ -1,12 +1,13 @@
 import { closingSchema, dockSyncRequestSchema, dockSyncResponseSchema } from '@scuba-social/core/departures';
 import type { Api } from '../../access/index.ts';
 import type { Feature } from '../../feature.ts';
+import { idsOf } from '../../features/bookings/index.ts';
 import { departureParams } from '../../features/departures/index.ts';
 import { operatorMember, operatorParams } from '../../features/operators/index.ts';
 import { type Services, transact } from '../../infra/index.ts';
 import { applyDockActions } from './actions.ts';
 import { closeDeparture } from './close.ts';
-import { readDeviceManifests } from './manifests.ts';
+import { readDeviceManifests, requireMayBoard } from './manifests.ts';
 import { writeLogs } from './write-logs.ts';
 
 function routes(api: Api, services: Services): void {
@@ -42,5 +43,10 @@ function routes(api: Api, services: Services): void {
 /** Manifests, what staff do to them, and the closing that writes the divers' logs. */
 export const dockWorkflows: Feature = {
   routes,
-  listeners: (services) => ({ 'attendance.changed': (tx, { booking }) => writeLogs(tx, services, booking) }),
+  listeners: (services) => ({
+    async 'attendance.changed'(tx, { booking, seats, attendance }) {
+      if (attendance === 'checked_in') await requireMayBoard(tx, services.clock, booking, idsOf(seats));
+      await writeLogs(tx, services, booking);
+    },
+  }),
 };

@@ -1,10 +1,18 @@
 import { seatBalanceMinor } from '@scuba-social/core/bookings';
 import { groupBy } from '@scuba-social/core/common';
-import { cardDigest, MANIFEST_KEPT_HOURS, type Manifest, type Passenger } from '@scuba-social/core/departures';
+import {
+  cardDigest,
+  findBoardingRefusal,
+  MANIFEST_KEPT_HOURS,
+  type Manifest,
+  type Passenger,
+} from '@scuba-social/core/departures';
+import { AppError } from '@scuba-social/core/errors';
 import { dayIn, instantIn, shiftDay } from '@scuba-social/core/offerings';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import { certStatusOf, hasLapsed, idsOf, isLive, readSeats } from '../../features/bookings/index.ts';
 import {
+  type DepartureRef,
   readBoatDives,
   readEmergencyContacts,
   readLogSummaries,
@@ -20,7 +28,7 @@ import { checksOf } from './checks.ts';
 
 const eb = expressionBuilder<Database, 'slots'>();
 
-export const isOneOf = (slotIds: readonly string[]): Expression<SqlBool> => eb('slots.id', '=', anyOf(slotIds));
+const isOneOf = (slotIds: readonly string[]): Expression<SqlBool> => eb('slots.id', '=', anyOf(slotIds));
 
 /** A rejected card still says who its holder is. */
 export async function readCards(
@@ -85,7 +93,7 @@ async function readPassengers(
 }
 
 /** `which` may refer to `slots` and `offerings`. The number of queries does not depend on how many there are. */
-export async function readManifests(
+async function readManifests(
   db: Db,
   clock: Clock,
   operatorId: string,
@@ -122,4 +130,19 @@ export async function readDeviceManifests(
   return others.length > 0
     ? [...manifests, ...(await readManifests(db, clock, operatorId, isOneOf(others)))]
     : manifests;
+}
+
+/** Holds every way of checking in to the rule that a device applies with no signal. */
+export async function requireMayBoard(
+  db: Db,
+  clock: Clock,
+  { operatorId, slotId }: DepartureRef,
+  seatIds: readonly string[],
+): Promise<void> {
+  for (const manifest of await readManifests(db, clock, operatorId, isOneOf([slotId]))) {
+    for (const passenger of manifest.passengers.filter(({ id }) => seatIds.includes(id))) {
+      const refusal = findBoardingRefusal(manifest, passenger);
+      if (refusal) throw new AppError('conflict', refusal);
+    }
+  }
 }

@@ -1,6 +1,8 @@
 import { isAboard, type Manifest } from '@scuba-social/core/departures';
 import CloudRainWind from 'lucide-react-native/icons/cloud-rain-wind';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Package from 'lucide-react-native/icons/package';
 import Printer from 'lucide-react-native/icons/printer';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Ship from 'lucide-react-native/icons/ship';
@@ -74,6 +76,8 @@ function ManifestPage({ others, ...stored }: OpenManifest): ReactNode {
 
   const items: MenuItem[] = [
     { label: 'Boat and crew', icon: Ship, disabled: !isOpen, onPress: () => setSheet('assignment') },
+    { label: 'Packing list', icon: Package, ...link('PackingList', path) },
+    { label: 'Message everyone', icon: MessageSquare, ...link('DepartureMessage', path) },
     { label: 'Bookings', icon: Ticket, ...link('BookingManager', path) },
     {
       label: 'Cancel departure',

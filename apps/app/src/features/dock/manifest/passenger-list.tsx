@@ -56,7 +56,12 @@ function Name({ passenger }: { passenger: Passenger }): ReactNode {
 }
 
 /** What is in order is a row of green marks, and only what is not is spelled out. */
-function Glance({ checks }: { checks: Check[] }): ReactNode {
+function Glance({ checks: all }: { checks: Check[] }): ReactNode {
+  // The waiver's form asks for the medical answers and the contact too, so one badge stands for the three.
+  const lacksWaiver = all.some(({ kind, status }) => kind === 'waiver' && status === 'open');
+  const checks = all.filter(
+    ({ kind, status }) => !(lacksWaiver && status === 'open' && (kind === 'medical' || kind === 'contact')),
+  );
   return (
     <Row gap="sm" wrap>
       {checks.map(

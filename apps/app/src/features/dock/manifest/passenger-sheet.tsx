@@ -12,7 +12,7 @@ import { api } from '../../../api/index.ts';
 import { type Destination, useNavigator } from '../../../navigation/index.ts';
 import { Banner, Button, ListGroup, ListRow, Sheet } from '../../../ui/index.ts';
 import { askToConfirmCertification, EmergencyContactSheet } from '../../bookings/index.ts';
-import { useRecord, useRefreshDock } from '../queries.ts';
+import { pathOf, useRecord, useRefreshDock } from '../queries.ts';
 import { CHECK_HEADINGS, describeLog, describeRecord } from '../wording.ts';
 import { CheckIcon } from './check-look.tsx';
 import { useCheckIn } from './use-check-in.ts';
@@ -70,12 +70,13 @@ export function PassengerSheet({ manifest, passenger, onClose }: PassengerSheetP
   }
 
   const openBooking = open('ManagedBooking', { operatorId, bookingId });
+  const openWaiver = open('ParticipantWaiver', { operatorId, participantId });
   const remedies = {
     payment: openBooking,
     certification: undefined,
-    waiver: undefined,
-    medical: undefined,
-    rental: undefined,
+    waiver: openWaiver,
+    medical: openWaiver,
+    rental: open('PackingList', pathOf(departure)),
     contact: () => setEditingContact(true),
   };
   const refusal = findBoardingRefusal(manifest, passenger);
