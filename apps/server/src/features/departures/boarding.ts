@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { anyOf, type Db, type Live, type Tx } from '../../infra/index.ts';
 import { idsOf, isLive, isTheirs, readSeats, type Seat } from '../bookings/index.ts';
 import { isLoggedDive } from '../logbook/index.ts';
+import { readWaiverStates } from '../waivers/index.ts';
 import { hintDepartures } from './calendar.ts';
 
 type SeatRef = Pick<Seat, 'id' | 'operatorId'>;
@@ -48,9 +49,12 @@ export async function setLogConsent(tx: Tx, live: Live, seat: Seat, userId: stri
 
 export async function readBoarding(db: Db, userId: string, bookingId: string): Promise<Boarding[]> {
   const seats = (await readSeats(db, [bookingId])).filter((seat) => isTheirs(seat, userId));
-  if (seats.length === 0) throw new AppError('not_found');
+  if (!seats[0]) throw new AppError('not_found');
   const ids = idsOf(seats.filter(isLive));
   const contacts = await readEmergencyContacts(db, ids);
+  // What a guest wrote on their waiver is not for whoever pays to read.
+  const ownIds = idsOf(seats.filter((seat) => seat.userId === userId));
+  const waivers = await readWaiverStates(db, seats[0].operatorId, ownIds);
   const consents = await db
     .selectFrom('logConsents')
     .select('participantId')
@@ -59,7 +63,7 @@ export async function readBoarding(db: Db, userId: string, bookingId: string): P
     .execute();
   return ids.map((participantId) => ({
     participantId,
-    emergencyContact: contacts.get(participantId) ?? null,
+    emergencyContact: contacts.get(participantId) ?? waivers.get(participantId)?.emergencyContact ?? null,
     sharesLog: consents.some((consent) => consent.participantId === participantId),
   }));
 }

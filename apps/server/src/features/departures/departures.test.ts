@@ -12,6 +12,7 @@ import { uploadDives } from '../logbook/testing/index.ts';
 import { publishTrip } from '../offerings/testing/index.ts';
 import { openShop } from '../operators/testing/index.ts';
 import { fileReport } from '../reports/testing/index.ts';
+import { signatureOf, WAIVER } from '../waivers/testing/index.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -99,6 +100,17 @@ test('an emergency contact is set by the payer, and by no stranger', async () =>
   await diver.put(path, contact);
 
   expect((await readManifest(shop, slot)).passengers).toMatchObject([{ emergencyContact: contact }]);
+});
+
+test('a diver is not asked again for the contact that they gave on their waiver', async () => {
+  const { shop, diver, booking } = await paidBooking(server);
+  const signature = signatureOf(await shop.owner.post(`${shop.path}/waiver-forms`, WAIVER));
+
+  await diver.post(`/api/participants/${booking.participants[0].id}/waiver`, signature);
+
+  expect(await diver.get(`/api/bookings/${booking.id}/boarding`)).toMatchObject([
+    { emergencyContact: signature.emergencyContact },
+  ]);
 });
 
 test('a danger is told to the teams that go to the site within 48 hours', async () => {
