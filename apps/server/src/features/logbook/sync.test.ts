@@ -189,3 +189,24 @@ test('empties the bin after 30 days, leaving a tombstone and no profile', async 
   expect((await sync(ana, [], progress)).changes).toMatchObject([{ id: dive.id, dive: null }]);
   expect(await ana.post('/api/dive-profiles/download', { ids: [dive.profile.id] })).toEqual({ profiles: [] });
 });
+
+test('recognises a repeated mutation for over a year, and then forgets its id', async () => {
+  const ana = await server.signUp();
+  await sync(ana, [create(aDive())]);
+  const remembered = async (days) => {
+    server.clock.set(new Date());
+    server.clock.advance({ days });
+    await server.runSchedule('logbook.sweep-mutations');
+    return server.db.selectFrom('syncMutations').select('id').where('userId', '=', ana.id).execute();
+  };
+
+  expect(await remembered(399)).toHaveLength(1);
+  expect(await remembered(401)).toEqual([]);
+});
+
+test('refuses a profile that could not be read back', async () => {
+  const ana = await server.signUp();
+  await expect(ana.put('/api/dive-profiles', { profiles: [{ id: newId(), data: 'Reef' }] })).rejects.toMatchObject({
+    code: 'invalid_input',
+  });
+});

@@ -122,3 +122,16 @@ test('staff can leave, and the owner cannot', async () => {
   await expect(shop.owner.delete(`/api/me/memberships/${shop.id}`)).rejects.toMatchObject({ code: 'conflict' });
   expect(await shop.owner.get(`${shop.path}/members`)).toMatchObject([{ id: shop.owner.id }]);
 });
+
+test('sweeps away the address in an invitation that has expired', async () => {
+  const shop = await openShop(server);
+  await invite(shop, 'early@example.com');
+  server.clock.advance({ days: INVITATION_LIFE_DAYS });
+  await invite(shop, 'late@example.com');
+
+  await server.runSchedule('operators.sweep-invitations');
+
+  expect(await server.db.selectFrom('operatorInvitations').select('email').execute()).toEqual([
+    { email: 'late@example.com' },
+  ]);
+});
