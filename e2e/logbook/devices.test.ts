@@ -2,8 +2,8 @@ import { makeProfile } from '@scuba-social/core/logbook';
 import { aDive, someSamples } from '@scuba-social/core/logbook/testing';
 import { photoPath } from '@scuba-social/core/media';
 import { blankPhoto, startTestServer } from '@scuba-social/server/testing';
-import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
+import { startNewEpochs } from '../../apps/server/src/features/logbook/index.ts';
 import { openDevice } from './device.ts';
 
 const server = await startTestServer();
@@ -12,6 +12,13 @@ afterAll(() => server.close());
 async function diverWithTwoDevices() {
   const ana = await server.signUp();
   return { ana, phone: await openDevice(server, ana), tablet: await openDevice(server, ana) };
+}
+
+/** Reaches the text in that many edits. */
+async function writeNotes(device, id, text, edits) {
+  for (let left = edits - 1; left >= 0; left--) {
+    await device.logbook.change([id], (dive) => ({ ...dive, notes: text + '…'.repeat(left) }));
+  }
 }
 
 test('an empty device deletes nothing, and takes a long log page by page', async () => {
@@ -86,7 +93,7 @@ test('after a restore, a device gives back the dives, edits and samples that the
   await server.db.deleteFrom('dives').where('id', '=', recent.id).execute();
   await server.db.deleteFrom('diveProfiles').where('userId', '=', ana.id).execute();
   await server.db.updateTable('dives').set({ notes: '', revision: 1 }).where('id', '=', old.id).execute();
-  await server.db.updateTable('syncCounters').set({ epoch: sql`gen_random_uuid()` }).execute();
+  await startNewEpochs(server.db, ana.id);
   await phone.sync();
   await tablet.sync();
 
@@ -94,21 +101,21 @@ test('after a restore, a device gives back the dives, edits and samples that the
   expect((await tablet.logbook.readSamples([packed.id])).get(packed.id)).toHaveLength(271);
 });
 
-test('an edit that a restore lost is not hidden by another made since', async () => {
+test.each([
+  [1, 1],
+  [3, 1],
+  [1, 3],
+])('%i edits that a restore lost and %i made since hide neither', async (lost, since) => {
   const { ana, phone, tablet } = await diverWithTwoDevices();
   const dive = aDive();
   await phone.logbook.write({ add: [dive] });
   for (const device of [phone, tablet]) await device.sync();
-  await phone.logbook.change([dive.id], (current) => ({ ...current, notes: 'After the backup' }));
+  await writeNotes(phone, dive.id, 'After the backup', lost);
   await phone.sync();
 
   await server.db.updateTable('dives').set({ notes: '', revision: 1 }).where('id', '=', dive.id).execute();
-  await server.db
-    .updateTable('syncCounters')
-    .set({ epoch: sql`gen_random_uuid()` })
-    .where('userId', '=', ana.id)
-    .execute();
-  await tablet.logbook.change([dive.id], (current) => ({ ...current, notes: 'After the restore' }));
+  await startNewEpochs(server.db, ana.id);
+  await writeNotes(tablet, dive.id, 'After the restore', since);
   for (const device of [tablet, phone, tablet]) await device.sync();
 
   expect(await tablet.logbook.readAll()).toMatchObject([

@@ -43,6 +43,8 @@ export const diveChangeSchema = z.object({
   id: idSchema,
   /** How many mutations the dive has taken. */
   revision: z.int(),
+  /** Its revision when the epoch began. A device that saw a later one in an earlier epoch has edits that the server lost. */
+  restoredRevision: z.int(),
   /** Null for a tombstone. */
   dive: diveSchema.nullable(),
   /** When the server put it in the bin. */

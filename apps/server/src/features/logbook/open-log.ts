@@ -1,9 +1,9 @@
 import type { Dive } from '@scuba-social/core/logbook';
-import { sql } from 'kysely';
 import type { Services, Tx } from '../../infra/index.ts';
 import { anyOf } from '../../infra/index.ts';
 import { deleteUnusedProfiles } from './profiles.ts';
 import { type DiveRecord, findDives } from './read-dives.ts';
+import { startNewEpochs } from './upkeep.ts';
 import { saveDives, saveTombstones, type Tombstone } from './write-dives.ts';
 
 declare module '../../infra/events.ts' {
@@ -105,11 +105,11 @@ export class OpenLog {
   }
 
   async startNewEpoch(): Promise<void> {
+    await startNewEpochs(this.#tx, this.userId);
     const { epoch } = await this.#tx
-      .updateTable('syncCounters')
-      .set({ epoch: sql`gen_random_uuid()` })
+      .selectFrom('syncCounters')
+      .select('epoch')
       .where('userId', '=', this.userId)
-      .returning('epoch')
       .executeTakeFirstOrThrow();
     this.epoch = epoch;
   }

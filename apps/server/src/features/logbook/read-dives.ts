@@ -1,8 +1,9 @@
 import { type Dive, withOrderedRows } from '@scuba-social/core/logbook';
+import type { Selectable } from 'kysely';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import { type Onlooker, visibleTo } from '../../access/index.ts';
+import type { Database } from '../../infra/index.ts';
 import { anyOf, type Db } from '../../infra/index.ts';
-import type { DivesTable } from './tables.ts';
 
 export interface DiveRecord {
   dive: Dive;
@@ -28,7 +29,7 @@ function byDive<Row extends { diveId: string }>(rows: Row[]): (diveId: string) =
 }
 
 /** Makes whole dives of rows of `dives`, in four queries however many there are. */
-export async function withDiveRows(db: Db, rows: readonly (DivesTable & { hidden: boolean })[]): Promise<DiveRecord[]> {
+export async function withDiveRows(db: Db, rows: readonly Selectable<Database['dives']>[]): Promise<DiveRecord[]> {
   if (rows.length === 0) return [];
   const ids = anyOf(rows.map((row) => row.id));
   const photos = byDive(await db.selectFrom('divePhotos').selectAll().where('diveId', '=', ids).execute());
@@ -36,18 +37,20 @@ export async function withDiveRows(db: Db, rows: readonly (DivesTable & { hidden
   const buddies = byDive(await db.selectFrom('diveBuddies').selectAll().where('diveId', '=', ids).execute());
   const origins = byDive(await db.selectFrom('diveOrigins').selectAll().where('diveId', '=', ids).execute());
 
-  return rows.map(({ userId, seq, revision, binnedAt, lat, lng, hidden: _hidden, ...fields }) => {
-    const dive = withOrderedRows({
-      ...fields,
-      position: lat === null || lng === null ? null : { lat, lng },
-      binned: binnedAt !== null,
-      photos: photos(fields.id),
-      sightings: sightings(fields.id),
-      buddies: buddies(fields.id),
-      origins: origins(fields.id).map(({ ownerId: _ownerId, ...origin }) => origin),
-    });
-    return { dive, userId, seq, revision, binnedAt };
-  });
+  return rows.map(
+    ({ userId, seq, revision, binnedAt, lat, lng, hidden: _hidden, restoredRevision: _restored, ...fields }) => {
+      const dive = withOrderedRows({
+        ...fields,
+        position: lat === null || lng === null ? null : { lat, lng },
+        binned: binnedAt !== null,
+        photos: photos(fields.id),
+        sightings: sightings(fields.id),
+        buddies: buddies(fields.id),
+        origins: origins(fields.id).map(({ ownerId: _ownerId, ...origin }) => origin),
+      });
+      return { dive, userId, seq, revision, binnedAt };
+    },
+  );
 }
 
 /** Whoever owns them: the caller decides who may see each. */

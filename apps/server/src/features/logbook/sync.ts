@@ -100,10 +100,12 @@ async function readChanges(
   ]
     .sort((a, b) => a.seq - b.seq)
     .slice(0, CHANGES_PER_PAGE);
+  const restoredRevisions = new Map(dives.map(({ id, restoredRevision }) => [id, restoredRevision]));
   const changes = page.map(
     ({ id, revision, dive, binnedAt }): DiveChange => ({
       id,
       revision,
+      restoredRevision: restoredRevisions.get(id) ?? revision,
       dive,
       binnedAt: binnedAt?.toISOString() ?? null,
     }),

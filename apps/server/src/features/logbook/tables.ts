@@ -32,8 +32,8 @@ type DiveRow<Row> = Row & { diveId: string };
 
 declare module '../../infra/database/tables.ts' {
   interface Database {
-    /** `hidden` is a moderator's, and is never synced. */
-    dives: DivesTable & { hidden: Generated<boolean> };
+    /** `hidden` is a moderator's, and is never synced. `restoredRevision` is the revision when the epoch began, or 0. */
+    dives: DivesTable & { hidden: Generated<boolean>; restoredRevision: Generated<number> };
     divePhotos: DiveRow<Photo>;
     diveSightings: DiveRow<Sighting>;
     diveBuddies: DiveRow<Buddy>;
@@ -64,6 +64,7 @@ export const migrations: Migrations = {
       user_id uuid not null references users on delete cascade,
       seq bigint not null,
       revision integer not null,
+      restored_revision integer not null default 0,
       start_at timestamp(0) not null,
       time_known boolean not null,
       utc_offset_min integer,

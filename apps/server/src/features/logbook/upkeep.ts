@@ -9,6 +9,8 @@ export async function sweepMutations(db: Db, clock: Clock): Promise<void> {
 }
 
 /** After a restore: makes every device read its whole log again, and offer what the server lacks. */
-export async function startNewEpochs(db: Db): Promise<void> {
-  await db.updateTable('syncCounters').set({ epoch: sql`gen_random_uuid()` }).execute();
+export async function startNewEpochs(db: Db, userId?: string): Promise<void> {
+  const whose = userId ? sql<boolean>`user_id = ${userId}` : sql<boolean>`true`;
+  await db.updateTable('syncCounters').set({ epoch: sql`gen_random_uuid()` }).where(whose).execute();
+  await db.updateTable('dives').set({ restoredRevision: sql`revision` }).where(whose).execute();
 }

@@ -66,20 +66,19 @@ function asConflict({ to, rows }: DiveEdit): DiveEdit {
 }
 
 /**
- * A restored server can hold an older revision of a dive than this device has seen, or another device's later edit
- * under the same revision. What it lacks becomes an edit, in place of the pending ones, which it includes.
+ * What a restore lost of a dive becomes an edit, in place of the pending ones, which it includes. If the dive has been
+ * edited since the restore, nobody can tell which version is wanted, so the edit is made as a conflict.
  */
 async function offerLostEdits(
   tx: Transaction,
   photos: PhotoStore,
-  onServer: Pick<StoredDive, 'dive' | 'revision'>,
+  onServer: { dive: Dive; editedSince: boolean },
   onDevice: StoredDive,
   pending: Mutation[],
 ): Promise<Mutation[]> {
-  const isSameRevision = onServer.revision === onDevice.revision;
-  if (isSameRevision && dequal(replay(onServer.dive, pending), onDevice.dive)) return pending;
+  if (dequal(replay(onServer.dive, pending), onDevice.dive)) return pending;
   const edit = diffDives(onServer.dive, onDevice.dive);
-  const offered = edit ? [editMutation(onDevice.dive.id, isSameRevision ? asConflict(edit) : edit)] : [];
+  const offered = edit ? [editMutation(onDevice.dive.id, onServer.editedSince ? asConflict(edit) : edit)] : [];
   await replaceMutations(tx, pending, offered);
   await resendAttachments(tx, photos, [onDevice.dive]);
   return offered;
@@ -99,12 +98,13 @@ export async function applyChanges(
   const confirmed: StoredDive[] = [];
   const removed: Dive[] = [];
 
-  for (const { id, dive: onServer, revision, binnedAt } of changes) {
+  for (const { id, dive: onServer, revision, restoredRevision, binnedAt } of changes) {
     const onDevice = stored.get(id);
     let pending = pendingById.get(id) ?? [];
-    if (recovering && onDevice && onDevice.revision >= revision) {
-      if (onServer) pending = await offerLostEdits(tx, photos, { dive: onServer, revision }, onDevice, pending);
-      else if (onDevice.revision > revision) {
+    if (recovering && onDevice && onDevice.revision > restoredRevision) {
+      const editedSince = revision > restoredRevision;
+      if (onServer) pending = await offerLostEdits(tx, photos, { dive: onServer, editedSince }, onDevice, pending);
+      else {
         await offerDives(tx, photos, [id]);
         continue;
       }
