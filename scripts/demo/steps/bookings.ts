@@ -61,7 +61,7 @@ async function ownSeat(world: World, departure: Departure, name: CastName): Prom
 }
 
 /** Pays if that kind of payment is due. */
-async function pay(
+export async function pay(
   { clock }: World,
   { api }: Person,
   bookingId: string,

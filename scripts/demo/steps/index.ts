@@ -4,6 +4,7 @@ import { seedBookings } from './bookings.ts';
 import { seedCertifications } from './certifications.ts';
 import { seedDock } from './dock.ts';
 import { seedLogbook } from './logbook.ts';
+import { seedMarketing } from './marketing.ts';
 import { seedMessages } from './messages.ts';
 import { seedModeration } from './moderation.ts';
 import { seedNetwork } from './network.ts';
@@ -22,6 +23,7 @@ export const SEED_STEPS: Record<string, SeedStep> = {
   dock: seedDock,
   network: seedNetwork,
   reports: seedReports,
+  marketing: seedMarketing,
   messages: seedMessages,
   moderation: seedModeration,
 };
