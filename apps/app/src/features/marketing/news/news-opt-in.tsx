@@ -10,6 +10,7 @@ export function NewsOptIn({ operatorId, operatorName }: { operatorId: string; op
   return (
     <ListGroup>
       <CheckboxRow
+        inset
         label={`E-mail me news and offers from ${operatorName}`}
         hint="Optional. You can unsubscribe at any time."
         {...toggle}
