@@ -12,6 +12,7 @@ import {
   ListGroup,
   ListRow,
   QueryView,
+  Row,
   Screen,
   Section,
   Text,
@@ -98,10 +99,14 @@ function Marketing({ advertiser }: { advertiser: Advertiser }): ReactNode {
       actions={
         <IconButton icon={ReceiptText} label="Wallet statement" {...link('WalletStatement', { operatorId: shop.id })} />
       }
-      hero={<Figure size="large" label="Wallet balance" value={money(wallet.balanceMinor)} />}
+      hero={
+        <Row gap="md" wrap justify="space-between">
+          <Figure size="large" label="Wallet balance" value={money(wallet.balanceMinor)} />
+          <TopUpButton advertiser={advertiser} primary />
+        </Row>
+      }
     >
       <TopUpNotice advertiser={advertiser} />
-      <TopUpButton advertiser={advertiser} primary />
       <Campaigns {...advertiser} />
       <NewCampaign {...advertiser} />
     </Screen>
