@@ -66,10 +66,10 @@ export async function seedMarketing(world: World): Promise<void> {
   const bali = await advertiser(world, 'wayan', 200_000_000);
   const promoted = await madeira.run({
     kind: 'payg',
-    name: 'Fill the Desertas boat',
+    name: 'New divers this season',
     budgetMinor: 4000,
     countries: ['PT', 'GB'],
-    promotes: 'Desertas Islands day trip',
+    promotes: 'Open Water in four days',
   });
   const campaigns = [
     promoted,
