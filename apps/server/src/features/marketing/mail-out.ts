@@ -37,7 +37,7 @@ export const MAX_MAIL_ATTEMPTS = 5;
 /** Longer than a job may run, so that two jobs never hold one message. */
 export const MAIL_RETRY_S = 20 * MINUTE_S;
 /** Leaves the server, and the provider's own rate limit, room for mail that someone is waiting for. */
-const GAP_MS = 20;
+const GAP_MS = 50;
 
 const mailOutSchema = z.object({ operatorId: idSchema, campaignId: idSchema });
 type MailOut = z.infer<typeof mailOutSchema>;
