@@ -15,7 +15,7 @@ test('offers a top-up on Android and none on iOS', async () => {
   jest.mocked(fetch).mockImplementation(async ({ url }) => {
     const answer = answers[url.slice(url.indexOf('/api/'))];
     if (!answer) throw new TypeError('Network request failed');
-    return Response.json(answer);
+    return new Response(JSON.stringify(answer), { headers: { 'content-type': 'application/json' } });
   });
 
   await openApp(`business/${shop.id}/marketing`);

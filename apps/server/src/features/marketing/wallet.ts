@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { AppError } from '@scuba-social/core/errors';
 import type { Statement, TopUpInput, Wallet } from '@scuba-social/core/marketing';
-import { type Payment, sumMinor } from '@scuba-social/core/money';
+import { type Payment, requireWholeSteps, sumMinor } from '@scuba-social/core/money';
 import { sql } from 'kysely';
 import { type Db, type Services, transact } from '../../infra/index.ts';
 import { balanceOf } from '../../ledger/index.ts';
@@ -43,6 +43,7 @@ export async function topUp(
   const payment = await transact(services.db, async (tx) => {
     const { currency, timeZone } = await lockWallet(tx, services, operatorId);
     requirePrices(services.config, currency);
+    requireWholeSteps({ amountMinor }, currency);
     // Payments are found by their reference, so the client's id must not be able to name a booking.
     const referenceId = derivedId(`${operatorId}:${id}`);
     const [earlier] = await paymentsFor(tx, [referenceId]);

@@ -6,7 +6,7 @@ import { Banner, EmptyState, ListGroup, QueryView, Screen, SwitchRow, Text } fro
 import { useNewsToggle, useShopNews } from './use-shop-news.ts';
 
 function ShopSwitch({ operatorId, name }: ShopNews): ReactNode {
-  return <SwitchRow label={name} {...useNewsToggle(operatorId)} />;
+  return <SwitchRow inset label={name} {...useNewsToggle(operatorId)} />;
 }
 
 export function ShopNewsScreen(): ReactNode {
