@@ -3,6 +3,7 @@ import { seedAccounts } from './accounts.ts';
 import { seedBookings } from './bookings.ts';
 import { seedCertifications } from './certifications.ts';
 import { seedDock } from './dock.ts';
+import { seedJobs } from './jobs.ts';
 import { seedLogbook } from './logbook.ts';
 import { seedMarketing } from './marketing.ts';
 import { seedMessages } from './messages.ts';
@@ -21,6 +22,7 @@ export const SEED_STEPS: Record<string, SeedStep> = {
   bookings: seedBookings,
   logbook: seedLogbook,
   dock: seedDock,
+  jobs: seedJobs,
   network: seedNetwork,
   reports: seedReports,
   marketing: seedMarketing,

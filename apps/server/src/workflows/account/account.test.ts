@@ -1,11 +1,14 @@
 import { readdir } from 'node:fs/promises';
 import { newId } from '@scuba-social/core/common';
+import { BLANK_JOB_PROFILE } from '@scuba-social/core/jobs';
 import { someSamples } from '@scuba-social/core/logbook/testing';
 import { starterSiteId } from '@scuba-social/core/starter-sites';
 import { strFromU8, unzipSync } from 'fflate';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { createOutbox } from '../../features/accounts/testing/outbox.ts';
+import { addCard } from '../../features/certifications/testing/index.ts';
+import { applyFor, postJob } from '../../features/job-board/testing/index.ts';
 import { uploadDives } from '../../features/logbook/testing/index.ts';
 import { openThread, say } from '../../features/messages/testing/index.ts';
 import { publishTrip } from '../../features/offerings/testing/index.ts';
@@ -145,4 +148,31 @@ test('an owner must first see to open bookings, and then the shop closes and its
     operatorName: 'Lantern Divers',
     paidMinor: 20_000,
   });
+});
+
+test('cards and a job search are in the download, and go with the account, as an owner’s posts do', async () => {
+  const [shop, ana] = [await openShop(server), await server.signUp()];
+  const [job, card] = [await postJob(shop), await addCard(ana)];
+  const scan = () => shop.owner.post(`${shop.path}/certification-scans`, { code: card.qrToken });
+  await scan();
+  await ana.put('/api/me/job-profile', BLANK_JOB_PROFILE);
+  await ana.post('/api/me/job-searches', { q: 'guide' });
+  await applyFor(ana, job);
+
+  const files = unzipSync((await ana.request('GET', '/api/me/export')).body);
+  for (const name of [
+    'certifications',
+    'certification-scans',
+    'job-profiles',
+    'saved-job-searches',
+    'job-applications',
+  ]) {
+    expect(JSON.parse(strFromU8(files[`${name}.json`])), name).toHaveLength(1);
+  }
+
+  await (await deletionBy(ana))();
+  await expect(scan()).rejects.toMatchObject({ code: 'not_found' });
+  expect(await shop.owner.get(`${shop.path}/jobs/${job.id}`)).toMatchObject({ applicantCount: 0 });
+  await (await deletionBy(shop.owner))();
+  expect(await server.db.selectFrom('jobPosts').select('id').where('id', '=', job.id).execute()).toEqual([]);
 });

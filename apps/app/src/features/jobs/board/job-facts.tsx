@@ -7,7 +7,7 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import Languages from 'lucide-react-native/icons/languages';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
-import { Badge, Column, Icon, ListGroup, ListRow, Row, Text } from '../../../ui/index.ts';
+import { Badge, Column, formatAge, Icon, ListGroup, ListRow, Row, Text } from '../../../ui/index.ts';
 import { describeDates, describePay } from '../wording.ts';
 
 export function JobHero({ job }: { job: Job }): ReactNode {
@@ -18,6 +18,7 @@ export function JobHero({ job }: { job: Job }): ReactNode {
         <Text variant="display" heading={2}>
           {job.title}
         </Text>
+        <Text variant="strong">{job.operatorName}</Text>
         <Row gap="xs">
           <Icon icon={MapPin} size={16} color="teal" />
           <Text style={{ flexShrink: 1 }}>{shopPlace(job)}</Text>
@@ -27,6 +28,9 @@ export function JobHero({ job }: { job: Job }): ReactNode {
         {!job.open && <Badge label="Closed" tone="warning" />}
         <Badge label={JOB_TYPES[job.type]} tone="info" />
         <Badge label={JOB_CATEGORIES[job.category]} />
+        <Text variant="caption" color="muted">
+          {formatAge(job.postedAt)}
+        </Text>
       </Row>
       {Boolean(pay || job.payNote) && (
         <Column>

@@ -7,7 +7,6 @@ import { useNavigator, useParams } from '../../../navigation/index.ts';
 import { useSession } from '../../../session/index.ts';
 import {
   Button,
-  formatAge,
   IconButton,
   isMissing,
   ListGroup,
@@ -47,8 +46,7 @@ function JobPage({ job }: { job: Job }): ReactNode {
 
   return (
     <Screen
-      title={operatorName}
-      subtitle={`Posted ${formatAge(job.postedAt).toLowerCase()}`}
+      title="Job"
       hero={<JobHero job={job} />}
       footer={mainAction()}
       actions={

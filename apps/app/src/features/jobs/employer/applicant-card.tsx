@@ -8,8 +8,6 @@ import {
   type Job,
 } from '@scuba-social/core/jobs';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import FileText from 'lucide-react-native/icons/file-text';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 import { api } from '../../../api/index.ts';
@@ -92,16 +90,8 @@ export function ApplicantCard(props: ApplicantProps): ReactNode {
         </Text>
         <Row gap="xs" wrap>
           <StatusMenu {...props} />
-          {attachment && (
-            <Button label="Profile" icon={FileText} variant="ghost" compact onPress={() => setReading(true)} />
-          )}
-          <Button
-            label="Message"
-            icon={MessageCircle}
-            variant="ghost"
-            compact
-            {...link('Conversation', { id: conversationId })}
-          />
+          {attachment && <Button label="Profile" variant="ghost" compact onPress={() => setReading(true)} />}
+          <Button label="Message" variant="ghost" compact {...link('Conversation', { id: conversationId })} />
         </Row>
         {status === 'hired' && team === 'outside' && <InviteButton {...props} />}
       </Column>

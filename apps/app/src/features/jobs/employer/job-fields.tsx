@@ -22,10 +22,8 @@ export function JobFields({ form: { control }, currency }: { form: JobForm; curr
     <>
       <Column gap="lg">
         <FormTextField control={control} name="title" label="Title" placeholder="Such as: Summer dive instructor" />
-        <Row gap="md" align="flex-start">
-          <FormSelect control={control} name="category" label="Category" options={CATEGORY_OPTIONS} grow />
-          <FormSelect control={control} name="type" label="Type" options={TYPE_OPTIONS} grow />
-        </Row>
+        <FormSelect control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
+        <FormSelect control={control} name="type" label="Type" options={TYPE_OPTIONS} />
         <FormTextField control={control} name="description" label="Description" multiline />
       </Column>
       <Section title="Where and when">
@@ -49,10 +47,8 @@ export function JobFields({ form: { control }, currency }: { form: JobForm; curr
           <FormNumberField control={control} name="payMinMinor" label="Pay" unit={currency} hint="Optional" grow />
           <FormNumberField control={control} name="payMaxMinor" label="Up to" unit={currency} hint="For a range" grow />
         </Row>
-        <Row gap="md" align="flex-start">
-          <FormSelect control={control} name="payPeriod" label="Period" options={PERIOD_OPTIONS} grow />
-          <FormSelect control={control} name="housing" label="Housing" options={HOUSING_OPTIONS} grow />
-        </Row>
+        <FormSelect control={control} name="payPeriod" label="Period" options={PERIOD_OPTIONS} />
+        <FormSelect control={control} name="housing" label="Housing" options={HOUSING_OPTIONS} />
         <FormTextField
           control={control}
           name="payNote"
