@@ -64,7 +64,7 @@ function Consequences(): ReactNode {
         <ListRow
           icon={Store}
           title={`${shop.name} closes`}
-          subtitle="Its page and offerings go. Its money records are kept."
+          subtitle="Its page and offerings go. Its money records are kept. Pay out its balance first: you cannot afterwards, and what is left in its marketing wallet is not refunded."
         />
       )}
     </ListGroup>
