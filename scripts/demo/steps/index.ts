@@ -9,6 +9,7 @@ import { seedMarketing } from './marketing.ts';
 import { seedMessages } from './messages.ts';
 import { seedModeration } from './moderation.ts';
 import { seedNetwork } from './network.ts';
+import { seedOffice } from './office.ts';
 import { seedReports } from './reports.ts';
 import { seedShops } from './shops.ts';
 import { seedSites } from './sites.ts';
@@ -23,6 +24,7 @@ export const SEED_STEPS: Record<string, SeedStep> = {
   logbook: seedLogbook,
   dock: seedDock,
   jobs: seedJobs,
+  office: seedOffice,
   network: seedNetwork,
   reports: seedReports,
   marketing: seedMarketing,

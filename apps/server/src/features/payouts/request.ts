@@ -1,5 +1,5 @@
 import { AppError } from '@scuba-social/core/errors';
-import { formatMoney } from '@scuba-social/core/money';
+import { formatMoney, requireWholeSteps } from '@scuba-social/core/money';
 import type { PayoutBalance, PayoutInput } from '@scuba-social/core/takings';
 import { type Db, type Services, transact } from '../../infra/index.ts';
 import { type Books, balanceOf, lockAccounts, postEntry } from '../../ledger/index.ts';
@@ -28,6 +28,7 @@ export function openPayout(services: Services, operatorId: string, { id, amountM
     const { payoutAccountId, payoutStatus } = await requireOperator(tx, operatorId);
     if (!payoutAccountId || payoutStatus !== 'active') throw new AppError('conflict', 'Set up payouts first.');
     const books = await requireBooks(tx, operatorId);
+    requireWholeSteps({ amountMinor }, books.currency);
     const { availableMinor } = await readBalance(tx, books);
     if (amountMinor > availableMinor) {
       const message = `Only ${formatMoney(Math.max(0, availableMinor), books.currency, 'en')} is available.`;

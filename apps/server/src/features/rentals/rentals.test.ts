@@ -99,6 +99,21 @@ test('changing to a size that is taken is refused, and keeping one is not', asyn
   await askForM(ana, first);
 });
 
+test('gear moves with its seat, and a move to a date where it is taken is refused', async () => {
+  const { shop, slot, addSlot } = await shopWithOneBcd();
+  const [taken, open] = [await addSlot({ startsInHours: 96 }), await addSlot({ startsInHours: 120 })];
+  const { id, participants } = await holdSeats(ana, slot, WANTS_M);
+  await holdSeats(ben, taken, WANTS_M);
+  const moveTo = ({ id: slotId }) =>
+    shop.owner.post(`${shop.path}/bookings/${id}/moves`, { participantIds: [participants[0].id], slotId });
+
+  await expect(moveTo(taken)).rejects.toMatchObject(NONE_FREE);
+  await moveTo(open);
+
+  await expect(holdSeats(ben, open, WANTS_M)).rejects.toMatchObject(NONE_FREE);
+  await expect(holdSeats(ben, slot, WANTS_M)).resolves.toBeDefined();
+});
+
 test('gear goes out to a person, is overdue after the departure, and is promised to nobody until it is back', async () => {
   const { shop, slot, addSlot, person, lend, stock, packing } = await shopWithOneBcd();
   const nextWeek = await addSlot({ startsInHours: 240 });

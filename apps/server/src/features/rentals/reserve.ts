@@ -66,11 +66,12 @@ function requireSizes({ name, rentalSizes }: Renter, included: readonly GearType
   if (missing) throw new AppError('invalid_input', `Choose a size for ${name}: ${RENTAL_GEAR_LABELS[missing]}.`);
 }
 
-async function readDeparture(tx: Tx, slotId: string): Promise<Departure & { included: GearType[] }> {
+async function readDeparture(tx: Tx, slotId: string): Promise<Departure & { included: GearType[]; hasStock: boolean }> {
   return tx
     .selectFrom('slots')
     .leftJoin('offeringGear', 'offeringGear.offeringId', 'slots.offeringId')
     .select(['operatorId', 'startAt', 'endAt', sql<GearType[]>`coalesce(types, '{}')`.as('included')])
+    .select(sql<boolean>`exists (select from stock_items where operator_id = slots.operator_id)`.as('hasStock'))
     .where('slots.id', '=', slotId)
     .executeTakeFirstOrThrow();
 }
@@ -82,6 +83,7 @@ export async function reserveForSeats(
   { slotId, participantIds }: { slotId: string; participantIds: readonly string[] },
 ): Promise<void> {
   const departure = await readDeparture(tx, slotId);
+  if (!departure.hasStock && departure.included.length === 0) return;
   const arriving = (await readRenters(tx, amongSeats(participantIds))).filter(
     (renter) => renter.slotId !== slotId || !holdsSeat(renter, clock.now()),
   );

@@ -46,6 +46,22 @@ test('the dashboard counts money on the day that it moved, and confirmed seats o
   expect(points.find(({ seats }) => seats > 0).period).toBe(dayIn(new Date(slot.startAt), shop.timeZone));
 });
 
+test('someone moved out of a group counts on their new day', async () => {
+  const trip = await publishTrip(server, { priceMinor: 0, startsInHours: 48 });
+  const { owner, path, timeZone } = trip.shop;
+  const later = await trip.addSlot({ startsInHours: 96 });
+  const { id, participants } = await holdSeats(ben, trip.slot, 3);
+
+  await owner.post(`${path}/bookings/${id}/moves`, { participantIds: [participants[2].id], slotId: later.id });
+
+  const [from, to] = [trip.slot, later].map(({ startAt }) => dayIn(new Date(startAt), timeZone));
+  const { points } = await owner.get(`${path}/dashboard?from=${from}&to=${to}`);
+  expect([points[0], points.at(-1)]).toMatchObject([
+    { bookings: 1, seats: 2 },
+    { bookings: 1, seats: 1 },
+  ]);
+});
+
 test('a long range is drawn by month, and one beyond a year is refused', async () => {
   const over = (days) => shop.owner.get(`${shop.path}/dashboard?from=${shiftDay(today, 1 - days)}&to=${today}`);
   expect((await over(366)).points.at(-1)).toMatchObject({ period: today.slice(0, 7), revenueMinor: 14_550 });

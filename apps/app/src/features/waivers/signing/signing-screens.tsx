@@ -45,8 +45,14 @@ function Outcome({ request, signed }: NonNullable<SigningProps['query']['data']>
 function Signing({ query, send }: SigningProps): ReactNode {
   const request = query.data?.request;
   if (request?.form) {
-    // A refusal may mean a new version, or a signature from another device, so the page is read again either way.
-    const sign = (input: SignatureInput): Promise<unknown> => send(input).finally(query.refetch);
+    const sign = async (input: SignatureInput): Promise<unknown> => {
+      await send(input).catch((error: unknown) => {
+        // The shop may have published a new version, or the waiver was signed on another device.
+        if (error instanceof AppError && error.code === 'conflict') void query.refetch();
+        throw error;
+      });
+      return query.refetch();
+    };
     return <SigningForm key={request.form.id} request={request} waiver={request.form} sign={sign} />;
   }
   return (
