@@ -128,6 +128,8 @@ test('an owner who also works elsewhere switches shop, and cannot cut seats that
   const page = await openAs(shop.owner, '/business');
 
   await press(page, /^Two-tank reef trip/);
+  await press(page, 'Departure actions');
+  await page.getByText('Offering and dates').click();
   await page.getByRole('button', { name: /4 of 6 taken/ }).click();
   await field(page, 'Seats').fill('3');
   await press(page, 'Save');
@@ -136,7 +138,7 @@ test('an owner who also works elsewhere switches shop, and cannot cut seats that
   await press(page, 'Save');
   await expect(text(page, '4 of 4 taken')).toBeVisible();
 
-  await press(page, 'Back');
+  await page.goto('/business');
   await press(page, 'Switch shop');
   await page.getByText('Reef Runners').click();
   await expect(page.getByRole('heading', { name: 'Reef Runners' })).toBeVisible();

@@ -1,4 +1,5 @@
 import { isAboard, type Manifest } from '@scuba-social/core/departures';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CloudRainWind from 'lucide-react-native/icons/cloud-rain-wind';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -79,6 +80,11 @@ function ManifestPage({ others, ...stored }: OpenManifest): ReactNode {
     { label: 'Packing list', icon: Package, ...link('PackingList', path) },
     { label: 'Message everyone', icon: MessageSquare, ...link('DepartureMessage', path) },
     { label: 'Bookings', icon: Ticket, ...link('BookingManager', path) },
+    {
+      label: 'Offering and dates',
+      icon: CalendarRange,
+      ...link('ManagedOffering', { operatorId: path.operatorId, offeringId: departure.offeringId }),
+    },
     {
       label: 'Cancel departure',
       icon: CloudRainWind,
