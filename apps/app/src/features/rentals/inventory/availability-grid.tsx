@@ -39,7 +39,7 @@ function ItemRow({ item, days, onPress }: { item: StockItem; days: string[]; onP
       <Column style={styles.name}>
         <Text variant="label">{describeGear(item)}</Text>
         <Text variant="caption" color="muted">
-          {describeCounts(item)}
+          {describeCounts(item).replace(/(\d) /g, '$1\u00a0')}
         </Text>
       </Column>
       {cells.map(({ day, free }) => {
