@@ -12,6 +12,8 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['{apps/server/src,apps/cli/src,e2e}/**/*.test.ts'],
+          // Each file has its own server and database. Loading the server's code anew for each would double the run.
+          isolate: false,
           globalSetup: 'apps/server/src/testing/global-setup.ts',
         },
       },
