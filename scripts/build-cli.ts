@@ -16,6 +16,8 @@ const externalPackages: Plugin = {
   name: 'external-packages',
   setup(bundler) {
     bundler.onResolve({ filter: /^[@\w]/ }, ({ path, resolveDir }) => {
+      // The bundler drops the attribute that Node requires on an import of JSON.
+      if (path.endsWith('.json')) return undefined;
       const name = path.split('/', path.startsWith('@') ? 2 : 1).join('/');
       const isHoisted = findHost(name, resolveDir) === ROOT;
       return isHoisted && !name.startsWith('@scuba-social/') ? { external: true } : undefined;

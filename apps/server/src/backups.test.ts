@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { catchUpAfterRestore, restoreBackup, takeBackup } from './backups.ts';
+import { startNewEpochs } from './features/logbook/index.ts';
 import { publishTrip } from './features/offerings/testing/index.ts';
 import { openShop } from './features/operators/testing/index.ts';
 import { fileReport } from './features/reports/testing/index.ts';
@@ -56,6 +57,8 @@ test('moves every row, waiting job and photo to an empty installation, which car
   await restoreBackup(env, folder, { replace: false });
 
   const moved = await serve(env);
+  // As the restore has done for the copy.
+  await startNewEpochs(server.db);
   expect(await rowsOf(moved, manifest)).toEqual(await rowsOf(server, manifest));
   const there = createClient(moved.url, diver.headers);
   expect(await there.get(photoPath)).toEqual(photo);
