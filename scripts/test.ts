@@ -11,6 +11,8 @@ interface Outcome {
 /** Independent of each other, the longest first. */
 const CHECKS = ['build', 'test:unit', 'test:native', 'typecheck', 'lint'];
 const LANES = 2;
+/** All the browser tests would take the run past 15 minutes on two cores, so without `--all` it has the main ones. */
+const BROWSER_TESTS = process.argv.includes('--all') ? [] : ['--grep', 'acceptance \\d+:|journey:'];
 
 const startedAt = performance.now();
 const outcomes: Outcome[] = [];
@@ -20,11 +22,14 @@ function secondsSince(start: number): number {
 }
 
 /** Output is held back until the script ends when another runs beside it. */
-async function run(script: string, output: 'live' | 'held'): Promise<void> {
+async function run(script: string, output: 'live' | 'held', args: string[] = []): Promise<void> {
   console.log(`▶ npm run ${script}`);
   const start = performance.now();
   const stream = output === 'live' ? 'inherit' : 'pipe';
-  const child = spawn('npm', ['run', '--silent', script], { cwd: ROOT, stdio: ['ignore', stream, stream] });
+  const child = spawn('npm', ['run', '--silent', script, '--', ...args], {
+    cwd: ROOT,
+    stdio: ['ignore', stream, stream],
+  });
   const held: Buffer[] = [];
   for (const pipe of [child.stdout, child.stderr]) pipe?.on('data', (chunk: Buffer) => held.push(chunk));
   const [code] = await once(child, 'close');
@@ -39,7 +44,7 @@ await Promise.all(
   }),
 );
 // The browsers get the machine to themselves.
-if (outcomes.some(({ script, passed }) => script === 'build' && passed)) await run('test:e2e', 'live');
+if (outcomes.some(({ script, passed }) => script === 'build' && passed)) await run('test:e2e', 'live', BROWSER_TESTS);
 
 console.log();
 for (const { script, passed, seconds } of outcomes) {
