@@ -147,7 +147,11 @@ test('a diver reports at a point on the map, corrects it and deletes it', async 
   await button(page, 'Use my location').click();
   await expect(page.getByText('8.790° S, 115.520° E')).toBeVisible();
   await button(page, 'Send report').click();
-  await expect(screen(page, 'Report').getByText(/^Near Manta Point/).first()).toBeVisible();
+  await expect(
+    screen(page, 'Report')
+      .getByText(/^Near Manta Point/)
+      .first(),
+  ).toBeVisible();
 
   await button(page, 'More').click();
   await page.getByRole('menuitem', { name: 'Edit report' }).click();
